@@ -1,0 +1,53 @@
+import type { Field } from '@/types/import-types';
+
+/** Each field's name on screen and in exported files, in the order of their columns. */
+export const FIELD_LABELS: Record<Field, string> = {
+  policyNo: 'Policy number',
+  holderName: 'Holder name',
+  dob: 'Date of birth',
+  phone: 'Phone',
+  email: 'Email',
+  planNo: 'Plan',
+  term: 'Term',
+  ppt: 'PPT',
+  mode: 'Mode',
+  sumAssured: 'Sum assured',
+  installmentPremium: 'Premium',
+  doc: 'DOC',
+  fup: 'FUP',
+  maturityDate: 'Maturity date',
+  statedStatus: 'Status',
+};
+
+export const FIELDS = Object.keys(FIELD_LABELS) as Field[];
+
+/**
+ * The headings that each field goes by, in lower case without punctuation. Where a file has two of
+ * them, the earlier one is read. A total or annual premium is never the installment.
+ */
+export const FIELD_HEADINGS: Record<Field, string> = {
+  policyNo:
+    'policyno policynumber policynum policynos polno polnum polnumber plcyno policyid policy',
+  holderName:
+    'holdername policyholdername nameofpolicyholder nameofthepolicyholder policyholdersname policyholder nameofassured nameoftheassured nameoflifeassured nameofthelifeassured lifeassuredname lifeassured assuredname laname nameofla nameofinsured insuredname phname clientname customername proposername holder assured insured client customer fullname name',
+  dob: 'dob dateofbirth birthdate birthday dtofbirth birthdt',
+  phone:
+    'mobileno mobilenumber mobile mobilephone mobno mob cellno cell cellphone whatsapp whatsappno whatsappnumber phone phoneno phonenumber phno contactno contactnumber contact telephone tel',
+  email: 'email emailid emailaddress mailid mail',
+  planNo:
+    'planno plannumber plancode planterm plntm plantm plnterm plantermppt plntmppt planandterm tableterm plnno tableno plan pln table',
+  term: 'term policyterm polterm tm trm',
+  ppt: 'ppt premiumpayingterm premiumpaymentterm prempayingterm prempayterm premiumterm premterm payingterm paymentterm',
+  mode: 'mode mod premiummode paymentmode modeofpayment modeofpremium paymode premmode frequency paymentfrequency premiumfrequency',
+  sumAssured: 'sumassured sumass sumassd sumasrd basicsumassured basicsa bsa sa suminsured',
+  installmentPremium:
+    'installmentpremium instalmentpremium instprem instpremium instlprem installmentprem instalmentprem modalpremium premium premiumamount premiumamt premamt prem installment instalment installmentamount instalmentamount',
+  doc: 'doc dateofcommencement commencementdate dateofcomm dtofcomm commdate commencement policystartdate startdate',
+  fup: 'fup fupdate fupmonth firstunpaidpremium firstunpaidpremiumdate firstunpaid nextduedate nextdue nextpremiumdue nextpremiumdate nextpremiumduedate premiumduedate duedate',
+  maturityDate: 'maturitydate dateofmaturity matdate maturitydt matdt dom maturity',
+  statedStatus: 'status policystatus polstatus',
+};
+
+/** Headings that are known to hold none of the fields, so the agent is not asked about them. */
+export const OTHER_HEADINGS =
+  'sno srno slno serialno flg flag due gst totprem totalpremium estcom commission statustoday file row reason originalrow';

@@ -1,0 +1,31 @@
+import type { Mode, Status } from '@/types/policy-types';
+import type { Sort } from '@/types/query-types';
+
+export const MODE_LABELS: Record<Mode, string> = {
+  YLY: 'Yearly',
+  HLY: 'Half-yearly',
+  QLY: 'Quarterly',
+  MLY: 'Monthly',
+  SGL: 'Single',
+  LTD: 'Limited',
+};
+
+export const STATUS_LABELS: Record<Status, string> = {
+  InForce: 'In force',
+  Lapsed: 'Lapsed',
+  PaidUp: 'Paid-up',
+  Matured: 'Matured',
+  Surrendered: 'Surrendered',
+};
+
+export const SORT_LABELS: Record<Sort, string> = {
+  name: 'Holder name A–Z',
+  fup: 'FUP old to new',
+  newest: 'Policy new to old',
+  commission: 'Commission high to low',
+  premium: 'Premium high to low',
+  sumAssured: 'Sum assured high to low',
+  maturity: 'Maturity old to new',
+};
+
+export const FULLY_PAID = 'Fully paid';

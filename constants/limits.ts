@@ -1,0 +1,9 @@
+const MB = 1024 * 1024;
+
+export const IMPORT_LIMITS = {
+  fileBytes: 50 * MB,
+  rows: 200_000,
+  /** More than a spreadsheet can hold, so that a file of blank lines is not read for minutes. */
+  lines: 1_100_000,
+  zip: { entries: 200, unpackedBytes: 100 * MB },
+};

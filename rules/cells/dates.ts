@@ -1,0 +1,88 @@
+import type { Day } from '@/types/policy-types';
+import { addDays, daysIn, makeDay, makeMonth } from '@/utils/days';
+import { MONTH_NAMES } from '@/utils/format';
+import { Problem } from './problem';
+
+export interface WrittenDate {
+  /** Below 100 when it was written with two digits. */
+  year: number;
+  month: number;
+  /** 0 when only the month was written. */
+  date: number;
+  /** Digits that make sense only with the day first, such as 31/01/2027. */
+  provesDayFirst: boolean;
+}
+
+export const MONTH_FIRST = new Problem('has the month before the day: write it as day/month/year');
+const NOT_A_DATE = new Problem('is not a date: write it as day/month/year');
+export const NO_SUCH_DAY = new Problem('is not a day in the calendar');
+const INDIAN_MIDNIGHT = new Problem(
+  'is midnight in India written in UTC, so it could mean either of two days'
+);
+
+const SPREADSHEET_DAY_ZERO = 1899_12_30;
+const TIME =
+  /(?:T|,? )\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:Z|IST|UTC|GMT|[+-]\d\d:?\d\d)?$/i;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
+const DIGITS = /^(\d{1,4}) ?[-/. ] ?(\d{1,4})(?: ?[-/. ] ?(\d{1,4}))?$/;
+const NAMED =
+  /^(?:(\d{1,4})(?:st|nd|rd|th)?[-/., ]*)?([a-z]{3,9})[-/.,' ]*(?:(\d{1,2})(?:st|nd|rd|th)?[-/., ]+)?(\d{1,4})$/i;
+
+function written(yearText: string, month: number, dateText?: string, provesDayFirst = false) {
+  const [year, date] = [Number(yearText), Number(dateText ?? 0)];
+  const isYear = yearText.length === 2 || (year >= 1900 && year < 2200);
+  if (!isYear || month < 1 || month > 12 || (dateText !== undefined && date === 0))
+    return NOT_A_DATE;
+  return date > daysIn(makeMonth(year, month))
+    ? NO_SUCH_DAY
+    : { year, month, date, provesDayFirst };
+}
+
+function fromDigits(first: string, second: string, third?: string) {
+  if (first.length === 4) return written(first, Number(second), third);
+  if (third === undefined) return written(second, Number(first));
+  const dayFirst = written(third, Number(second), first, Number(first) > 12);
+  const isMonthFirst =
+    dayFirst instanceof Problem && !(written(third, Number(first), second) instanceof Problem);
+  return isMonthFirst ? MONTH_FIRST : dayFirst;
+}
+
+function fromNamed(
+  before: string | undefined,
+  name: string,
+  between: string | undefined,
+  last: string
+) {
+  const month =
+    MONTH_NAMES.findIndex((full) => full.toLowerCase().startsWith(name.toLowerCase())) + 1;
+  if (before && between) return NOT_A_DATE;
+  return before?.length === 4
+    ? written(before, month, last)
+    : written(last, month, before ?? between);
+}
+
+/** Reads any spelling of a date or a month. A two-digit year is left for the caller to place. */
+export function readWrittenDate(cell: string): WrittenDate | Problem {
+  let digits = DIGITS.exec(cell);
+  if (digits) return fromDigits(digits[1]!, digits[2]!, digits[3]);
+  if (/18:30:00(?:\.0+)?(?:Z|\+00:?00)$/i.test(cell)) return INDIAN_MIDNIGHT;
+
+  let text = cell.replace(TIME, '').replace(WEEKDAY, '').replace(/[–—]/g, '-');
+  if (/^\d{5}(?:[.,]\d+)?$/.test(text))
+    text = String(addDays(SPREADSHEET_DAY_ZERO, parseInt(text, 10)));
+  // Eight digits read only one way: 19 and 20 begin a year, and neither is a month.
+  digits =
+    /^(\d\d)(\d\d)((?:19|20)\d\d)$/.exec(text) ??
+    /^(\d{4})(\d\d)(\d\d)$/.exec(text) ??
+    DIGITS.exec(text);
+  if (digits) return fromDigits(digits[1]!, digits[2]!, digits[3]);
+  const named = NAMED.exec(text);
+  return named ? fromNamed(named[1], named[2]!, named[3], named[4]!) : NOT_A_DATE;
+}
+
+/** A whole date with a four-digit year, as typed in a range, or null. */
+export function readFullDay(text: string): Day | null {
+  const read = readWrittenDate(text.trim());
+  if (read instanceof Problem || read.date === 0 || read.year < 100) return null;
+  return makeDay(read.year, read.month, read.date);
+}

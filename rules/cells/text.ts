@@ -1,0 +1,30 @@
+import { unguardCell } from '@/utils/csv';
+import { Problem } from './problem';
+
+const UNTIDY = /[^!-~ ]|^[ '=]| $| {2}/;
+const INVISIBLE = /[\0-\x08\x0b-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const NO_VALUE = /^(?:-+|[–—]|#?n\.?\/?a\.?|null|nil|none|nan|not available|0+[-/.]0+[-/.]0+)$/i;
+
+/** Takes off stray spaces, invisible marks and the wrappers that spreadsheets put around text. */
+export function tidyCell(cell: string): string {
+  if (!UNTIDY.test(cell)) return cell;
+  const spaced = cell
+    .replace(INVISIBLE, '')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+  return unguardCell(spaced.replace(/^="(.*)"$/, '$1').replace(/^'(?=\d)/, ''));
+}
+
+/** Whether a tidy cell is blank, or holds one of the ways in which people write "nothing". */
+export const isBlank = (cell: string) => cell === '' || NO_VALUE.test(cell);
+
+/** Lower-case letters and digits only, for matching words however they are punctuated. */
+export const wordKey = (text: string) => text.toLowerCase().replace(/[^a-z0-9\u0900-\u0dff]/g, '');
+
+export const SAVE_AS_UTF8 = 'save the file as CSV UTF-8';
+
+export function readName(text: string): string | Problem {
+  // Excel's plain CSV writes a question mark for each letter of an Indian script.
+  if (text.includes('??')) return new Problem(`has lost its letters: ${SAVE_AS_UTF8}`);
+  return text.length > 120 ? new Problem('is longer than 120 characters') : text;
+}

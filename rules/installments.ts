@@ -1,0 +1,84 @@
+import type { Day, Installment, Mode, Month, Schedule } from '@/types/policy-types';
+import { dateOf, dayIn, isMonthEnd, LAST_DAY, monthOf, wholeMonths } from '@/utils/days';
+
+/** Months between installments. A single premium never takes a second step. */
+export const STEP_MONTHS: Record<Mode, number> = {
+  YLY: 12,
+  HLY: 6,
+  QLY: 3,
+  MLY: 1,
+  LTD: 12,
+  SGL: 12,
+};
+
+type Paying = Omit<Schedule, 'fup'>;
+type Visit = (date: Day, policyYear: number) => void;
+
+/** The first month in which no premium falls any more. */
+const closingMonth = ({ mode, doc, ppt }: Paying): Month =>
+  monthOf(doc) + (mode === 'SGL' ? 1 : ppt) * 12;
+
+/** The FUP that a fully paid policy would have. */
+export const closingDay = (policy: Paying): Day => dayIn(closingMonth(policy), dateOf(policy.doc));
+
+export const lastInstallmentDay = (policy: Paying): Day =>
+  dayIn(closingMonth(policy) - STEP_MONTHS[policy.mode], dateOf(policy.doc));
+
+/** The FUP to store: null when that FUP means that nothing is owed any more. */
+export const fupOrSettled = (policy: Paying, fup: Day | null): Day | null =>
+  fup === null || policy.mode === 'SGL' || monthOf(fup) >= closingMonth(policy) ? null : fup;
+
+export const policyYearOn = (doc: Day, day: Day) => Math.floor(wholeMonths(doc, day) / 12) + 1;
+
+/** A FUP clamped to a short month goes back to DOC's date in the months that follow. */
+const unpaidDate = (doc: Day, fup: Day) =>
+  dateOf(doc) > dateOf(fup) && isMonthEnd(fup) ? dateOf(doc) : dateOf(fup);
+
+function walk(
+  policy: Paying,
+  first: Month,
+  date: number,
+  end: Month,
+  from: Day,
+  to: Day,
+  visit: Visit
+) {
+  const step = STEP_MONTHS[policy.mode];
+  const skipped = Math.max(0, Math.ceil((monthOf(from) - first) / step));
+  const stop = Math.min(end, monthOf(to) + 1);
+  const docMonth = monthOf(policy.doc);
+  const keepsDocDate = date === dateOf(policy.doc);
+  for (let month = first + skipped * step; month < stop; month += step) {
+    const day = dayIn(month, date);
+    if (day < from || day > to) continue;
+    visit(day, keepsDocDate ? (((month - docMonth) / 12) | 0) + 1 : policyYearOn(policy.doc, day));
+  }
+}
+
+/** Visits the paid installments dated `from` to `to`, oldest first, without building a list. */
+export function eachPaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
+  const end = policy.fup === null ? closingMonth(policy) : monthOf(policy.fup);
+  walk(policy, monthOf(policy.doc), dateOf(policy.doc), end, from, to, visit);
+}
+
+/** Visits the unpaid installments dated `from` to `to`, oldest first, without building a list. */
+export function eachUnpaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
+  const { doc, fup } = policy;
+  if (fup !== null)
+    walk(policy, monthOf(fup), unpaidDate(doc, fup), closingMonth(policy), from, to, visit);
+}
+
+const listed =
+  (each: typeof eachPaid) =>
+  (policy: Schedule, until: Day = LAST_DAY) => {
+    const found: Installment[] = [];
+    each(policy, policy.doc, until, (date, policyYear) => found.push({ date, policyYear }));
+    return found;
+  };
+
+export const paidInstallments = listed(eachPaid);
+export const unpaidInstallments = listed(eachUnpaid);
+
+/** The FUP once `count` more installments are paid: null when that settles the policy. */
+export const fupAfterPaying = (policy: Schedule, count: number): Day | null =>
+  unpaidInstallments(policy)[count]?.date ?? null;

@@ -1,0 +1,38 @@
+import type { Day, PolicyFacts, Status } from '@/types/policy-types';
+import { dateOf, dayIn, isMonthEnd, monthOf } from '@/utils/days';
+
+const MONTHS_TO_LAPSE = 6;
+
+/**
+ * A policy's status on every day at once. The book stores this, so that SQL can filter by status
+ * without knowing the rule, and nothing needs rewriting when the day changes.
+ */
+export interface StatusTimeline {
+  baseStatus: Status;
+  lapsedAfter: Day | null;
+  maturedAfter: Day | null;
+}
+
+type StatusFacts = Pick<PolicyFacts, 'fup' | 'maturityDate' | 'statedStatus'>;
+
+export function statusTimeline({ fup, maturityDate, statedStatus }: StatusFacts): StatusTimeline {
+  if (statedStatus === 'Surrendered' || statedStatus === 'Matured') {
+    return { baseStatus: statedStatus, lapsedAfter: null, maturedAfter: null };
+  }
+  const maturedAfter = maturityDate;
+  if (statedStatus === 'PaidUp') return { baseStatus: 'PaidUp', lapsedAfter: null, maturedAfter };
+  if (fup === null) return { baseStatus: 'InForce', lapsedAfter: null, maturedAfter };
+  // The last day from which six months back, clamped, is still no later than FUP.
+  const lapsedAfter = dayIn(monthOf(fup) + MONTHS_TO_LAPSE, isMonthEnd(fup) ? 31 : dateOf(fup));
+  return { baseStatus: statedStatus ?? 'InForce', lapsedAfter, maturedAfter };
+}
+
+export function statusOn(policy: StatusFacts, today: Day): Status {
+  const { baseStatus, lapsedAfter, maturedAfter } = statusTimeline(policy);
+  if (maturedAfter !== null && maturedAfter < today) return 'Matured';
+  return lapsedAfter !== null && lapsedAfter < today ? 'Lapsed' : baseStatus;
+}
+
+/** A payment revives a policy that was stated as Lapsed. */
+export const statedAfterPayment = (stated: PolicyFacts['statedStatus']) =>
+  stated === 'Lapsed' ? null : stated;

@@ -1,0 +1,5 @@
+export interface PhoneContact {
+  id: string;
+  name: string;
+  phones: string[];
+}

@@ -1,0 +1,24 @@
+export const LANGUAGES = ['en', 'hi'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const UTILITY_JOBS = ['Statement', 'Status', 'Revival', 'Loan'] as const;
+export type UtilityJob = (typeof UTILITY_JOBS)[number];
+
+export interface AgentProfile {
+  agentCode: string;
+  name: string;
+  /** The contact line that follows the agent's name in messages. */
+  signature: string;
+  leadDays: number;
+  autoSms: boolean;
+  /** HH:mm on the phone's clock. */
+  alertTime: string;
+  /** The language of messages to clients. */
+  language: Language;
+  enquiryNumber: string;
+  /** The enquiry SMS for each job, with {policyNo} where the number goes. */
+  enquiryTexts: Record<UtilityJob, string>;
+  portalUrl: string;
+  /** Milliseconds since 1970. */
+  lastSyncAt: number | null;
+}

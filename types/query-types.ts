@@ -1,0 +1,52 @@
+import type { Day, Mode, Paise, Status } from './policy-types';
+
+export const SORTS = [
+  'name',
+  'fup',
+  'newest',
+  'commission',
+  'premium',
+  'sumAssured',
+  'maturity',
+] as const;
+export type Sort = (typeof SORTS)[number];
+
+export interface PolicyFilter {
+  docFrom?: Day;
+  docTo?: Day;
+  fupFrom?: Day;
+  fupTo?: Day;
+  matFrom?: Day;
+  matTo?: Day;
+  saMin?: Paise;
+  saMax?: Paise;
+  premMin?: Paise;
+  premMax?: Paise;
+  commMin?: Paise;
+  commMax?: Paise;
+  modes?: Mode[];
+  statuses?: Status[];
+  plans?: number[];
+}
+
+export interface PolicyView {
+  search: string;
+  filter: PolicyFilter;
+  sort: Sort;
+}
+
+export interface SavedFilter {
+  id: string;
+  name: string;
+  filter: PolicyFilter;
+  sort: Sort;
+}
+
+/** A list of any length that is read a page at a time. */
+export interface Listing<Row> {
+  /** Names the list. A new key scrolls to the top; the same key refreshes in place. */
+  key: string;
+  count: number;
+  firstPage: Row[];
+  read(offset: number, limit: number): Promise<Row[]>;
+}

@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DayRange } from './policy-types';
+
+export type TabRoutes = {
+  Home: undefined;
+  Policies: undefined;
+  Reminders: { show?: 'birthdays' } | undefined;
+  Calculator: undefined;
+  More: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    /** The screens that features open across each other. A feature adds its own in `screens.ts`. */
+    interface RootParamList {
+      Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+      PolicyDetail: { id: string };
+      PolicyForm: { id: string } | undefined;
+      Import: undefined;
+      Changes: undefined;
+      PremiumDue: undefined;
+      CommissionRates: undefined;
+      Templates: undefined;
+      Lapsed: undefined;
+      Outbox: undefined;
+      Insight: { range: DayRange } | undefined;
+      Plotter: undefined;
+      SavedQuotes: undefined;
+      Brochures: undefined;
+      Utilities: { policyId: string } | undefined;
+      Settings: undefined;
+    }
+  }
+}
+
+type Routes = {
+  [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name];
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
