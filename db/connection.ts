@@ -1,0 +1,50 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { inTransaction, type SqlDriver } from './driver';
+import { migrate } from './migrate';
+
+export type Db = SqliteRemoteDatabase;
+
+let connection: { driver: SqlDriver; db: Db } | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+const listeners = new Set<() => void>();
+
+export async function connect(driver: SqlDriver) {
+  await migrate(driver);
+  await driver.exec(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'
+  );
+  const db = drizzle(async (statement, params, method) => {
+    const rows = await driver.query(statement, params);
+    return { rows: method === 'get' ? rows[0]! : rows };
+  });
+  connection = { driver, db };
+}
+
+/** There is one connection, and a transaction would absorb any query that ran beside it. */
+function enqueue<Result>(work: (open: NonNullable<typeof connection>) => PromiseLike<Result>) {
+  const turn = queue.then(() => {
+    if (!connection) throw new Error('The book is not open');
+    return work(connection);
+  });
+  queue = turn.catch(() => undefined);
+  return turn;
+}
+
+/**
+ * Reads with the book to itself. Pass `db` on to helpers: calling `readBook` or `changeBook` from
+ * inside `work` would wait for ever.
+ */
+export const readBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
+  enqueue(({ db }) => work(db));
+
+/** Writes all or nothing, then tells the screens. The same care applies as for `readBook`. */
+export async function changeBook<Result>(work: (db: Db) => PromiseLike<Result>) {
+  const result = await enqueue(({ driver, db }) => inTransaction(driver, async () => work(db)));
+  listeners.forEach((listener) => listener());
+  return result;
+}
+
+export function onBookChange(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}

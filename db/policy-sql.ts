@@ -1,0 +1,82 @@
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  lte,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { searchWords } from '@/rules/search';
+import type { Day, Paise, Status } from '@/types/policy-types';
+import type { PolicyFilter, Sort } from '@/types/query-types';
+import { policies } from './schema/policies';
+
+/** Reads the stored status timeline for a day. */
+export const statusSql = (today: Day) =>
+  sql<Status>`(case when ${policies.maturedAfter} < ${today} then 'Matured' when ${policies.lapsedAfter} < ${today} then 'Lapsed' else ${policies.baseStatus} end)`;
+
+export const commissionSql = (today: Day) =>
+  sql<Paise>`(case when ${policies.maturedAfter} < ${today} then 0 else ${policies.commissionAtFup} end)`;
+
+const { searchText, nameKey, baseStatus, lapsedAfter, maturedAfter, commissionAtFup, ...stored } =
+  getTableColumns(policies);
+
+/** The columns of a `StoredPolicy`. The others are worked out from these on every write. */
+export const storedColumns = stored;
+
+/** The columns of a `Policy`. */
+export const policyColumns = (today: Day) => ({
+  ...stored,
+  status: statusSql(today),
+  commission: commissionSql(today),
+});
+
+/** In force, with FUP no later than `horizon`, which is today plus the lead days. */
+export const isDueSql = (today: Day, horizon: Day) =>
+  and(lte(policies.fup, horizon), eq(statusSql(today), 'InForce'))!;
+
+export const searchSql = (typed: string) =>
+  and(...searchWords(typed).map((word) => sql`instr(${policies.searchText}, ${word})`));
+
+function modesSql(modes: NonNullable<PolicyFilter['modes']>) {
+  const paysForLess = and(ne(policies.mode, 'SGL'), lt(policies.ppt, policies.term));
+  return or(inArray(policies.mode, modes), modes.includes('LTD') ? paysForLess : undefined);
+}
+
+const within = (value: SQL, min?: number, max?: number) =>
+  and(
+    min === undefined ? undefined : gte(value, min),
+    max === undefined ? undefined : lte(value, max)
+  );
+
+export const filterSql = (filter: PolicyFilter, today: Day) =>
+  and(
+    within(sql`${policies.doc}`, filter.docFrom, filter.docTo),
+    within(sql`${policies.fup}`, filter.fupFrom, filter.fupTo),
+    within(sql`${policies.maturityDate}`, filter.matFrom, filter.matTo),
+    within(sql`${policies.sumAssured}`, filter.saMin, filter.saMax),
+    within(sql`${policies.installmentPremium}`, filter.premMin, filter.premMax),
+    within(commissionSql(today), filter.commMin, filter.commMax),
+    filter.modes?.length ? modesSql(filter.modes) : undefined,
+    filter.statuses?.length ? inArray(statusSql(today), filter.statuses) : undefined,
+    filter.plans?.length ? inArray(policies.planNo, filter.plans) : undefined
+  );
+
+/** Unknown values come last, and ties go by policy number. */
+export function orderSql(sort: Sort, today: Day): SQL {
+  const orders: Record<Sort, SQL> = {
+    name: sql`${policies.nameKey}`,
+    fup: sql`${policies.fup} nulls last`,
+    newest: sql`${policies.doc} desc`,
+    commission: sql`${commissionSql(today)} desc`,
+    premium: sql`${policies.installmentPremium} desc`,
+    sumAssured: sql`${policies.sumAssured} desc`,
+    maturity: sql`${policies.maturityDate}`,
+  };
+  return sql`${orders[sort]}, ${policies.policyNo}`;
+}

@@ -1,0 +1,104 @@
+import { eq, isNotNull, sql } from 'drizzle-orm';
+import DEFAULT_RATES from '@/constants/commission-rates.json';
+import { commissionAtFup, makeRateCard, type RateCard } from '@/rules/commission';
+import { foldForSearch } from '@/rules/search';
+import { statusTimeline } from '@/rules/status';
+import type {
+  CommissionRate,
+  Day,
+  Mode,
+  Policy,
+  PolicyFacts,
+  StoredPolicy,
+} from '@/types/policy-types';
+import { AgentError } from '@/utils/errors';
+import { readTuples, valueList } from './bulk';
+import type { Db } from './connection';
+import { policyColumns, storedColumns } from './policy-sql';
+import { commissionRates } from './schema/book';
+import { policies } from './schema/policies';
+
+export async function readRates(db: Db): Promise<CommissionRate[]> {
+  const own = await db.select().from(commissionRates).orderBy(commissionRates.fromYear);
+  return own.some((rate) => rate.planNo === null) ? own : [...DEFAULT_RATES, ...own];
+}
+
+export const readRateCard = async (db: Db) => makeRateCard(await readRates(db));
+
+/** The columns that are worked out from a policy's facts. Every write of the facts includes them. */
+export function derivedColumns(facts: PolicyFacts, rates: RateCard) {
+  const { baseStatus, lapsedAfter, maturedAfter } = statusTimeline(facts);
+  return {
+    searchText: `${foldForSearch(facts.holderName)} ${facts.policyNo}`,
+    nameKey: facts.holderName.toLowerCase(),
+    baseStatus,
+    lapsedAfter,
+    maturedAfter,
+    commissionAtFup: commissionAtFup(facts, rates),
+  };
+}
+
+export async function readPolicy(db: Db, id: string, today: Day): Promise<Policy | undefined> {
+  return db.select(policyColumns(today)).from(policies).where(eq(policies.id, id)).get();
+}
+
+/** The policies with these numbers, in the order given. */
+export async function readPolicies(
+  db: Db,
+  numbers: readonly (number | string)[],
+  today: Day
+): Promise<Policy[]> {
+  const wanted = numbers.map(Number);
+  const rows = await db
+    .select(policyColumns(today))
+    .from(policies)
+    .where(sql`${policies.policyNo} in ${valueList(wanted)}`);
+  const byNumber = new Map(rows.map((row) => [Number(row.policyNo), row]));
+  return wanted.flatMap((number) => byNumber.get(number) ?? []);
+}
+
+/** Applies a change that the agent made by hand. */
+export async function editPolicy(db: Db, id: string, change: Partial<StoredPolicy>) {
+  const stored = await db.select(storedColumns).from(policies).where(eq(policies.id, id)).get();
+  if (!stored) throw new AgentError('That policy is no longer in the book.');
+  const derived = derivedColumns({ ...stored, ...change }, await readRateCard(db));
+  await db
+    .update(policies)
+    .set({ ...change, ...derived, isHandEdited: true, updatedAt: Date.now() })
+    .where(eq(policies.id, id));
+}
+
+/** Brings every policy's stored commission in line with the rates. Call it when they change. */
+export async function refreshCommissions(db: Db) {
+  const rates = await readRateCard(db);
+  const p = policies;
+  const rows = await readTuples<
+    [number, number, number, number, Mode, number, Day, Day, PolicyFacts['statedStatus']]
+  >(
+    db,
+    [
+      p.policyNo,
+      p.commissionAtFup,
+      p.planNo,
+      p.installmentPremium,
+      p.mode,
+      p.ppt,
+      p.doc,
+      p.fup,
+      p.statedStatus,
+    ],
+    sql`from ${p} where ${isNotNull(p.fup)}`
+  );
+  const changed = rows.flatMap(
+    ([number, old, planNo, installmentPremium, mode, ppt, doc, fup, statedStatus]) => {
+      const now = commissionAtFup(
+        { planNo, installmentPremium, mode, ppt, doc, fup, statedStatus },
+        rates
+      );
+      return now === old ? [] : [[number, now]];
+    }
+  );
+  await db.run(
+    sql`update ${p} set commission_at_fup = value ->> 1 from json_each(${JSON.stringify(changed)}) where ${p.policyNo} = value ->> 0`
+  );
+}

@@ -1,0 +1,18 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Hands a file to the share sheet. In a browser it downloads. */
+export async function shareFile(name: string, content: string | Uint8Array, mimeType: string) {
+  const file = new File(Paths.cache, 'outgoing', name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Deletes the copies of client data that picking, printing and sharing leave in the cache. */
+export function clearFileCopies() {
+  for (const name of ['outgoing', 'DocumentPicker', 'Print', 'Camera']) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}

@@ -1,0 +1,9 @@
+export const isOnline = async () => navigator.onLine;
+
+export function onConnectionChange(listener: (online: boolean) => void) {
+  const report = () => listener(navigator.onLine);
+  const events = ['online', 'offline'];
+  events.forEach((event) => window.addEventListener(event, report));
+  report();
+  return () => events.forEach((event) => window.removeEventListener(event, report));
+}
