@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FailedState, GhostRow, Page } from '@/components/kit';
+import { CrashGuard } from '@/components/kit/CrashGuard';
+import { ToastHost } from '@/components/kit/ToastHost';
+import { startBook, useBookStore } from '@/stores/book-store';
+import { OnboardingScreen } from './OnboardingScreen';
+import { RootNavigator } from './RootNavigator';
+
+function BookGate() {
+  const isOpen = useBookStore((state) => state.isOpen);
+  const error = useBookStore((state) => state.error);
+  const hasProfile = useBookStore((state) => state.profile.name !== '');
+  if (isOpen && !error) return hasProfile ? <RootNavigator /> : <OnboardingScreen />;
+  return (
+    <Page title="Agent Tracker">
+      {error ? (
+        <FailedState title="The book could not be opened" message={error} onRetry={startBook} />
+      ) : (
+        <GhostRow />
+      )}
+    </Page>
+  );
+}
+
+export function AppRoot() {
+  useEffect(() => void startBook(), []);
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="light" />
+      <CrashGuard>
+        <BookGate />
+      </CrashGuard>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}

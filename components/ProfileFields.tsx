@@ -1,0 +1,50 @@
+import { Controller, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+import type { profileFields } from '@/rules/profile';
+import { FormField, ToggleRow } from './kit';
+
+type ProfileControl = Control<
+  z.input<typeof profileFields>,
+  unknown,
+  z.output<typeof profileFields>
+>;
+
+export function ProfileFields({ control }: { control: ProfileControl }) {
+  return (
+    <>
+      <FormField
+        control={control}
+        name="agentCode"
+        label="Agent code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField control={control} name="name" label="Your name" autoCapitalize="words" />
+      <FormField
+        control={control}
+        name="signature"
+        label="Contact line"
+        hint="Follows your name in messages: a phone number, for example."
+      />
+      <FormField
+        control={control}
+        name="leadDays"
+        label="Reminder lead days"
+        inputMode="numeric"
+        hint="How many days ahead a premium counts as due, 0 to 60."
+      />
+      <Controller
+        control={control}
+        name="autoSms"
+        render={({ field }) => (
+          <ToggleRow
+            label="Auto-SMS"
+            hint="Gets reminder SMS ready each day. Each one opens in your SMS app and needs your tap to go."
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { shareFile } from '@/device/file-sharing';
+import { useAction } from '@/hooks/useAction';
+import { rejectsAsCsv } from '@/services/policy-export-service';
+import type { RejectedRow } from '@/types/import-types';
+import { ActionButton } from '../kit';
+
+export function SaveRejectsButton({ rejected }: { rejected: RejectedRow[] }) {
+  const save = useAction(
+    () => shareFile('rejected-rows.csv', rejectsAsCsv(rejected), 'text/csv'),
+    'toast'
+  );
+  return (
+    <ActionButton
+      look="outlined"
+      icon="download-outline"
+      label="Save rejects as CSV"
+      isBusy={save.isBusy}
+      onPress={save.run}
+    />
+  );
+}

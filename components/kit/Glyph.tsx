@@ -1,0 +1,27 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { TONE_CLASSES, type Colour, type Tone } from '@/constants/theme';
+import { usePalette } from '@/hooks/usePalette';
+
+export type GlyphName = keyof typeof Ionicons.glyphMap;
+
+export function Glyph({
+  name,
+  size = 20,
+  colour = 'muted',
+}: {
+  name: GlyphName;
+  size?: number;
+  colour?: Colour;
+}) {
+  return <Ionicons name={name} size={size} color={usePalette()[colour]} aria-hidden />;
+}
+
+/** An icon in a tinted circle. */
+export function GlyphDisc({ name, tone = 'brand' }: { name: GlyphName; tone?: Tone }) {
+  return (
+    <View className={`h-9 w-9 items-center justify-center rounded-full ${TONE_CLASSES[tone].tint}`}>
+      <Glyph name={name} size={18} colour={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { Pressable } from 'react-native';
+import type { Colour } from '@/constants/theme';
+import { Glyph, type GlyphName } from './Glyph';
+
+interface Props {
+  icon: GlyphName;
+  /** What a screen reader says. */
+  label: string;
+  onPress(): unknown;
+  colour?: Colour;
+  disabled?: boolean;
+}
+
+export function IconAction({ icon, label, onPress, colour = 'brand', disabled }: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-40' : ''}`}>
+      <Glyph name={icon} size={22} colour={colour} />
+    </Pressable>
+  );
+}

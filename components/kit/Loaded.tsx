@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { BookQuery } from '@/hooks/useBookQuery';
+import { ActionButton } from './ActionButton';
+import { BlankState } from './BlankState';
+
+export function GhostRow({ height = 84 }: { height?: number }) {
+  return (
+    <View className="justify-center gap-3 rounded-2xl bg-card px-4" style={{ height }}>
+      <View className="h-3 w-1/2 rounded-full bg-line" />
+      <View className="h-3 w-4/5 rounded-full bg-field" />
+    </View>
+  );
+}
+
+export function FailedState({
+  title,
+  message,
+  onRetry,
+}: {
+  title: string;
+  message: string;
+  onRetry(): unknown;
+}) {
+  return (
+    <BlankState icon="alert-circle-outline" title={title} hint={message}>
+      <ActionButton label="Try again" onPress={onRetry} />
+    </BlankState>
+  );
+}
+
+/** Draws a query's data, skeleton rows before it arrives, or its failure with a retry. */
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: BookQuery<Data>;
+  children(data: Data): ReactNode;
+}) {
+  if (query.error)
+    return (
+      <FailedState title="This could not be loaded" message={query.error} onRetry={query.retry} />
+    );
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <View role="progressbar" aria-label="Loading" className="gap-2 p-4">
+      <GhostRow />
+      <GhostRow />
+      <GhostRow />
+    </View>
+  );
+}

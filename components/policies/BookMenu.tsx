@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { shareFile } from '@/device/file-sharing';
+import { useAction } from '@/hooks/useAction';
+import { viewAsCsv } from '@/services/policy-export-service';
+import { useToday } from '@/stores/book-store';
+import { usePolicyView } from '@/stores/policy-view-store';
+import { toIsoDay } from '@/utils/days';
+import { formatPolicies } from '@/utils/format';
+import { MenuRow, Notice, SlideSheet } from '../kit';
+
+export function BookMenu({ matches, onClose }: { matches: number; onClose(): void }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const view = usePolicyView();
+  const exportView = useAction(async () => {
+    await shareFile(`policies-${toIsoDay(today)}.csv`, await viewAsCsv(view, today), 'text/csv');
+    onClose();
+  });
+  const open = (screen: 'Import' | 'Changes') => {
+    onClose();
+    navigation.navigate(screen);
+  };
+  return (
+    <SlideSheet title="Your book" onClose={onClose}>
+      <MenuRow
+        icon="sync-outline"
+        label="Import or sync"
+        hint="A CSV or zip from the agent portal"
+        onPress={() => open('Import')}
+      />
+      <MenuRow
+        icon="sparkles-outline"
+        label="Changed since last sync"
+        hint="New and paid policies, and undo"
+        onPress={() => open('Changes')}
+      />
+      {matches > 0 && (
+        <MenuRow
+          icon="download-outline"
+          label="Export this view"
+          hint={exportView.isBusy ? 'Preparing the file…' : `${formatPolicies(matches)} as a CSV`}
+          onPress={exportView.run}
+        />
+      )}
+      <Notice tone="bad" message={exportView.error} />
+    </SlideSheet>
+  );
+}

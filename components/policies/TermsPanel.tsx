@@ -1,0 +1,43 @@
+import { FIELD_LABELS } from '@/constants/fields';
+import type { Field } from '@/types/import-types';
+import type { Policy } from '@/types/policy-types';
+import { formatMoment, formatMoney } from '@/utils/format';
+import { formatField } from '@/utils/policy-text';
+import { FactLine, Panel, type GlyphName } from '../kit';
+
+const LINES: [Field, GlyphName][] = [
+  ['policyNo', 'barcode-outline'],
+  ['planNo', 'document-text-outline'],
+  ['term', 'hourglass-outline'],
+  ['ppt', 'timer-outline'],
+  ['mode', 'repeat-outline'],
+  ['sumAssured', 'shield-checkmark-outline'],
+  ['installmentPremium', 'cash-outline'],
+  ['doc', 'play-circle-outline'],
+  ['fup', 'calendar-outline'],
+  ['maturityDate', 'flag-outline'],
+];
+
+export function TermsPanel({ policy }: { policy: Policy }) {
+  return (
+    <Panel title="Policy">
+      {LINES.map(([field, icon]) => (
+        <FactLine
+          key={field}
+          icon={icon}
+          label={FIELD_LABELS[field]}
+          value={formatField(policy, field)}
+        />
+      ))}
+      <FactLine
+        icon="wallet-outline"
+        label="Commission at FUP"
+        value={formatMoney(policy.commission)}
+      />
+      {policy.changeFlag !== 'None' && (
+        <FactLine icon="sync-outline" label="At the last sync" value={policy.changeFlag} />
+      )}
+      <FactLine icon="time-outline" label="Updated" value={formatMoment(policy.updatedAt)} />
+    </Panel>
+  );
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useBookStore } from '@/stores/book-store';
+import { createQueryStore } from '@/stores/query-store';
+
+export interface BookQuery<Data> {
+  /** The last answer, kept on screen while a newer one loads. */
+  data: Data | undefined;
+  error: string | null;
+  /** False while `data` answers older arguments or an older book. */
+  isFresh: boolean;
+  retry(): void;
+}
+
+/**
+ * Calls a service, and again whenever its arguments (compared as JSON) or the book change.
+ * A hidden screen waits until it is shown.
+ */
+export function useBookQuery<Args extends unknown[], Data>(
+  load: (...args: Args) => Promise<Data>,
+  ...args: Args
+): BookQuery<Data> {
+  const [store] = useState(createQueryStore<Data>);
+  const { data, error, answered, request, retry } = useStore(store);
+  const key = `${useBookStore((state) => state.revision)} ${JSON.stringify(args)}`;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) request(key, () => load(...args));
+  });
+  return { data, error, isFresh: answered === key, retry };
+}

@@ -1,0 +1,53 @@
+import { create } from 'zustand';
+import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
+import { onBookChange } from '@/db/connection';
+import { currentDay, onClockTick } from '@/device/clock';
+import { loadProfile } from '@/services/profile-service';
+import { openBook } from '@/services/startup-service';
+import type { Day } from '@/types/policy-types';
+import type { AgentProfile } from '@/types/profile-types';
+import { explain } from '@/utils/errors';
+
+interface BookState {
+  isOpen: boolean;
+  error: string | null;
+  profile: AgentProfile;
+  today: Day;
+  /** Goes up with every write, so that whatever shows the book reads it again. */
+  revision: number;
+}
+
+export const useBookStore = create<BookState>(() => ({
+  isOpen: false,
+  error: null,
+  profile: PROFILE_DEFAULTS,
+  today: currentDay(),
+  revision: 0,
+}));
+
+const { setState } = useBookStore;
+
+function followBook() {
+  onClockTick(() => setState({ today: currentDay() }));
+  onBookChange(() =>
+    loadProfile().then(
+      (profile) => setState(({ revision }) => ({ profile, revision: revision + 1 })),
+      (error) => setState({ error: explain(error) })
+    )
+  );
+}
+
+export async function startBook() {
+  setState({ error: null });
+  const wasOpen = useBookStore.getState().isOpen;
+  try {
+    if (!wasOpen) await openBook();
+    setState({ isOpen: true, profile: await loadProfile() });
+    if (!wasOpen) followBook();
+  } catch (error) {
+    setState({ error: explain(error) });
+  }
+}
+
+export const useToday = () => useBookStore((state) => state.today);
+export const useProfile = () => useBookStore((state) => state.profile);

@@ -1,0 +1,46 @@
+import { createStore } from 'zustand';
+import { explain } from '@/utils/errors';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: string | null;
+  /** The request that `data` or `error` answers. */
+  answered: string | null;
+  request(key: string, load: () => Promise<Data>): void;
+  retry(): void;
+}
+
+/** One load at a time: requests that arrive meanwhile collapse into the latest. */
+export function createQueryStore<Data>() {
+  let latest: { key: string; load: () => Promise<Data> } | undefined;
+  let isRunning = false;
+
+  return createStore<QueryState<Data>>((set) => {
+    async function run() {
+      if (isRunning || !latest) return;
+      isRunning = true;
+      const asked = latest;
+      const outcome = await asked.load().then(
+        (data) => ({ data, error: null }),
+        (error) => ({ data: undefined, error: explain(error) })
+      );
+      isRunning = false;
+      if (asked === latest) set({ ...outcome, answered: asked.key });
+      else void run();
+    }
+    return {
+      data: undefined,
+      error: null,
+      answered: null,
+      request(key, load) {
+        if (key === latest?.key) return;
+        latest = { key, load };
+        void run();
+      },
+      retry() {
+        set({ error: null, answered: null });
+        void run();
+      },
+    };
+  });
+}
