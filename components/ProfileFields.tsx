@@ -3,13 +3,14 @@ import type { z } from 'zod';
 import type { profileFields } from '@/rules/profile';
 import { FormField, ToggleRow } from './kit';
 
-type ProfileControl = Control<
-  z.input<typeof profileFields>,
-  unknown,
-  z.output<typeof profileFields>
->;
+type TypedProfile = z.input<typeof profileFields>;
 
-export function ProfileFields({ control }: { control: ProfileControl }) {
+/** The fields that onboarding and Settings share, for any form that includes them. */
+export function ProfileFields<Values extends TypedProfile, Output>(props: {
+  control: Control<Values, unknown, Output>;
+}) {
+  // react-hook-form cannot see that a wider form has these names too.
+  const control = props.control as unknown as Control<TypedProfile>;
   return (
     <>
       <FormField

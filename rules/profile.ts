@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { AgentProfile } from '@/types/profile-types';
+import { LANGUAGES, UTILITY_JOBS, type AgentProfile } from '@/types/profile-types';
 
 const LEAD_DAYS = 'Enter a number of days from 0 to 60.';
 
@@ -18,6 +18,54 @@ export const profileFields = z.object({
     .transform(Number)
     .pipe(z.number().max(60, LEAD_DAYS)),
   autoSms: z.boolean(),
+});
+
+const HTTPS_ADDRESS = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)*(:\d{1,5})?([/?#]\S*)?$/i;
+
+/** Everything that Settings edits. */
+export const settingsFields = profileFields.extend({
+  alertTime: z
+    .string()
+    .trim()
+    .regex(/^([01]?\d|2[0-3])[:.][0-5]\d$/, 'Enter a 24-hour time, such as 09:00.')
+    .transform((time) => time.replace('.', ':').padStart(5, '0')),
+  language: z.enum(LANGUAGES),
+  portalUrl: z
+    .string()
+    .trim()
+    .max(500, 'Use at most 500 characters.')
+    .regex(HTTPS_ADDRESS, 'Enter a web address that starts with https://')
+    .transform((address) => `https${address.slice('https'.length)}`),
+  enquiryNumber: z
+    .string()
+    .transform((number) => number.replace(/[\s()-]/g, ''))
+    .pipe(z.string().regex(/^\+?\d{3,15}$/, 'Enter the number that takes enquiries by SMS.')),
+  enquiryTexts: z.record(
+    z.enum(UTILITY_JOBS),
+    words('the text to send', 160)
+      .includes('{policyNo}', 'Put {policyNo} where the policy number goes.')
+      .refine(
+        (text) => !/[{}]/.test(text.replaceAll('{policyNo}', '')),
+        'Only {policyNo} can go in curly brackets.'
+      )
+  ),
+});
+
+export type TypedSettings = z.input<typeof settingsFields>;
+export type Settings = z.output<typeof settingsFields>;
+
+/** The saved settings as their form shows them. */
+export const typedSettingsOf = (profile: Settings): TypedSettings => ({
+  agentCode: profile.agentCode,
+  name: profile.name,
+  signature: profile.signature,
+  leadDays: String(profile.leadDays),
+  autoSms: profile.autoSms,
+  alertTime: profile.alertTime,
+  language: profile.language,
+  portalUrl: profile.portalUrl,
+  enquiryNumber: profile.enquiryNumber,
+  enquiryTexts: profile.enquiryTexts,
 });
 
 /** How every message and document is signed. */

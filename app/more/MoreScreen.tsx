@@ -1,9 +1,60 @@
-import { BlankState, Page } from '@/components/kit';
+import { useNavigation } from '@react-navigation/native';
+import { MenuGroup, MenuRow, Page } from '@/components/kit';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+
+const GROUPS = [
+  {
+    title: 'Business',
+    rows: [
+      ['PremiumDue', 'wallet-outline', 'Premium due'],
+      ['Lapsed', 'alert-circle-outline', 'Lapsed policies'],
+      ['Insight', 'stats-chart-outline', 'Business insight'],
+      ['Plotter', 'trending-up-outline', 'NB plotter'],
+    ],
+  },
+  {
+    title: 'Book',
+    rows: [
+      ['Import', 'sync-outline', 'Import or sync'],
+      ['Changes', 'sparkles-outline', 'Changed since last sync'],
+    ],
+  },
+  {
+    title: 'Clients',
+    rows: [
+      ['Outbox', 'paper-plane-outline', 'SMS outbox'],
+      ['SavedQuotes', 'bookmark-outline', 'Saved quotes'],
+      ['Brochures', 'book-outline', 'Brochures'],
+      ['Utilities', 'globe-outline', 'Online utilities'],
+    ],
+  },
+  {
+    title: 'Set-up',
+    rows: [
+      ['CommissionRates', 'cash-outline', 'Commission rates'],
+      ['Templates', 'chatbox-ellipses-outline', 'Message templates'],
+      ['Settings', 'settings-outline', 'Settings'],
+    ],
+  },
+] as const;
 
 export function MoreScreen() {
+  const navigation = useNavigation();
   return (
     <Page title="More">
-      <BlankState icon="construct-outline" title="Not built yet" />
+      <ProfileCard onPress={() => navigation.navigate('Settings')} />
+      {GROUPS.map(({ title, rows }) => (
+        <MenuGroup key={title} title={title}>
+          {rows.map(([route, icon, label]) => (
+            <MenuRow
+              key={route}
+              icon={icon}
+              label={label}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </MenuGroup>
+      ))}
     </Page>
   );
 }

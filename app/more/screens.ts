@@ -1,1 +1,5 @@
-export const moreScreens = {};
+import { SettingsScreen } from './SettingsScreen';
+
+export const moreScreens = {
+  Settings: SettingsScreen,
+};
