@@ -1,4 +1,5 @@
-import type { Day, Mode, Paise, PremiumTerms } from '@/types/policy-types';
+import type { Due, DueStage } from '@/types/due-types';
+import type { Day, Mode, Paise, Policy, PremiumTerms } from '@/types/policy-types';
 import { addDays } from '@/utils/days';
 import { commissionOn, type RateCard } from './commission';
 import { eachUnpaid, unpaidInstallments } from './installments';
@@ -32,3 +33,30 @@ export const dueInstallments = (policy: PremiumTerms, today: Day) =>
 export const graceDays = (mode: Mode) => (mode === 'MLY' ? 15 : 30);
 
 export const lastDayOfGrace = (fup: Day, mode: Mode): Day => addDays(fup, graceDays(mode));
+
+/** Returns the stage of a FUP today. The calendar work is done once, for use over a whole book. */
+export function stageReader(today: Day) {
+  const oldestInGrace: Partial<Record<Mode, Day>> = {};
+  return (fup: Day, mode: Mode): DueStage => {
+    if (fup >= today) return fup === today ? 'Today' : 'Upcoming';
+    const oldest = (oldestInGrace[mode] ??= addDays(today, -graceDays(mode)));
+    return fup >= oldest ? 'InGrace' : 'PastGrace';
+  };
+}
+
+/** What the client is asked for. The policy must have a FUP. */
+export function dueOf(policy: PremiumTerms, today: Day): Due {
+  const fup = policy.fup!;
+  const dates = dueInstallments(policy, today).map(({ date }) => date);
+  return {
+    stage: stageReader(today)(fup, policy.mode),
+    fup,
+    dates,
+    total: dates.length * policy.installmentPremium,
+    graceEnds: lastDayOfGrace(fup, policy.mode),
+  };
+}
+
+/** Whether premiums can still be paid. Any other policy has nothing to quote or to mark paid. */
+export const takesPremiums = ({ fup, status }: Pick<Policy, 'fup' | 'status'>) =>
+  fup !== null && (status === 'InForce' || status === 'Lapsed');

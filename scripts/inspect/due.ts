@@ -1,6 +1,1 @@
-import type { Day } from '@/types/policy-types';
-
-/** Not built yet. */
-export async function inspectDue(_today: Day, _leadDays: number) {
-  return undefined;
-}
+export { loadDueTotals as inspectDue } from '@/services/due-service';
