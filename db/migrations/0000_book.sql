@@ -38,6 +38,36 @@ CREATE TABLE `saved_filters` (
 	`sort` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `marked_payments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`policy_id` text NOT NULL,
+	`marked_at` integer NOT NULL,
+	`amount` integer NOT NULL,
+	`fup_before` integer NOT NULL,
+	`stated_before` text,
+	`stamp` text NOT NULL,
+	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `marked_payments_policy` ON `marked_payments` (`policy_id`);--> statement-breakpoint
+CREATE TABLE `message_templates` (
+	`kind` text NOT NULL,
+	`language` text NOT NULL,
+	`body` text NOT NULL,
+	PRIMARY KEY(`kind`, `language`)
+);
+--> statement-breakpoint
+CREATE TABLE `quote_shares` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`policy_id` text NOT NULL,
+	`channel` text NOT NULL,
+	`shared_at` integer NOT NULL,
+	`fup` integer NOT NULL,
+	`amount` integer,
+	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `quote_shares_policy` ON `quote_shares` (`policy_id`);--> statement-breakpoint
 CREATE TABLE `policies` (
 	`policy_no` integer PRIMARY KEY NOT NULL,
 	`search_text` text NOT NULL,
