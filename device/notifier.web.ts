@@ -1,7 +1,21 @@
 import type { Notifier, PermissionState } from '@/types/notifier-types';
+import { AgentError } from '@/utils/errors';
+import { onClockTick } from './clock';
 
-const LONGEST_TIMER_MS = 2 ** 31 - 1;
-const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const waiting = new Map<string, { date: Date; title: string; body: string }>();
+const tapListeners = new Set<() => void>();
+
+// One tag for all, so that after days of sleep only the latest stays on screen.
+onClockTick(() =>
+  waiting.forEach(({ date, title, body }, id) => {
+    if (date.getTime() > Date.now()) return;
+    waiting.delete(id);
+    new Notification(title, { body, tag: 'daily-alert' }).onclick = () => {
+      window.focus();
+      tapListeners.forEach((listener) => listener());
+    };
+  })
+);
 
 const stateOf = (permission: NotificationPermission): PermissionState =>
   permission === 'default' ? 'undetermined' : permission;
@@ -9,17 +23,19 @@ const stateOf = (permission: NotificationPermission): PermissionState =>
 /** A browser can only notify while the app's tab is open. */
 export const notifier: Notifier = {
   async schedule(id, date, title, body) {
-    await notifier.cancel(id);
-    const wait = date.getTime() - Date.now();
-    if ((await notifier.permissionState()) !== 'granted' || wait > LONGEST_TIMER_MS) return;
-    timers.set(
-      id,
-      setTimeout(() => new Notification(title, { body, tag: id }), wait)
-    );
+    if ((await notifier.permissionState()) === 'granted') waiting.set(id, { date, title, body });
   },
-  cancel: async (id) => clearTimeout(timers.get(id)),
+  cancel: async (id) => void waiting.delete(id),
+  cancelAll: async () => waiting.clear(),
   permissionState: async () =>
     'Notification' in window ? stateOf(Notification.permission) : 'denied',
   requestPermission: async () =>
     'Notification' in window ? stateOf(await Notification.requestPermission()) : 'denied',
+  async openSettings() {
+    throw new AgentError('Allow notifications in the browser’s settings for this site.');
+  },
+  onTap(listener) {
+    tapListeners.add(listener);
+    return () => void tapListeners.delete(listener);
+  },
 };

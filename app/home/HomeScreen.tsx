@@ -1,9 +1,61 @@
-import { BlankState, Page } from '@/components/kit';
+import { useNavigation } from '@react-navigation/native';
+import { AdSlot } from '@/components/home/AdSlot';
+import { HomeTiles } from '@/components/home/HomeTiles';
+import { HeroAmount, Loaded, MenuGroup, MenuRow, Page } from '@/components/kit';
+import { EmptyBook } from '@/components/policies/EmptyBook';
+import { SampleBanner } from '@/components/policies/SampleBanner';
+import { useBookQuery } from '@/hooks/useBookQuery';
+import { loadHome } from '@/services/home-service';
+import { useProfile, useToday } from '@/stores/book-store';
+import { addDays } from '@/utils/days';
+import { formatDay, formatMoment, formatMoney, formatPolicies } from '@/utils/format';
 
 export function HomeScreen() {
+  const navigation = useNavigation();
+  const { name, leadDays, lastSyncAt } = useProfile();
+  const today = useToday();
+  const home = useBookQuery(loadHome, today, leadDays);
   return (
-    <Page title="Home">
-      <BlankState icon="construct-outline" title="Not built yet" />
+    <Page
+      title="Home"
+      subtitle={`${name} · ${formatDay(today)}`}
+      hero={
+        home.data?.policies !== 0 && (
+          <HeroAmount
+            label={`To collect by ${formatDay(addDays(today, leadDays))}`}
+            value={home.data ? formatMoney(home.data.due.premium) : '—'}
+          />
+        )
+      }
+      footer={<AdSlot />}>
+      <Loaded query={home}>
+        {(figures) =>
+          figures.policies === 0 ? (
+            <EmptyBook />
+          ) : (
+            <>
+              {figures.samples > 0 && <SampleBanner />}
+              <HomeTiles figures={figures} />
+              <MenuGroup>
+                <MenuRow
+                  icon="sync-outline"
+                  label="Sync your book"
+                  hint={
+                    lastSyncAt === null ? 'Not synced yet' : `Synced ${formatMoment(lastSyncAt)}`
+                  }
+                  onPress={() => navigation.navigate('Import')}
+                />
+                <MenuRow
+                  icon="swap-vertical-outline"
+                  label="Changed since last sync"
+                  hint={`${formatPolicies(figures.changed)} new or paid`}
+                  onPress={() => navigation.navigate('Changes')}
+                />
+              </MenuGroup>
+            </>
+          )
+        }
+      </Loaded>
     </Page>
   );
 }

@@ -1,0 +1,3 @@
+import { notifier } from '@/device/notifier';
+
+export const cancelAlerts = () => notifier.cancelAll();

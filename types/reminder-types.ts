@@ -1,0 +1,30 @@
+import type { Day, Policy } from './policy-types';
+
+export const REMINDER_KINDS = ['Due', 'Maturity', 'Birthday'] as const;
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+/** Overdue also holds the maturities that have passed. */
+export type Bucket = 'Upcoming' | 'Today' | 'Overdue';
+
+/** Unconfirmed: the composer was opened, and nobody has said yet whether the message went. */
+export const SMS_STATES = ['Queued', 'Unconfirmed', 'Sent', 'Failed'] as const;
+export type SmsState = (typeof SMS_STATES)[number];
+
+export interface Reminder {
+  policy: Policy;
+  kind: ReminderKind;
+  eventDate: Day;
+  /** Null until the daily job has queued a message. */
+  sms: { state: SmsState; tries: number; openedAt: number | null } | null;
+}
+
+/** What one day's alert reports. */
+export interface DayCounts {
+  day: Day;
+  dues: number;
+  duesToday: number;
+  overdue: number;
+  /** From that day to the end of the lead days. */
+  maturities: number;
+  birthdays: number;
+}
