@@ -1,4 +1,4 @@
-import type { Day, Policy } from './policy-types';
+import type { Day, Paise, Policy } from './policy-types';
 
 export const REMINDER_KINDS = ['Due', 'Maturity', 'Birthday'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
@@ -10,10 +10,19 @@ export type Bucket = 'Upcoming' | 'Today' | 'Overdue';
 export const SMS_STATES = ['Queued', 'Unconfirmed', 'Sent', 'Failed'] as const;
 export type SmsState = (typeof SMS_STATES)[number];
 
+/** Names one automatic SMS. */
+export interface SmsKey {
+  policyId: string;
+  kind: ReminderKind;
+  eventDate: Day;
+}
+
 export interface Reminder {
   policy: Policy;
   kind: ReminderKind;
   eventDate: Day;
+  /** The amount due, on a Due reminder. */
+  amount: Paise | null;
   /** Null until the daily job has queued a message. */
   sms: { state: SmsState; tries: number; openedAt: number | null } | null;
 }

@@ -1,6 +1,7 @@
+import { listLapsed } from '@/services/lapsed-service';
 import type { Day } from '@/types/policy-types';
 
-/** Not built yet. */
-export async function inspectLapsed(_today: Day) {
-  return undefined;
+export async function inspectLapsed(today: Day) {
+  const { count, lostCommission } = await listLapsed(today);
+  return { count, lostCommission };
 }
