@@ -103,6 +103,17 @@ CREATE TABLE `policies` (
 CREATE UNIQUE INDEX `policies_id_unique` ON `policies` (`id`);--> statement-breakpoint
 CREATE INDEX `policies_name` ON `policies` (`name_key`);--> statement-breakpoint
 CREATE INDEX `policies_fup` ON `policies` (`fup`);--> statement-breakpoint
+CREATE TABLE `sms_messages` (
+	`policy_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`event_date` integer NOT NULL,
+	`state` text DEFAULT 'Queued' NOT NULL,
+	`tries` integer DEFAULT 0 NOT NULL,
+	`opened_at` integer,
+	PRIMARY KEY(`policy_id`, `kind`, `event_date`),
+	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `file_layouts` (
 	`layout` text PRIMARY KEY NOT NULL,
 	`choices` text NOT NULL
