@@ -1,4 +1,6 @@
+import type { MessageContext } from './message-types';
 import type { Day, Paise, Policy } from './policy-types';
+import type { AgentProfile, Language } from './profile-types';
 
 /** Where a premium stands against its date and its days of grace. */
 export const DUE_STAGES = ['Upcoming', 'Today', 'InGrace', 'PastGrace'] as const;
@@ -33,6 +35,21 @@ export interface DueRow {
   due: Due;
   /** When a quote for this FUP was last shared, in milliseconds since 1970. */
   sharedAt: number | null;
+}
+
+/** All that a quote is made from, read from the book at one moment. */
+export interface Quote extends MessageContext {
+  profile: AgentProfile;
+  policy: Policy;
+  /** The other due policies with the same phone number, as many as fit in one quote. */
+  family: Policy[];
+  /** How many more of them there are. */
+  familyLeftOut: number;
+}
+
+export interface QuoteChoice {
+  language: Language;
+  familyIds: string[];
 }
 
 /** How far "Send one by one" has come. */

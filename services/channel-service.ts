@@ -1,0 +1,27 @@
+import { openLink } from '@/device/links';
+import { smsSender } from '@/device/sms-sender';
+import { copyText, shareText } from '@/device/text-sharing';
+import { openWhatsApp } from '@/device/whatsapp';
+import type { Outgoing, TextChannel } from '@/types/message-types';
+import { AgentError } from '@/utils/errors';
+
+export const needsPhone = (channel: TextChannel) => channel === 'WhatsApp' || channel === 'SMS';
+
+function mailLink({ email, subject, text }: Outgoing) {
+  const to = encodeURIComponent(email ?? '').replace('%40', '@');
+  const body = encodeURIComponent(text.replace(/\r?\n/g, '\r\n'));
+  return `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${body}`;
+}
+
+/** Hands a message to another app. False when the agent is known to have backed out. */
+export async function handOver(channel: TextChannel, message: Outgoing): Promise<boolean> {
+  const { text, sms, subject, phone } = message;
+  if (text.trim() === '') throw new AgentError('The message is empty.');
+  if (needsPhone(channel) && !phone) throw new AgentError('This policy has no phone number.');
+  if (channel === 'SMS') return (await smsSender.send(phone!, sms)) !== 'Cancelled';
+  if (channel === 'Other') return shareText(text, subject);
+  if (channel === 'WhatsApp') await openWhatsApp(phone!, text);
+  else if (channel === 'Email') await openLink(mailLink(message), 'No email app could be opened.');
+  else await copyText(text);
+  return true;
+}

@@ -1,0 +1,82 @@
+import { and, desc, eq, ne } from 'drizzle-orm';
+import { changeBook, readBook } from '@/db/connection';
+import { isDueSql } from '@/db/policy-sql';
+import { editPolicy, readPolicy } from '@/db/policy-table';
+import { readProfile } from '@/db/profile-table';
+import { quoteShares } from '@/db/schema/dues';
+import { policies } from '@/db/schema/policies';
+import { readPhone } from '@/rules/cells/contact';
+import { Problem } from '@/rules/cells/problem';
+import { dueOf, takesPremiums } from '@/rules/dues';
+import { wordQuote, type WordedQuote } from '@/rules/quote';
+import type { Quote, QuoteChoice } from '@/types/due-types';
+import type { Channel } from '@/types/message-types';
+import type { Day } from '@/types/policy-types';
+import { addDays } from '@/utils/days';
+import { AgentError } from '@/utils/errors';
+import { readPolicyPage } from './policy-list-service';
+import { readTemplates } from './template-service';
+
+/** Eight policies in all keep the PDF to one page. */
+const MOST_FAMILY = 7;
+const SHARES_SHOWN = 20;
+
+/** Null once the policy has been deleted. */
+export const loadDueQuote = (policyId: string, today: Day) =>
+  readBook(async (db): Promise<Quote | null> => {
+    const policy = await readPolicy(db, policyId, today);
+    if (!policy) return null;
+    const [profile, templates] = [await readProfile(db), await readTemplates(db)];
+    const alone = { policy, profile, templates, today, family: [], familyLeftOut: 0 };
+    if (policy.phone === null || policy.status !== 'InForce') return alone;
+    const isFamily = and(
+      isDueSql(today, addDays(today, profile.leadDays)),
+      eq(policies.phone, policy.phone),
+      ne(policies.id, policyId)
+    );
+    const family = await readPolicyPage(db, isFamily, 'fup', today, 0, MOST_FAMILY);
+    const familyLeftOut =
+      family.length < MOST_FAMILY ? 0 : (await db.$count(policies, isFamily)) - MOST_FAMILY;
+    return { ...alone, family, familyLeftOut };
+  });
+
+/** Throws unless the book, read again now, still gives the words and the address on screen. */
+export async function confirmQuote(shown: WordedQuote, choice: QuoteChoice, today: Day) {
+  const quote = await loadDueQuote(shown.policies[0]!.id, today);
+  const gist = ({ message, total }: WordedQuote) => JSON.stringify([message, total]);
+  if (!quote || !takesPremiums(quote.policy) || gist(wordQuote(quote, choice)) !== gist(shown)) {
+    throw new AgentError('This policy has just changed. Check the quote, then send it again.');
+  }
+}
+
+export const recordShare = ({ policies: shared, total, today }: WordedQuote, channel: Channel) =>
+  changeBook((db) =>
+    db.insert(quoteShares).values(
+      shared.map((policy) => ({
+        policyId: policy.id,
+        channel,
+        sharedAt: Date.now(),
+        fup: policy.fup!,
+        amount: total === null ? null : dueOf(policy, today).total,
+      }))
+    )
+  );
+
+/** A policy's latest shares, newest first. */
+export const listShares = (policyId: string) =>
+  readBook((db) =>
+    db
+      .select()
+      .from(quoteShares)
+      .where(eq(quoteShares.policyId, policyId))
+      .orderBy(desc(quoteShares.sharedAt), desc(quoteShares.id))
+      .limit(SHARES_SHOWN)
+  );
+
+export async function savePhone(policyId: string, typed: string) {
+  const phone = readPhone(typed);
+  if (phone instanceof Problem) {
+    throw new AgentError('Enter a ten-digit mobile number, or + and a country code for abroad.');
+  }
+  await changeBook((db) => editPolicy(db, policyId, { phone }));
+}
