@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { Listen } from '@/types/speech-types';
@@ -23,9 +24,8 @@ async function onDeviceLanguage(recogniser: Recogniser) {
 }
 
 export const listen: Listen = async (onHeard, signal) => {
-  // Expo Go lacks the module, and importing it there throws.
-  const library = await import('expo-speech-recognition').catch(() => undefined);
-  const recogniser = library?.ExpoSpeechRecognitionModule;
+  // Expo Go lacks the native module, and importing the library there would throw.
+  const recogniser = requireOptionalNativeModule<Recogniser>('ExpoSpeechRecognition');
   const lang = recogniser && (await onDeviceLanguage(recogniser));
   if (!recogniser || !lang) throw noOnDeviceSpeech();
   if (!(await recogniser.requestMicrophonePermissionsAsync()).granted)

@@ -3,6 +3,8 @@ import { Problem } from './problem';
 
 const UNTIDY = /[^!-~ ]|^[ '=]| $| {2}/;
 const INVISIBLE = /[\0-\x08\x0b-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+/** Every Indian script keeps its ten digits at the same place in its block of 128 characters. */
+const INDIAN_DIGIT = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
 const NO_VALUE = /^(?:-+|[–—]|#?n\.?\/?a\.?|null|nil|none|nan|not available|0+[-/.]0+[-/.]0+)$/i;
 
 /** Takes off stray spaces, invisible marks and the wrappers that spreadsheets put around text. */
@@ -12,7 +14,9 @@ export function tidyCell(cell: string): string {
     .replace(INVISIBLE, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim();
-  return unguardCell(spaced.replace(/^="(.*)"$/, '$1').replace(/^'(?=\d)/, ''));
+  const text = unguardCell(spaced.replace(/^="(.*)"$/, '$1').replace(/^'(?=\d)/, ''));
+  const inLatin = text.replace(INDIAN_DIGIT, (digit) => String((digit.charCodeAt(0) % 128) - 0x66));
+  return /^[ -@₹]*$/.test(inLatin) ? inLatin : text;
 }
 
 /** Whether a tidy cell is blank, or holds one of the ways in which people write "nothing". */

@@ -1,5 +1,5 @@
 import { inspectPolicies } from '@/scripts/inspect/policies';
-import { casesOf, freshBook, importFile } from './support/book';
+import { casesOf, freshBook, importFile } from '../support/book';
 
 test.each(casesOf('books', 'list:'))(
   '$name',

@@ -1,0 +1,211 @@
+import fc from 'fast-check';
+import { commitImport } from '@/services/import/commit-service';
+import { planImport } from '@/services/import/plan-service';
+import { previewUndo, undoLastSync } from '@/services/import/undo-service';
+import { saveNotes } from '@/services/policy-service';
+import { loadProfile } from '@/services/profile-service';
+import { addSampleBook } from '@/services/sample-service';
+import { Cancelled, explain } from '@/utils/errors';
+import { allPolicies, csvOf, dump, fileOf, freshBook, importFile, TODAY } from '../support/book';
+
+let book;
+beforeEach(async () => {
+  book = await freshBook();
+});
+
+async function sync(before, after, takesOlderFup) {
+  await importFile(csvOf([before]));
+  const { accepted, rejected } = await importFile(csvOf([after]), TODAY, takesOlderFup);
+  const outcome =
+    rejected.length > 0
+      ? 'rejected'
+      : Object.keys(accepted).find((key) => accepted[key].length > 0);
+  return { outcome, ...(await allPolicies())[0] };
+}
+
+test.each([
+  [
+    'a payment clears a stated Lapsed',
+    { Status: 'Lapsed' },
+    { FUP: '10/03/2028' },
+    { outcome: 'paid', status: 'InForce' },
+  ],
+  [
+    'unless the row states it again',
+    { Status: 'Lapsed' },
+    { FUP: '10/03/2028', Status: 'Lapsed' },
+    { status: 'Lapsed' },
+  ],
+  [
+    'a blank status leaves a stated one',
+    { Status: 'Lapsed' },
+    {},
+    { outcome: 'unchanged', status: 'Lapsed' },
+  ],
+  [
+    'the last payment counts as paid',
+    { PPT: '8' },
+    { FUP: '99/9999' },
+    { outcome: 'paid', fup: null, ppt: 8 },
+  ],
+  [
+    'an old file keeps FUP and status but brings its phone',
+    {},
+    { FUP: '10/03/2026', Status: 'Lapsed', Phone: '9000000001' },
+    { outcome: 'olderFup', fup: 20270310, status: 'InForce', phone: '+919000000001' },
+  ],
+  [
+    'an old file does not reopen a paid policy',
+    { FUP: '99/9999' },
+    {},
+    { outcome: 'olderFup', fup: null },
+  ],
+  ['a longer PPT does', { PPT: '7' }, { PPT: '15' }, { outcome: 'edited', fup: 20270310 }],
+  [
+    'a month agrees with the stored day in it',
+    { FUP: '09/03/2027' },
+    { FUP: '03/2027' },
+    { outcome: 'unchanged' },
+  ],
+  [
+    'a new term moves the PPT and maturity that followed it',
+    {},
+    { Term: '25' },
+    { ppt: 25, maturityDate: 20450310 },
+  ],
+  [
+    'a new mode needs its premium',
+    {},
+    { Mode: 'MLY', Premium: '' },
+    { outcome: 'rejected', mode: 'YLY' },
+  ],
+  [
+    'an unusable phone leaves the stored one',
+    { Phone: '9000000001' },
+    { Phone: '9.19E+11' },
+    { outcome: 'unchanged', phone: '+919000000001' },
+  ],
+])('%s', async (_, before, after, wanted) =>
+  expect(await sync(before, after)).toMatchObject(wanted)
+);
+
+test('the switch takes the file’s older FUP', async () => {
+  expect(await sync({}, { FUP: '10/03/2026' }, true)).toMatchObject({
+    fup: 20260310,
+    status: 'Lapsed',
+  });
+});
+
+test('a sync keeps a policy’s id and notes', async () => {
+  await importFile(csvOf([{}]));
+  const [{ id }] = await allPolicies();
+  await saveNotes(id, 'Call after six');
+  await importFile(csvOf([{ Premium: '1' }]));
+  expect(await allPolicies()).toMatchObject([
+    { id, notes: 'Call after six', installmentPremium: 100 },
+  ]);
+});
+
+test('the first real import removes the samples, even one with the same number', async () => {
+  await addSampleBook(TODAY);
+  await importFile(csvOf([{ 'Policy No': '000000001' }]));
+  expect(await allPolicies()).toMatchObject([
+    { holderName: 'Client 01', isSample: false, changeFlag: 'New', dob: null },
+  ]);
+});
+
+describe('an import that does not finish leaves the book exactly as it was', () => {
+  let plan, before;
+  beforeEach(async () => {
+    await importFile(csvOf([{}, {}]));
+    before = dump(book);
+    plan = await planImport(
+      fileOf(csvOf(Array.from({ length: 6000 }, () => ({ FUP: '10/03/2028' })))),
+      TODAY
+    );
+  });
+
+  test('when it is only read', () => expect(dump(book)).toEqual(before));
+
+  test('when it is cancelled after some rows are written', async () => {
+    const stopper = new AbortController();
+    book.database.function('stop', () => stopper.abort() ?? 1);
+    book.database.exec(
+      'create temp trigger stop after insert on policies when new.policy_no = 200003000 begin select stop(); end'
+    );
+    await expect(commitImport(plan, false, { signal: stopper.signal })).rejects.toThrow(Cancelled);
+    expect(dump(book)).toEqual(before);
+  });
+
+  test('when the disk fills, and it goes through once there is room', async () => {
+    book.database.pragma('max_page_count = 250');
+    expect(await commitImport(plan).catch(explain)).toMatch(
+      /storage may be full.*Nothing was changed/
+    );
+    expect(dump(book)).toEqual(before);
+    book.database.pragma('max_page_count = 100000');
+    await commitImport(plan);
+    expect(await allPolicies()).toHaveLength(6000);
+  });
+
+  test('when the book changed after the file was read', async () => {
+    await commitImport(plan);
+    const saved = dump(book);
+    await expect(commitImport(plan)).rejects.toThrow(/has changed since/);
+    expect(dump(book)).toEqual(saved);
+  });
+});
+
+describe('undo', () => {
+  const state = async () => ({
+    policies: (await allPolicies()).map(({ updatedAt, ...policy }) => policy),
+    lastSyncAt: (await loadProfile()).lastSyncAt,
+  });
+
+  test('puts back the book, its flags and its sync time', () => {
+    const rows = fc.array(
+      fc.record({
+        FUP: fc.constantFrom('03/2026', '03/2027', '99/9999'),
+        Phone: fc.constantFrom('', '9000000001'),
+        Status: fc.constantFrom('', 'Lapsed'),
+      }),
+      { minLength: 1, maxLength: 5 }
+    );
+    return fc.assert(
+      fc.asyncProperty(
+        rows,
+        rows,
+        rows,
+        fc.boolean(),
+        async (first, second, third, takesOlderFup) => {
+          await freshBook();
+          await importFile(csvOf(first));
+          await importFile(csvOf(second));
+          const before = await state();
+          await importFile(csvOf(third), TODAY, takesOlderFup);
+          await undoLastSync();
+          expect(await state()).toEqual(before);
+        }
+      ),
+      { numRuns: 60 }
+    );
+  });
+
+  test('first names the policies that were worked on since, and works once', async () => {
+    await importFile(csvOf([{}, {}]));
+    await importFile(csvOf([{}, { Premium: '1' }, {}, {}]));
+    for (const { id } of (await allPolicies()).slice(0, 3)) await saveNotes(id, 'Mine');
+    expect(await previewUndo(TODAY)).toMatchObject({
+      added: 2,
+      changed: 1,
+      atRisk: 2,
+      firstAtRisk: [{ holderName: 'Client 02' }, { holderName: 'Client 03' }],
+    });
+    await undoLastSync();
+    expect(await allPolicies()).toMatchObject([
+      { notes: 'Mine' },
+      { notes: 'Mine', installmentPremium: 900000 },
+    ]);
+    await expect(undoLastSync()).rejects.toThrow(/no sync to undo/);
+  });
+});
