@@ -37,12 +37,25 @@ function enqueue<Result>(work: (open: NonNullable<typeof connection>) => Promise
 export const readBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
   enqueue(({ db }) => work(db));
 
-/** Writes all or nothing, then tells the screens. The same care applies as for `readBook`. */
-export async function changeBook<Result>(work: (db: Db) => PromiseLike<Result>) {
-  const result = await enqueue(({ driver, db }) => inTransaction(driver, async () => work(db)));
+function announce<Result>(result: Result) {
   listeners.forEach((listener) => listener());
   return result;
 }
+
+/** Writes all or nothing, then tells the screens. The same care applies as for `readBook`. */
+export const changeBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
+  enqueue(({ driver, db }) => inTransaction(driver, async () => work(db))).then(announce);
+
+/** A `changeBook` that may drop and create tables: foreign keys are off, as in a migration. */
+export const rebuildBook = (work: (db: Db, exec: SqlDriver['exec']) => Promise<void>) =>
+  enqueue(async ({ driver, db }) => {
+    await driver.exec('PRAGMA foreign_keys = OFF');
+    try {
+      await inTransaction(driver, () => work(db, driver.exec));
+    } finally {
+      await driver.exec('PRAGMA foreign_keys = ON');
+    }
+  }).then(announce);
 
 export function onBookChange(listener: () => void) {
   listeners.add(listener);

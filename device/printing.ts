@@ -1,16 +1,26 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync, type PrintOptions } from 'expo-print';
+import { Cancelled } from '@/utils/errors';
 import { shareFile } from './file-sharing';
 
 // iOS ignores the document's @page rule and takes its margins from here.
 const A4 = { width: 595, height: 842, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
 
-export const printDocument = (html: string) => printAsync({ html, ...A4 });
+/** iOS reports a closed print window as a failure. */
+export const print = (options: PrintOptions) =>
+  printAsync(options).catch((error) => {
+    throw error?.code === 'ERR_PRINT_INCOMPLETE' ? new Cancelled() : error;
+  });
 
-/** Hands an A4 PDF to the share sheet. In a browser it opens the print dialog. */
-export async function sharePdf(name: string, html: string) {
+export const printDocument = (html: string) => print({ html, ...A4 });
+
+export async function makePdf(html: string): Promise<Uint8Array> {
   const made = new File((await printToFileAsync({ html, ...A4 })).uri);
   const bytes = await made.bytes();
   made.delete();
-  await shareFile(`${name}.pdf`, bytes, 'application/pdf');
+  return bytes;
 }
+
+/** Hands an A4 PDF to the share sheet. In a browser it opens the print dialog. */
+export const sharePdf = async (name: string, html: string) =>
+  shareFile(`${name}.pdf`, await makePdf(html), 'application/pdf');

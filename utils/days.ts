@@ -49,3 +49,7 @@ export const daysBetween = (from: Day, to: Day) =>
 
 export const toIsoDay = (day: Day) => String(day).replace(/(\d\d)(\d\d)$/, '-$1-$2');
 export const fromIsoDay = (text: string): Day => Number(text.replaceAll('-', ''));
+
+/** Counted in UTC, because some time zones have skipped a whole day. */
+export const fromSpreadsheetSerial = (serial: number): Day =>
+  fromIsoDay(new Date(Date.UTC(1899, 11, 30 + serial)).toISOString().slice(0, 10));

@@ -22,9 +22,10 @@ class App {
   role = (role, name) => this.front.getByRole(role, { name, exact: typeof name === 'string' });
   button = (name) => this.role('button', name);
   field = (name) => this.role('textbox', name);
-  text = (text) =>
-    this.front.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
-  id = (testId) => this.front.getByTestId(testId).filter({ visible: true });
+  shown = (locator) =>
+    locator.filter({ visible: true }).and(this.page.locator(':not([aria-hidden=true] *)'));
+  text = (text) => this.shown(this.front.getByText(text, { exact: typeof text === 'string' }));
+  id = (testId) => this.shown(this.front.getByTestId(testId));
   tap = (name) => this.button(name).click();
   openTab = (name) => this.role('tab', name).click();
   search = (text) => this.role('searchbox').fill(text);

@@ -1,5 +1,5 @@
 import type { Day } from '@/types/policy-types';
-import { addDays, daysIn, makeDay, makeMonth } from '@/utils/days';
+import { daysIn, fromSpreadsheetSerial, makeDay, makeMonth } from '@/utils/days';
 import { MONTH_NAMES } from '@/utils/format';
 import { Problem } from './problem';
 
@@ -20,7 +20,6 @@ const INDIAN_MIDNIGHT = new Problem(
   'is midnight in India written in UTC, so it could mean either of two days'
 );
 
-const SPREADSHEET_DAY_ZERO = 1899_12_30;
 const TIME =
   /(?:T|,? )\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:Z|IST|UTC|GMT|[+-]\d\d:?\d\d)?$/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
@@ -68,8 +67,7 @@ export function readWrittenDate(cell: string): WrittenDate | Problem {
   if (/18:30:00(?:\.0+)?(?:Z|\+00:?00)$/i.test(cell)) return INDIAN_MIDNIGHT;
 
   let text = cell.replace(TIME, '').replace(WEEKDAY, '').replace(/[–—]/g, '-');
-  if (/^\d{5}(?:[.,]\d+)?$/.test(text))
-    text = String(addDays(SPREADSHEET_DAY_ZERO, parseInt(text, 10)));
+  if (/^\d{5}(?:[.,]\d+)?$/.test(text)) text = String(fromSpreadsheetSerial(parseInt(text, 10)));
   // Eight digits read only one way: 19 and 20 begin a year, and neither is a month.
   digits =
     /^(\d\d)(\d\d)((?:19|20)\d\d)$/.exec(text) ??

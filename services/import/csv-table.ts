@@ -8,7 +8,7 @@ import { AgentError } from '@/utils/errors';
 import { formatCount } from '@/utils/format';
 import type { Pace } from '@/utils/pacing';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+export const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 256 * 1024;
 const HEADING_SEARCH = { rows: 200, length: 64 * 1024 };
 
