@@ -1,4 +1,4 @@
-import { and, eq, gte, max, sql } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 import { readTuples, valueList } from '@/db/bulk';
 import { readBook, type Db } from '@/db/connection';
 import { isDueSql, searchSql } from '@/db/policy-sql';
@@ -6,7 +6,7 @@ import { readPolicies, readRateCard } from '@/db/policy-table';
 import { quoteShares } from '@/db/schema/dues';
 import { policies } from '@/db/schema/policies';
 import { amountDue, dueOf, stageReader, type Owed } from '@/rules/dues';
-import type { DueRow, DueSegment, DueStage, DueTotals, DueView, Round } from '@/types/due-types';
+import type { DueRow, DueSegment, DueStage, DueTotals, DueView } from '@/types/due-types';
 import type { Day, Mode, Paise } from '@/types/policy-types';
 import type { Listing } from '@/types/query-types';
 import { addDays } from '@/utils/days';
@@ -67,7 +67,11 @@ function totalsOf(entries: DueEntry[]): DueTotals {
 export const loadDueTotals = async (today: Day, leadDays: number): Promise<DueTotals> =>
   totalsOf(await readBook((db) => readEntries(db, '', today, leadDays)));
 
-const sharesWithPolicies = eq(policies.id, quoteShares.policyId);
+/** Joins a policy to the shares of the premium now due, leaving out those of earlier premiums. */
+export const isShareOfFup = and(
+  eq(quoteShares.policyId, policies.id),
+  eq(quoteShares.fup, policies.fup)
+);
 
 async function readRows(db: Db, entries: DueEntry[], today: Day): Promise<DueRow[]> {
   const numbers = entries.map(({ number }) => number);
@@ -76,7 +80,7 @@ async function readRows(db: Db, entries: DueEntry[], today: Day): Promise<DueRow
     db
       .select({ id: policies.id, at: max(quoteShares.sharedAt) })
       .from(policies)
-      .innerJoin(quoteShares, and(sharesWithPolicies, eq(quoteShares.fup, policies.fup)))
+      .innerJoin(quoteShares, isShareOfFup)
       .where(sql`${policies.policyNo} in ${valueList(numbers)}`)
       .groupBy(policies.id),
   ]);
@@ -103,35 +107,4 @@ export const listDues = (view: DueView, today: Day, leadDays: number) =>
         readBook((later) => readRows(later, entries.slice(offset, offset + limit), today)),
     };
     return { view, totals, counts, listing };
-  });
-
-const placeOf = ({ fup, number }: DueEntry) => `${fup} ${String(number).padStart(9, '0')}`;
-
-/** The policy that "Send one by one" has come to, or null for `stop` at the end of the list. */
-export const loadRoundStop = (segment: DueSegment, round: Round, today: Day, leadDays: number) =>
-  readBook(async (db) => {
-    const { entries } = await readDueView(db, { search: round.search, segment }, today, leadDays);
-    const sharedRows = await db
-      .select({ policyNo: policies.policyNo })
-      .from(quoteShares)
-      .innerJoin(policies, sharesWithPolicies)
-      .where(gte(quoteShares.sharedAt, round.startedAt));
-    const shared = new Set(sharedRows.map(({ policyNo }) => Number(policyNo)));
-    const found = entries.findIndex((entry) =>
-      round.isPast
-        ? placeOf(entry) > round.place && !shared.has(entry.number)
-        : placeOf(entry) >= round.place
-    );
-    const index = found < 0 ? entries.length : found;
-    const [entry, previous] = [entries[index], entries[index - 1]];
-    const [policy] = entry ? await readPolicies(db, [entry.number], today) : [];
-    return {
-      count: entries.length,
-      shared: entries.filter(({ number }) => shared.has(number)).length,
-      previousPlace: previous ? placeOf(previous) : null,
-      stop:
-        entry && policy
-          ? { policyId: policy.id, place: placeOf(entry), position: index + 1 }
-          : null,
-    };
   });

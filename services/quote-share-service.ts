@@ -1,5 +1,5 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
-import { changeBook, readBook } from '@/db/connection';
+import { changeBook, readBook, type Db } from '@/db/connection';
 import { isDueSql } from '@/db/policy-sql';
 import { editPolicy, readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
@@ -11,7 +11,7 @@ import { dueOf, takesPremiums } from '@/rules/dues';
 import { wordQuote, type WordedQuote } from '@/rules/quote';
 import type { Quote, QuoteChoice } from '@/types/due-types';
 import type { Channel } from '@/types/message-types';
-import type { Day } from '@/types/policy-types';
+import type { Day, Policy } from '@/types/policy-types';
 import { addDays } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
 import { readPolicyPage } from './policy-list-service';
@@ -21,23 +21,26 @@ import { readTemplates } from './template-service';
 const MOST_FAMILY = 7;
 const SHARES_SHOWN = 20;
 
+export async function readDueQuote(db: Db, policy: Policy, today: Day): Promise<Quote> {
+  const [profile, templates] = [await readProfile(db), await readTemplates(db)];
+  const alone = { policy, profile, templates, today, family: [], familyLeftOut: 0 };
+  if (policy.phone === null || policy.status !== 'InForce') return alone;
+  const isFamily = and(
+    eq(policies.phone, policy.phone),
+    ne(policies.id, policy.id),
+    isDueSql(today, addDays(today, profile.leadDays))
+  );
+  const family = await readPolicyPage(db, isFamily, 'fup', today, 0, MOST_FAMILY);
+  const familyLeftOut =
+    family.length < MOST_FAMILY ? 0 : (await db.$count(policies, isFamily)) - MOST_FAMILY;
+  return { ...alone, family, familyLeftOut };
+}
+
 /** Null once the policy has been deleted. */
 export const loadDueQuote = (policyId: string, today: Day) =>
-  readBook(async (db): Promise<Quote | null> => {
+  readBook(async (db) => {
     const policy = await readPolicy(db, policyId, today);
-    if (!policy) return null;
-    const [profile, templates] = [await readProfile(db), await readTemplates(db)];
-    const alone = { policy, profile, templates, today, family: [], familyLeftOut: 0 };
-    if (policy.phone === null || policy.status !== 'InForce') return alone;
-    const isFamily = and(
-      isDueSql(today, addDays(today, profile.leadDays)),
-      eq(policies.phone, policy.phone),
-      ne(policies.id, policyId)
-    );
-    const family = await readPolicyPage(db, isFamily, 'fup', today, 0, MOST_FAMILY);
-    const familyLeftOut =
-      family.length < MOST_FAMILY ? 0 : (await db.$count(policies, isFamily)) - MOST_FAMILY;
-    return { ...alone, family, familyLeftOut };
+    return policy ? readDueQuote(db, policy, today) : null;
   });
 
 /** Throws unless the book, read again now, still gives the words and the address on screen. */

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DueActions } from '@/components/due/DueActions';
+import { SharesPanel } from '@/components/due/SharesPanel';
 import {
   ActionButton,
   AskSheet,
@@ -75,6 +77,7 @@ export function PolicyDetailScreen({ navigation, route }: ScreenProps<'PolicyDet
         {(found) =>
           found ? (
             <>
+              <DueActions policy={found.policy} />
               <View className="flex-row gap-2">
                 <ActionButton look="outlined" icon="call-outline" label="Call" onPress={call.run} />
                 <ActionButton
@@ -88,6 +91,7 @@ export function PolicyDetailScreen({ navigation, route }: ScreenProps<'PolicyDet
               <TermsPanel policy={found.policy} />
               <HolderPanel policy={found.policy} />
               <InstallmentsPanel policy={found.policy} />
+              <SharesPanel policyId={id} />
               <NotesPanel policy={found.policy} />
               {found.others.length > 0 && (
                 <Txt role="heading" aria-level={2} kind="heading">

@@ -1,0 +1,43 @@
+import { shareFile } from '@/device/file-sharing';
+import { sharePdf } from '@/device/printing';
+import { useAction } from '@/hooks/useAction';
+import { dueListCsv, dueListReport } from '@/services/due-document-service';
+import { useToday } from '@/stores/book-store';
+import type { DueView } from '@/types/due-types';
+import { toIsoDay } from '@/utils/days';
+import { formatPolicies } from '@/utils/format';
+import { MenuRow, Notice, SlideSheet } from '../kit';
+
+interface Props {
+  view: DueView;
+  count: number;
+  onClose(): void;
+}
+
+export function DueExportSheet({ view, count, onClose }: Props) {
+  const today = useToday();
+  const name = `premium-due-${toIsoDay(today)}`;
+  const save = useAction(async (format: 'pdf' | 'csv') => {
+    if (format === 'pdf') await sharePdf(name, await dueListReport(view, today));
+    else await shareFile(`${name}.csv`, await dueListCsv(view, today), 'text/csv');
+    onClose();
+  });
+  return (
+    <SlideSheet title={`Export ${formatPolicies(count)}`} onClose={onClose}>
+      <MenuRow
+        icon="document-text-outline"
+        label="PDF to carry"
+        hint="Phones and amounts, without your commission"
+        onPress={() => save.run('pdf')}
+      />
+      <MenuRow
+        icon="grid-outline"
+        label="CSV for a spreadsheet"
+        hint="For you alone: it includes your commission"
+        onPress={() => save.run('csv')}
+      />
+      <Notice message={save.isBusy && 'Preparing the file…'} />
+      <Notice tone="bad" message={save.error} />
+    </SlideSheet>
+  );
+}

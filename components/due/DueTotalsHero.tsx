@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import type { DueSegment, DueTotals } from '@/types/due-types';
+import { SEGMENT_LABELS } from '@/utils/due-text';
+import { formatMoney, formatPolicies } from '@/utils/format';
+import { Glyph, HeroAmount, Txt } from '../kit';
+
+export function DueTotalsHero({ totals, segment }: { totals?: DueTotals; segment?: DueSegment }) {
+  const navigation = useNavigation();
+  const scope = segment && segment !== 'All' ? `${SEGMENT_LABELS[segment]}: premium` : 'Premium';
+  return (
+    <View testID="due-totals">
+      <HeroAmount
+        label={`${scope} to collect${totals ? ` on ${formatPolicies(totals.count)}` : ''}`}
+        value={totals ? formatMoney(totals.premium) : '…'}
+      />
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('CommissionRates')}
+        className="min-h-11 flex-row items-center justify-center gap-1 active:opacity-60">
+        <Txt colour="on-hero-soft" className="shrink text-center">
+          {'Commission '}
+          <Txt kind="strong" colour="on-hero" isFigure>
+            {totals ? formatMoney(totals.commission) : '…'}
+          </Txt>
+          {' at your rates'}
+        </Txt>
+        <Glyph name="chevron-forward" size={16} colour="on-hero-soft" />
+      </Pressable>
+    </View>
+  );
+}

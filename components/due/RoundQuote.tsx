@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useQuoteDraft } from '@/hooks/useQuoteDraft';
+import type { RoundStep } from '@/services/round-service';
+import type { Round } from '@/types/due-types';
+import { formatCount } from '@/utils/format';
+import { ActionButton, DiscardGuard, DiscardSheet, IconAction, Page } from '../kit';
+import { QuoteChannels } from './QuoteChannels';
+import { QuoteFields } from './QuoteFields';
+
+interface Props {
+  step: RoundStep;
+  stop: NonNullable<RoundStep['stop']>;
+  onMove(to: Pick<Round, 'place' | 'isPast'>): void;
+  onRestart(): void;
+}
+
+/** One client of "Send one by one". Sending moves on to the next. */
+export function RoundQuote({ step, stop, onMove, onRestart }: Props) {
+  const moveOn = () => onMove({ place: stop.place, isPast: true });
+  const draft = useQuoteDraft(stop.quote, moveOn);
+  const [leaving, setLeaving] = useState<{ go(): void } | null>(null);
+  const leave = (go: () => void) => () => (draft.hasUnsentEdit ? setLeaving({ go }) : go());
+  return (
+    <Page
+      title="Send one by one"
+      subtitle={`${formatCount(step.position)} of ${formatCount(step.count)} · ${formatCount(step.shared)} shared`}
+      actions={
+        step.position > 1 && (
+          <IconAction
+            icon="refresh"
+            label="Start again"
+            colour="on-hero"
+            onPress={leave(onRestart)}
+          />
+        )
+      }
+      footer={
+        <>
+          <QuoteChannels draft={draft} />
+          <View className="flex-row gap-2">
+            <ActionButton
+              className="flex-1"
+              look="plain"
+              label="Previous"
+              disabled={step.previousPlace === null}
+              onPress={leave(() => onMove({ place: step.previousPlace!, isPast: false }))}
+            />
+            <ActionButton className="flex-1" look="outlined" label="Skip" onPress={leave(moveOn)} />
+          </View>
+        </>
+      }>
+      <QuoteFields draft={draft} />
+      <DiscardGuard isDirty={draft.hasUnsentEdit} />
+      {leaving && <DiscardSheet onDiscard={leaving.go} onClose={() => setLeaving(null)} />}
+    </Page>
+  );
+}
