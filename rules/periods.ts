@@ -1,5 +1,6 @@
+import type { Preset } from '@/types/insight-types';
 import type { Day, DayRange, Month } from '@/types/policy-types';
-import { dayIn, monthOf } from '@/utils/days';
+import { addMonths, dateOf, dayIn, isMonthEnd, monthOf } from '@/utils/days';
 
 const APRIL = 3;
 
@@ -18,3 +19,58 @@ export const calendarMonth = (today: Day, shift = 0) => monthsFrom(monthOf(today
 /** This financial year (April to March), or with `shift` one before or after it. */
 export const financialYear = (today: Day, shift = 0) =>
   monthsFrom(financialYearStart(monthOf(today)) + shift * 12, 12);
+
+/** All time is whole financial years, from the one that holds the book's first DOC to this one. */
+export function presetRange(preset: Preset, today: Day, firstDoc: Day = today): DayRange {
+  const month = monthOf(today);
+  switch (preset) {
+    case 'thisYear':
+      return financialYear(today);
+    case 'lastYear':
+      return financialYear(today, -1);
+    case 'quarter':
+      return monthsFrom(month - (month % 3), 3);
+    case 'twelveMonths':
+      return monthsFrom(month - 11, 12);
+    case 'allTime':
+      return { from: financialYear(Math.min(firstDoc, today)).from, to: financialYear(today).to };
+  }
+}
+
+const LONGEST_RANGE_YEARS = 100;
+
+/** Why a range cannot be shown, in words for the agent, or null. */
+export function rangeProblem({ from, to }: DayRange): string | null {
+  if (to < from) return 'The end date is before the start date.';
+  return to >= addMonths(from, LONGEST_RANGE_YEARS * 12)
+    ? `Choose a range of at most ${LONGEST_RANGE_YEARS} years.`
+    : null;
+}
+
+/** The part of a range up to and including today, or null before it starts. */
+export const passedPart = ({ from, to }: DayRange, today: Day): DayRange | null =>
+  from > today ? null : { from, to: Math.min(to, today) };
+
+/** The same dates a year before. A range to the end of February takes in a leap day. */
+export const yearEarlier = ({ from, to }: DayRange): DayRange => ({
+  from: addMonths(from, -12),
+  to: dayIn(monthOf(to) - 12, isMonthEnd(to) ? 31 : dateOf(to)),
+});
+
+/** Cuts a range into its months, or its financial years. The first and last may be parts. */
+export function splitRange(range: DayRange, unit: 'month' | 'year') {
+  const length = unit === 'month' ? 1 : 12;
+  const first = unit === 'month' ? monthOf(range.from) : financialYearStart(monthOf(range.from));
+  return Array.from(
+    { length: Math.floor((monthOf(range.to) - first) / length) + 1 },
+    (_, index) => {
+      const month = first + index * length;
+      const { from, to } = monthsFrom(month, length);
+      return {
+        month,
+        range: { from: Math.max(from, range.from), to: Math.min(to, range.to) },
+        isPart: from < range.from || to > range.to,
+      };
+    }
+  );
+}

@@ -1,6 +1,12 @@
+import { loadInsight } from '@/services/insight/table-service';
+import { COLUMNS } from '@/types/insight-types';
 import type { Day, DayRange } from '@/types/policy-types';
+import { toIsoDay } from '@/utils/days';
 
-/** Not built yet. */
-export async function inspectMonths(_range: DayRange, _today: Day) {
-  return undefined;
+export async function inspectMonths(range: DayRange, today: Day) {
+  const { months } = await loadInsight(range, {}, today);
+  return months.map((row) => ({
+    month: toIsoDay(row.range.from).slice(0, 7),
+    ...Object.fromEntries(COLUMNS.map((column) => [column, row.figures[column]])),
+  }));
 }
