@@ -28,7 +28,8 @@ export const MEASURE_MEANINGS: Record<Measure, string> = {
   unpaidRenewals: UNPAID,
   unpaidRenewalPremium: UNPAID,
   firstYearCommission: 'On paid installments of policy year 1.',
-  withoutSumAssured: 'These count as new policies, but add nothing to sum assured until you enter it.',
+  withoutSumAssured:
+    'These count as new policies, but add nothing to sum assured until you enter it.',
 };
 
 export const RENEWAL_NOTE =

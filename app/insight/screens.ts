@@ -1,1 +1,18 @@
-export const insightScreens = {};
+import type { FigureAddress } from '@/types/insight-types';
+import { FigureScreen } from './FigureScreen';
+import { InsightScreen } from './InsightScreen';
+import { PlotterScreen } from './PlotterScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      InsightFigure: FigureAddress;
+    }
+  }
+}
+
+export const insightScreens = {
+  Insight: InsightScreen,
+  InsightFigure: FigureScreen,
+  Plotter: PlotterScreen,
+};

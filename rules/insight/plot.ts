@@ -7,7 +7,10 @@ import type { InsightTable, Measure } from '@/types/insight-types';
 export function plotSeries({ months, today }: InsightTable, measure: Measure) {
   const points = months.map(({ figures, ...row }) => ({ ...row, value: figures[measure] }));
   if (points.filter(({ value }) => value > 0).length < 2) return null;
-  return points.slice(0, points.findLastIndex(({ range, value }) => range.from <= today || value > 0) + 1);
+  return points.slice(
+    0,
+    points.findLastIndex(({ range, value }) => range.from <= today || value > 0) + 1
+  );
 }
 
 /** The smallest round step of which `sections` reach `largest`: 1, 2 or 5 times a power of ten. */

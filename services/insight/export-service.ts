@@ -30,7 +30,9 @@ export function insightAsCsv({ months, range, totals, filter }: InsightTable) {
     name,
     formatTypedDay(range.from),
     formatTypedDay(range.to),
-    ...COLUMNS.map((column) => (isMoney(column) ? formatDecimal(figures[column]) : figures[column])),
+    ...COLUMNS.map((column) =>
+      isMoney(column) ? formatDecimal(figures[column]) : figures[column]
+    ),
   ];
   const narrowing = formatFilter(filter);
   return csvFile([
@@ -46,13 +48,22 @@ const HALVES = [
   { title: 'First year, commission and unpaid renewals', columns: COLUMNS.slice(4) },
 ];
 
-const tableSections = (unit: string, rows: PeriodRow[], format: (month: Month) => string, totals: Figures) =>
+const tableSections = (
+  unit: string,
+  rows: PeriodRow[],
+  format: (month: Month) => string,
+  totals: Figures
+) =>
   HALVES.map(({ title, columns }) => {
-    const cells = (figures: Figures) => columns.map((column) => formatFigure(column, figures[column]));
+    const cells = (figures: Figures) =>
+      columns.map((column) => formatFigure(column, figures[column]));
     return {
       heading: `${title}, by ${unit.toLowerCase()}`,
       body: reportTable({
-        columns: [{ title: unit }, ...columns.map((column) => ({ title: MEASURE_LABELS[column], isFigure: true }))],
+        columns: [
+          { title: unit },
+          ...columns.map((column) => ({ title: MEASURE_LABELS[column], isFigure: true })),
+        ],
         rows: rows.map((row) => [rowName(row, format), ...cells(row.figures)]),
         totals: ['Total', ...cells(totals)],
       }),
@@ -69,12 +80,20 @@ function comparisonSection({ soFar, yearEarlier }: NonNullable<InsightTable['com
     body: reportTable({
       columns: [
         { title: 'Figure' },
-        ...[formatRange(soFar.range), formatRange(yearEarlier.range), 'Change'].map((title) => ({ title, isFigure: true })),
+        ...[formatRange(soFar.range), formatRange(yearEarlier.range), 'Change'].map((title) => ({
+          title,
+          isFigure: true,
+        })),
       ],
       rows: [
         ...COLUMNS.map((column) => {
           const [now, before] = [soFar.figures[column], yearEarlier.figures[column]];
-          return [MEASURE_LABELS[column], formatFigure(column, now), formatFigure(column, before), formatChange(now, before) ?? '—'];
+          return [
+            MEASURE_LABELS[column],
+            formatFigure(column, now),
+            formatFigure(column, before),
+            formatChange(now, before) ?? '—',
+          ];
         }),
         ['Renewal premium collected', collected(soFar.figures), collected(yearEarlier.figures), ''],
       ],
@@ -88,7 +107,10 @@ export function insightAsReport(table: InsightTable, { name, agentCode }: AgentP
     kicker: `${name} · ${agentCode}`,
     title: 'Business insight',
     subtitle: formatScope(table),
-    tiles: COLUMNS.map((column) => ({ label: MEASURE_LABELS[column], value: formatFigure(column, totals[column]) })),
+    tiles: COLUMNS.map((column) => ({
+      label: MEASURE_LABELS[column],
+      value: formatFigure(column, totals[column]),
+    })),
     sections: [
       ...(years ? tableSections('Financial year', years, formatFinancialYear, totals) : []),
       ...tableSections('Month', months, formatMonth, totals),
