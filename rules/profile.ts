@@ -20,6 +20,7 @@ export const profileFields = z.object({
   autoSms: z.boolean(),
 });
 
+const PORTAL = 'Enter a web address that starts with https://';
 const HTTPS_ADDRESS = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)*(:\d{1,5})?([/?#]\S*)?$/i;
 
 /** Everything that Settings edits. */
@@ -34,7 +35,8 @@ export const settingsFields = profileFields.extend({
     .string()
     .trim()
     .max(500, 'Use at most 500 characters.')
-    .regex(HTTPS_ADDRESS, 'Enter a web address that starts with https://')
+    .regex(HTTPS_ADDRESS, PORTAL)
+    .pipe(z.url(PORTAL))
     .transform((address) => `https${address.slice('https'.length)}`),
   enquiryNumber: z
     .string()

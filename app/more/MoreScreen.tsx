@@ -17,6 +17,7 @@ const GROUPS = [
     rows: [
       ['Import', 'sync-outline', 'Import or sync'],
       ['Changes', 'sparkles-outline', 'Changed since last sync'],
+      ['Backup', 'archive-outline', 'Backup and restore'],
     ],
   },
   {

@@ -10,6 +10,7 @@ import {
   Page,
   Txt,
 } from '@/components/kit';
+import { DataGroup } from '@/components/settings/DataGroup';
 import { SettingsFields } from '@/components/settings/SettingsFields';
 import { useAction } from '@/hooks/useAction';
 import { settingsFields, typedSettingsOf } from '@/rules/profile';
@@ -56,6 +57,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('CommissionRates')}
         />
       </MenuGroup>
+      <DataGroup />
       <Txt kind="small" colour="muted" className="text-center">
         Agent Tracker, version {Constants.expoConfig?.version}
       </Txt>

@@ -1,0 +1,8 @@
+import type { BookCounts } from '@/types/backup-types';
+
+export const COUNT_LABELS: [keyof BookCounts, string][] = [
+  ['policies', 'Policies'],
+  ['contacts', 'Linked contacts'],
+  ['notes', 'Notes'],
+  ['attachments', 'Attachments'],
+];

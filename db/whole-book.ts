@@ -1,0 +1,75 @@
+import { count, sql } from 'drizzle-orm';
+import type { BookCounts } from '@/types/backup-types';
+import type { Db } from './connection';
+import type { SqlDriver } from './driver';
+import { attachments } from './schema/book';
+import { policies } from './schema/policies';
+
+// Work on every table at once. Names come from the database itself, so a new table needs no code
+// here, and no name from a file ever reaches SQL.
+
+export interface TableShape {
+  name: string;
+  columns: string[];
+}
+
+const PART_ROWS = 1000;
+
+const namesOf = (columns: string[]) => sql.join(columns.map(sql.identifier), sql`, `);
+
+export async function readTableShapes(db: Db): Promise<TableShape[]> {
+  const rows = await db.values<[string, string]>(
+    sql`select t.name, json_group_array(c.name order by c.cid) from sqlite_master t, pragma_table_info(t.name) c where t.type = 'table' and t.name not glob 'sqlite_*' group by t.name order by t.name`
+  );
+  return rows.map(([name, columns]) => ({ name, columns: JSON.parse(columns) }));
+}
+
+export const countRows = (db: Db, { name }: TableShape) => db.$count(sql`${sql.identifier(name)}`);
+
+/** The rows after this row id, in order, as the JSON text of an array of arrays. */
+export async function readPart(db: Db, { name, columns }: TableShape, after: number) {
+  const [row] = await db.values<[string, number, number]>(
+    sql`select json_group_array(json_array(${namesOf(columns)}) order by _place), count(*), max(_place) from (select rowid as _place, * from ${sql.identifier(name)} where rowid > ${after} order by rowid limit ${PART_ROWS})`
+  );
+  const [json, rows, last] = row!;
+  return { json, rows, last };
+}
+
+export async function insertPart(db: Db, { name, columns }: TableShape, json: string) {
+  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  await db.run(
+    sql`insert into ${sql.identifier(name)} (${namesOf(columns)}) select ${values} from json_each(${json})`
+  );
+}
+
+export async function clearTable(db: Db, { name }: TableShape) {
+  await db.run(sql`delete from ${sql.identifier(name)}`);
+}
+
+/** Inside `rebuildBook`: swaps every table for the new ones that these migration steps make. */
+export async function resetTables(db: Db, exec: SqlDriver['exec'], steps: readonly string[]) {
+  for (const { name } of await readTableShapes(db)) {
+    await db.run(sql`drop table ${sql.identifier(name)}`);
+  }
+  for (const step of steps) await exec(step);
+}
+
+export const hasOrphanRows = async (db: Db) =>
+  (await db.values(sql`select 1 from pragma_foreign_key_check limit 1`)).length > 0;
+
+/** Deleted rows stay readable in free pages and in the log until both are cut off the files. */
+export async function dropFreedPages(db: Db) {
+  await db.run(sql`vacuum`);
+  await db.run(sql`pragma wal_checkpoint(truncate)`);
+}
+
+export async function readBookCounts(db: Db): Promise<BookCounts> {
+  const [counts] = await db
+    .select({
+      policies: count(),
+      contacts: count(policies.contactId),
+      notes: count(sql`nullif(${policies.notes}, '')`),
+    })
+    .from(policies);
+  return { ...counts!, attachments: await db.$count(attachments) };
+}

@@ -1,0 +1,7 @@
+/** What an agent would miss from a book, counted. */
+export interface BookCounts {
+  policies: number;
+  contacts: number;
+  notes: number;
+  attachments: number;
+}
