@@ -10,6 +10,7 @@ import {
   or,
   sql,
   type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import { searchWords } from '@/rules/search';
 import type { Day, Paise, Status } from '@/types/policy-types';
@@ -48,6 +49,9 @@ function modesSql(modes: NonNullable<PolicyFilter['modes']>) {
   return or(inArray(policies.mode, modes), modes.includes('LTD') ? paysForLess : undefined);
 }
 
+/** Reading the whole table is quicker than jumping into it from an index for many of its rows. */
+const unindexed = (column: SQLWrapper) => sql`+${column}`;
+
 const within = (value: SQL, min?: number, max?: number) =>
   and(
     min === undefined ? undefined : gte(value, min),
@@ -57,7 +61,7 @@ const within = (value: SQL, min?: number, max?: number) =>
 export const filterSql = (filter: PolicyFilter, today: Day) =>
   and(
     within(sql`${policies.doc}`, filter.docFrom, filter.docTo),
-    within(sql`${policies.fup}`, filter.fupFrom, filter.fupTo),
+    within(unindexed(policies.fup), filter.fupFrom, filter.fupTo),
     within(sql`${policies.maturityDate}`, filter.matFrom, filter.matTo),
     within(sql`${policies.sumAssured}`, filter.saMin, filter.saMax),
     within(sql`${policies.installmentPremium}`, filter.premMin, filter.premMax),
@@ -68,10 +72,10 @@ export const filterSql = (filter: PolicyFilter, today: Day) =>
   );
 
 /** Unknown values come last, and ties go by policy number. */
-export function orderSql(sort: Sort, today: Day): SQL {
+export function orderSql(sort: Sort, today: Day, isWholeBook = false): SQL {
   const orders: Record<Sort, SQL> = {
-    name: sql`${policies.nameKey}`,
-    fup: sql`${policies.fup} nulls last`,
+    name: isWholeBook ? sql`${policies.nameKey}` : unindexed(policies.nameKey),
+    fup: sql`${unindexed(policies.fup)} nulls last`,
     newest: sql`${policies.doc} desc`,
     commission: sql`${commissionSql(today)} desc`,
     premium: sql`${policies.installmentPremium} desc`,

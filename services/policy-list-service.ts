@@ -18,19 +18,18 @@ export function readPolicyPage(
   offset: number,
   limit: number
 ): Promise<Policy[]> {
-  const order = orderSql(sort, today);
   const page = db
     .select({ policyNo: policies.policyNo })
     .from(policies)
     .where(where)
-    .orderBy(order)
+    .orderBy(orderSql(sort, today, where === undefined))
     .limit(limit)
     .offset(offset);
   return db
     .select(policyColumns(today))
     .from(policies)
     .where(sql`${policies.policyNo} in ${page}`)
-    .orderBy(order);
+    .orderBy(orderSql(sort, today));
 }
 
 async function readTotals(db: Db, where: SQL | undefined) {

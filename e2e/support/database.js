@@ -1,20 +1,51 @@
 /**
- * Gives the page `window.sqlite`, a handle on the messages between the app and its SQLite worker:
- * `exec(sql)` runs statements on the app's own connection, and `onStatement` sees each one prepared.
+ * Gives the page `window.sqlite`, a handle on the app's own connection in its SQLite worker.
+ * `exec(sql)` and `query(sql, params)` send what expo-sqlite would; `onStatement(sql)` and
+ * `onExecuted(sql)` see each of the app's statements start, and a BEGIN or COMMIT end.
  */
 exports.tapDatabase = (page) =>
   page.addInitScript(() => {
     const post = Worker.prototype.postMessage;
-    window.sqlite = {};
+    const waiting = new Map();
+    let [worker, nativeDatabaseId, lastId] = [null, null, 0];
+    const send = (type, data) =>
+      new Promise((resolve, reject) => {
+        const id = --lastId;
+        waiting.set(id, ({ result, error }) => (error ? reject(error) : resolve(result)));
+        post.call(worker, { type, id, data: { nativeDatabaseId, ...data } });
+      });
+
+    window.sqlite = {
+      exec: (source) => send('exec', { source }),
+      async query(source, params = []) {
+        const statement = { nativeStatementId: --lastId };
+        await send('prepare', { ...statement, source });
+        const { firstRowValues } = await send('run', {
+          ...statement,
+          bindParams: params,
+          bindBlobParams: {},
+          shouldPassAsArray: true,
+        });
+        const rows =
+          firstRowValues.length > 0 ? [firstRowValues, ...(await send('getAll', statement))] : [];
+        await send('finalize', statement);
+        return rows;
+      },
+    };
+
     Worker.prototype.postMessage = function (message) {
-      const { nativeDatabaseId, source } = message.data ?? {};
+      if (!worker) {
+        worker = this;
+        this.addEventListener('message', ({ data }) => {
+          waiting.get(data.id)?.(data);
+          waiting.delete(data.id);
+        });
+      }
+      const source = message.data?.source;
       if (source) {
-        window.sqlite.exec = (sql) =>
-          new Promise((done) => {
-            const id = -Math.random();
-            this.addEventListener('message', ({ data }) => data.id === id && done());
-            post.call(this, { type: 'exec', id, data: { nativeDatabaseId, source: sql } });
-          });
+        nativeDatabaseId = message.data.nativeDatabaseId;
+        if (message.type === 'exec')
+          waiting.set(message.id, () => window.sqlite.onExecuted?.(source));
         window.sqlite.onStatement?.(source);
       }
       return post.call(this, message);
