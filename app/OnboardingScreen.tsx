@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActionButton, BlankState, Notice, Page, Panel, Txt } from '@/components/kit';
 import { ProfileFields } from '@/components/ProfileFields';
+import { RestoreButton } from '@/components/settings/RestoreButton';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { notifier } from '@/device/notifier';
 import { useAction } from '@/hooks/useAction';
@@ -28,7 +29,10 @@ export function OnboardingScreen() {
         title="Agent Tracker"
         subtitle="Step 1 of 3"
         footer={
-          <ActionButton label="I am an insurance agent" onPress={() => setStep('profile')} />
+          <>
+            <ActionButton label="I am an insurance agent" onPress={() => setStep('profile')} />
+            <RestoreButton look="plain" />
+          </>
         }>
         <BlankState
           icon="shield-checkmark-outline"
