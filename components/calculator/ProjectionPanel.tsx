@@ -1,0 +1,43 @@
+import { ScrollView, View } from 'react-native';
+import { PROJECTION_NOTE, PROJECTION_TITLE } from '@/rules/calculator/quote-wording';
+import type { ProjectedYear } from '@/types/quote-types';
+import { formatMoney } from '@/utils/format';
+import { Panel, Txt } from '../kit';
+
+/** About the width of a character of a figure, so that every row gives its amounts equal room. */
+const CHARACTER_WIDTH = 8;
+
+export function ProjectionPanel({ projection }: { projection: ProjectedYear[] }) {
+  const widest = formatMoney(projection.at(-1)?.surrender ?? 0).length * CHARACTER_WIDTH;
+  const rows = [
+    ['Year', 'Surrender', 'Loan'],
+    ...projection.map((row) => [row.year, formatMoney(row.surrender), formatMoney(row.loan)]),
+  ];
+  return (
+    <Panel title={PROJECTION_TITLE}>
+      <Txt kind="small" colour="muted">
+        {PROJECTION_NOTE}
+      </Txt>
+      <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
+        <View role="table" aria-label={PROJECTION_TITLE} className="grow">
+          {rows.map((cells, index) => (
+            <View key={index} role="row" className="flex-row gap-1 border-b border-line py-1.5">
+              {cells.map((cell, column) => (
+                <Txt
+                  key={column}
+                  role={index === 0 ? 'columnheader' : 'cell'}
+                  kind={index === 0 ? 'label' : 'body'}
+                  colour={index === 0 ? 'muted' : 'ink'}
+                  isFigure
+                  className={column === 0 ? 'min-w-8' : 'grow text-right'}
+                  style={column > 0 && { minWidth: widest }}>
+                  {cell}
+                </Txt>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Panel>
+  );
+}
