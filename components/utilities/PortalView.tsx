@@ -1,0 +1,58 @@
+import { useState, type Ref } from 'react';
+import { View } from 'react-native';
+import { WebView, type WebViewNavigation } from 'react-native-webview';
+import { isSecureAddress } from '@/rules/online-utilities';
+import { showToast } from '@/stores/toast-store';
+import { FailedState } from '../kit';
+
+/** An address outside this list would be handed to another app unchecked, so all come to us. */
+const EVERY_ORIGIN = ['*'];
+
+function mayOpen(url: string) {
+  if (url === 'about:blank' || isSecureAddress(url)) return true;
+  showToast('That link was not opened, because it does not use https.');
+  return false;
+}
+
+interface Props {
+  address: string;
+  ref: Ref<WebView>;
+  onNavigate(page: WebViewNavigation): void;
+  onFailed(hasFailed: boolean): void;
+}
+
+/** The in-app browser. It opens https pages only, and keeps no sign-in between visits. */
+export function PortalView({ address, ref, onNavigate, onFailed }: Props) {
+  const [visit, setVisit] = useState({ uri: address, attempt: 0 });
+  const restart = () => setVisit(({ uri, attempt }) => ({ uri, attempt: attempt + 1 }));
+  return (
+    <WebView
+      key={visit.attempt}
+      ref={ref}
+      source={{ uri: visit.uri }}
+      incognito
+      startInLoadingState
+      allowsBackForwardNavigationGestures
+      mixedContentMode="never"
+      originWhitelist={EVERY_ORIGIN}
+      onShouldStartLoadWithRequest={({ url }) => mayOpen(url)}
+      onOpenWindow={({ nativeEvent: { targetUrl } }) =>
+        targetUrl !== 'about:blank' && mayOpen(targetUrl) && setVisit({ ...visit, uri: targetUrl })
+      }
+      onNavigationStateChange={onNavigate}
+      onLoadStart={() => onFailed(false)}
+      onError={() => onFailed(true)}
+      onRenderProcessGone={restart}
+      onContentProcessDidTerminate={restart}
+      renderError={() => (
+        <View className="absolute inset-0 bg-page">
+          <FailedState
+            title="The portal did not open"
+            message="Check your connection, and the portal address in Settings."
+            onRetry={restart}
+          />
+        </View>
+      )}
+    />
+  );
+}
