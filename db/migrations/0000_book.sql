@@ -103,6 +103,36 @@ CREATE TABLE `policies` (
 CREATE UNIQUE INDEX `policies_id_unique` ON `policies` (`id`);--> statement-breakpoint
 CREATE INDEX `policies_name` ON `policies` (`name_key`);--> statement-breakpoint
 CREATE INDEX `policies_fup` ON `policies` (`fup`);--> statement-breakpoint
+CREATE TABLE `plan_rates` (
+	`plan_no` integer NOT NULL,
+	`age` integer NOT NULL,
+	`term` integer NOT NULL,
+	`rate` integer NOT NULL,
+	PRIMARY KEY(`plan_no`, `age`, `term`)
+);
+--> statement-breakpoint
+CREATE TABLE `quotes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`client_name` text NOT NULL,
+	`plan_no` integer NOT NULL,
+	`plan_name` text NOT NULL,
+	`age` integer NOT NULL,
+	`term` integer NOT NULL,
+	`ppt` integer NOT NULL,
+	`mode` text NOT NULL,
+	`basis` text NOT NULL,
+	`input_amount` integer NOT NULL,
+	`sum_assured` integer NOT NULL,
+	`installment_premium` integer NOT NULL,
+	`annual_premium` integer NOT NULL,
+	`bonus_per_thousand` integer NOT NULL,
+	`maturity_value` integer NOT NULL,
+	`projection` text NOT NULL,
+	`is_indicative` integer NOT NULL,
+	`quoted_on` integer NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sms_messages` (
 	`policy_id` text NOT NULL,
 	`kind` text NOT NULL,
