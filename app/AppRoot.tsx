@@ -5,6 +5,7 @@ import { FailedState, GhostRow, Page } from '@/components/kit';
 import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { startBook, useBookStore } from '@/stores/book-store';
+import { followDailyJob } from '@/stores/daily-job-store';
 import { OnboardingScreen } from './OnboardingScreen';
 import { RootNavigator } from './RootNavigator';
 
@@ -26,6 +27,7 @@ function BookGate() {
 
 export function AppRoot() {
   useEffect(() => void startBook(), []);
+  useEffect(() => followDailyJob(), []);
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />

@@ -1,6 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
+import { notifier } from '@/device/notifier';
 import { calculatorScreens } from './calculator/screens';
 import { dueScreens } from './due/screens';
 import { insightScreens } from './insight/screens';
@@ -24,8 +25,16 @@ const SCREENS = {
 };
 
 export function RootNavigator() {
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    if (!isReady) return;
+    return notifier.onTap(() =>
+      navigation.navigate('Tabs', { screen: 'Reminders' }, { pop: true })
+    );
+  }, [isReady, navigation]);
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigation} onReady={() => setReady(true)} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />

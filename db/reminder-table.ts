@@ -1,15 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { nextBirthday } from '@/rules/birthdays';
 import { amountDue } from '@/rules/dues';
+import type { MessageKind } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
-import type { Reminder, ReminderKind } from '@/types/reminder-types';
+import type { Reminder } from '@/types/reminder-types';
 import { valueList } from './bulk';
 import type { Db } from './connection';
 import { readPolicies, readRateCard } from './policy-table';
 import { smsMessages } from './schema/reminders';
 
 /** A birthday without a date stands for the holder's next one. */
-export type ReminderRef = [policyNo: number, kind: ReminderKind, eventDate: Day | null];
+export type ReminderRef = [policyNo: number, kind: MessageKind, eventDate: Day | null];
 
 /** Fills in a page of reminders, in the order given. */
 export async function readReminders(db: Db, refs: ReminderRef[], today: Day): Promise<Reminder[]> {

@@ -1,7 +1,5 @@
+import type { MessageKind } from './message-types';
 import type { Day, Paise, Policy } from './policy-types';
-
-export const REMINDER_KINDS = ['Due', 'Maturity', 'Birthday'] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** Overdue also holds the maturities that have passed. */
 export type Bucket = 'Upcoming' | 'Today' | 'Overdue';
@@ -13,13 +11,13 @@ export type SmsState = (typeof SMS_STATES)[number];
 /** Names one automatic SMS. */
 export interface SmsKey {
   policyId: string;
-  kind: ReminderKind;
+  kind: MessageKind;
   eventDate: Day;
 }
 
 export interface Reminder {
   policy: Policy;
-  kind: ReminderKind;
+  kind: MessageKind;
   eventDate: Day;
   /** The amount due, on a Due reminder. */
   amount: Paise | null;

@@ -1,1 +1,4 @@
-export const reminderScreens = {};
+import { LapsedScreen } from './LapsedScreen';
+import { OutboxScreen } from './OutboxScreen';
+
+export const reminderScreens = { Lapsed: LapsedScreen, Outbox: OutboxScreen };

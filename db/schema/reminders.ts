@@ -1,5 +1,6 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { REMINDER_KINDS, SMS_STATES } from '@/types/reminder-types';
+import { MESSAGE_KINDS } from '@/types/message-types';
+import { SMS_STATES } from '@/types/reminder-types';
 import { policyIdColumn } from './policies';
 
 /**
@@ -10,7 +11,7 @@ export const smsMessages = sqliteTable(
   'sms_messages',
   {
     policyId: policyIdColumn(),
-    kind: text('kind', { enum: REMINDER_KINDS }).notNull(),
+    kind: text('kind', { enum: MESSAGE_KINDS }).notNull(),
     eventDate: integer('event_date').notNull(),
     state: text('state', { enum: SMS_STATES }).notNull().default('Queued'),
     /** Failures only: a cancel is not a try. */

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { smsKeyOf } from '@/services/outbox-service';
+import type { OutboxRun } from '@/stores/outbox-store';
+import type { Reminder } from '@/types/reminder-types';
+import { formatCount } from '@/utils/format';
+import { ActionButton, Notice, Txt } from '../kit';
+
+interface Props {
+  run: OutboxRun;
+  queued: number;
+  unconfirmed: Reminder | undefined;
+  isOnline: boolean;
+}
+
+/** Starts and stops the sending, and asks about a message whose fate the phone cannot tell. */
+export function OutboxControls({ run, queued, unconfirmed, isOnline }: Props) {
+  const answerButton = (reminder: Reminder, wasSent: boolean) => (
+    <ActionButton
+      className="flex-1"
+      look={wasSent ? 'filled' : 'outlined'}
+      label={wasSent ? 'Yes, sent' : 'No, not sent'}
+      disabled={run.isBusy}
+      onPress={() => run.answer(smsKeyOf(reminder), wasSent)}
+    />
+  );
+  return (
+    <>
+      <Notice tone="bad" message={run.error} />
+      <Notice tone="warn" message={!isOnline && 'Messages stay queued until the phone is online.'} />
+      {unconfirmed ? (
+        <>
+          <Txt kind="heading" aria-live="polite">
+            {`Did you send the SMS to ${unconfirmed.policy.holderName}?`}
+          </Txt>
+          <View className="flex-row gap-2">
+            {answerButton(unconfirmed, false)}
+            {answerButton(unconfirmed, true)}
+          </View>
+        </>
+      ) : (
+        <ActionButton
+          icon="send-outline"
+          label={queued > 1 ? `Send ${formatCount(queued)}, one by one` : 'Send'}
+          isBusy={run.isBusy}
+          disabled={queued === 0 || !isOnline}
+          onPress={run.sendAll}
+        />
+      )}
+      {run.isRunning && queued > 0 && (
+        <ActionButton look="plain" label="Stop after this one" onPress={run.stop} />
+      )}
+    </>
+  );
+}
