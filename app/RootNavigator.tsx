@@ -34,7 +34,10 @@ export function RootNavigator() {
     );
   }, [isReady, navigation]);
   return (
-    <NavigationContainer ref={navigation} onReady={() => setReady(true)} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />

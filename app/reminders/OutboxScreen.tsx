@@ -12,7 +12,7 @@ import {
 import { OutboxControls } from '@/components/reminders/OutboxControls';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOnline } from '@/hooks/useOnline';
 import { useOutboxRun } from '@/hooks/useOutboxRun';
 import { listOutbox, smsKeyOf, type OutboxList } from '@/services/outbox-service';
 import { useProfile, useToday } from '@/stores/book-store';
@@ -37,7 +37,7 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
   const [chosen, setChosen] = useState<OutboxList>('Queued');
   const outbox = useBookQuery(listOutbox, chosen, useToday());
   const run = useOutboxRun();
-  const isOnline = useIsOnline();
+  const isOnline = useOnline();
   const { counts, unconfirmed } = outbox.data ?? {};
   const queued = counts?.Queued ?? 0;
   return (

@@ -26,7 +26,10 @@ export function OutboxControls({ run, queued, unconfirmed, isOnline }: Props) {
   return (
     <>
       <Notice tone="bad" message={run.error} />
-      <Notice tone="warn" message={!isOnline && 'Messages stay queued until the phone is online.'} />
+      <Notice
+        tone="warn"
+        message={!isOnline && 'Messages stay queued until the phone is online.'}
+      />
       {unconfirmed ? (
         <>
           <Txt kind="heading" aria-live="polite">

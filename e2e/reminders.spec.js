@@ -1,0 +1,210 @@
+const { test, expect, csvOf } = require('./support/app');
+
+const Phone = '9000012345';
+const BOOK = csvOf([
+  { Phone, FUP: '06/01/2027', DOB: '07/01/1980' },
+  {
+    Phone,
+    'Holder Name': 'Venkata Lakshmi Narasimha Subrahmanyam Chakravarthy',
+    Premium: '1234567.50',
+    FUP: '20/12/2026',
+    DOB: '06/01/1975',
+  },
+  { FUP: '07/01/2027' },
+  { Phone, Mode: 'SGL', DOC: '02/01/2007', FUP: '' },
+  { FUP: '06/07/2026' },
+  { DOC: '02/01/2027', FUP: '02/01/2028' },
+]);
+
+/** Stands in for the browser's notifications, whose question the agent answers with `answer`. */
+const fakeNotifications = (page, answer) =>
+  page.addInitScript((answer) => {
+    window.shown = [];
+    window.Notification = class {
+      static permission = 'default';
+      static requestPermission = async () => (window.Notification.permission = answer);
+      constructor(title, { body }) {
+        window.shown.push(Object.assign(this, { title, body }));
+      }
+    };
+  }, answer);
+
+test('an empty book', async ({ app }) => {
+  await app.start();
+  await expect(app.button('Import policies')).toBeVisible();
+  await expect(app.id('ad-slot')).toBeVisible();
+  await app.audit('home-empty');
+  await app.openTab('Reminders');
+  await expect(app.text('No dues or maturities today')).toBeVisible();
+  await app.audit('reminders-empty');
+  await app.tap('SMS outbox');
+  await expect(app.text('Auto-SMS is off')).toBeVisible();
+  await app.audit('outbox-off');
+  await app.tap('Back');
+  await app.openTab('Home');
+  await app.tap('Try a sample book');
+  await expect(app.button('Remove samples')).toBeVisible();
+  await app.audit('home-samples');
+});
+
+test('each tile of Home opens its list', async ({ app }) => {
+  await app.start();
+  await app.importFile(BOOK);
+  await app.openTab('Home');
+  await expect(app.button('Premium due 4 policies ₹12,61,567.50')).toBeVisible();
+  await app.audit('home');
+  for (const [button, heading] of [
+    [/^Premium due/, /^Premium Due$/i],
+    [/^New business this month 1 policy ₹2,00,000.00/, /^Business Insight$/i],
+    ['Changed since last sync', 'Changed since last sync'],
+    ['Sync your book', /^Import/],
+  ]) {
+    await app.tap(button);
+    await expect(app.role('heading', heading)).toBeVisible();
+    await app.tap('Back');
+  }
+  await app.tap('Lapsed 0 policies');
+  await expect(app.text('No lapsed policies')).toBeVisible();
+  await app.audit('lapsed-empty');
+  await app.tap('Back');
+
+  // Also when the agent has left Reminders on another list.
+  for (let visit = 0; visit < 2; visit++) {
+    await app.tap('Birthdays today 1 client');
+    await expect(app.id('reminder-card')).toHaveText([/^Venkata.*Birthday/]);
+    await app.openTab('Overdue/Matured 3');
+    await app.openTab('Home');
+  }
+  await app.openTab('Reminders');
+  await expect(app.id('reminder-card')).toHaveCount(3);
+});
+
+test('every kind of reminder can be forwarded', async ({ app }) => {
+  await app.start();
+  await app.importFile(BOOK);
+  await app.openTab('Reminders');
+  await app.openTab('Overdue/Matured 3');
+  await expect(app.id('reminder-card')).toHaveCount(3);
+  await app.audit('reminders-overdue');
+  await app.tap(/^Forward to Venkata/);
+  await app.tap('SMS');
+  await expect.poll(app.openedLinks).toHaveLength(1);
+  await app.tap('Close');
+  await app.tap('Forward to Client 04');
+  await expect(app.id('forward-text')).toContainText('02 Jan 2027');
+  await expect(app.id('forward-text')).not.toContainText('₹');
+  await app.audit('forward-maturity');
+  await app.tap('WhatsApp');
+  await app.tap('Close');
+  await app.openTab('Birthday 2');
+  await expect(app.id('reminder-card')).toHaveCount(1);
+  await app.audit('reminders-birthdays');
+  await app.tap(/^Forward to Venkata/);
+  await app.tap('Email');
+  await expect
+    .poll(async () => (await app.openedLinks()).map(decodeURIComponent))
+    .toEqual([
+      expect.stringMatching(/^sms:\+919000012345.*12,34,567\.50/s),
+      expect.stringMatching(/919000012345.*200000004/s),
+      expect.stringMatching(/^mailto:.*birthday.*Venkata/is),
+    ]);
+});
+
+test('Home and Reminders roll over at midnight', async ({ app, page }) => {
+  await app.start();
+  await app.importFile(BOOK);
+  await app.openTab('Home');
+  await expect(app.button('Lapsed 0 policies')).toBeVisible();
+  await page.clock.fastForward('14:00:00');
+  await expect(app.button('Lapsed 1 policy')).toBeVisible();
+  await expect(app.text('Sample Agent · 07 Jan 2027')).toBeVisible();
+  await app.openTab('Reminders');
+  await expect(app.id('reminder-card')).toHaveText([/^Client 03/]);
+  await page.clock.fastForward('24:00:00');
+  await expect(app.text('No dues or maturities today')).toBeVisible();
+  await expect(app.role('tab', 'Overdue/Matured 4')).toBeVisible();
+});
+
+test('with notifications refused, a banner shows and the lists work', async ({ app, page }) => {
+  await fakeNotifications(page, 'denied');
+  await app.start();
+  await app.importFile(BOOK);
+  await app.openTab('Reminders');
+  await app.tap('Allow notifications');
+  await app.tap('Open notification settings');
+  await expect(app.text(/browser’s settings/)).toBeVisible();
+  await expect(app.text(/^Notifications are off/)).toBeVisible();
+  await expect(app.id('reminder-card')).toHaveText([/^Client 01/]);
+  await app.audit('reminders-refused');
+
+  await page.evaluate(() => (window.Notification.permission = 'granted'));
+  await page.clock.fastForward('01:00');
+  await expect(app.text(/^Notifications are off/)).toBeHidden();
+});
+
+test('at the alert time the job runs, and a tap on the alert opens Reminders', async ({
+  app,
+  page,
+}) => {
+  await fakeNotifications(page, 'granted');
+  await app.start({ now: '2027-01-06T08:00:00+05:30', autoSms: true });
+  await app.openTab('Reminders');
+  await app.tap('Allow notifications');
+  await app.importFile(BOOK);
+  await app.openTab('Reminders');
+  await app.tap('3 SMS waiting for you');
+  await expect(app.role('tab', 'Queued 3')).toBeVisible();
+  await page.clock.fastForward('01:00:00');
+  await expect(app.role('tab', 'Queued 4')).toBeVisible();
+  expect(await page.evaluate(() => window.shown.map(({ body }) => body))).toEqual([
+    '4 premiums due (1 today, 2 overdue) · 1 birthday today',
+  ]);
+  await page.evaluate(() => window.shown[0].onclick());
+  await expect(app.role('heading', 'Reminders')).toBeVisible();
+});
+
+test('the outbox waits offline, can be stopped, and asks after a restart', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.start({ autoSms: true });
+  await app.importFile(BOOK);
+  await app.openTab('Reminders');
+  await app.tap('4 SMS waiting for you');
+  await context.setOffline(true);
+  await expect(app.button('Send 4, one by one')).toBeDisabled();
+  await app.audit('outbox-offline');
+  await context.setOffline(false);
+
+  await app.tap('Send 4, one by one');
+  await app.tap('Yes, sent');
+  await expect(app.role('tab', 'Queued 2')).toBeVisible();
+  await app.audit('outbox-asking');
+  await app.tap('Stop after this one');
+  await app.tap('Yes, sent');
+  await app.tap('Send to Client 01');
+  await app.tap('No, not sent');
+  await app.tap('Send 2, one by one');
+  await expect(app.text('Did you send the SMS to Client 04?')).toBeVisible();
+  await expect.poll(app.openedLinks).toHaveLength(4);
+
+  await page.reload();
+  await app.openTab('Reminders');
+  await app.tap('2 SMS waiting for you');
+  await app.tap('Yes, sent');
+  await expect(app.role('tab', 'Sent 3')).toBeVisible();
+  expect(await app.openedLinks()).toEqual([]);
+
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('No handler');
+    };
+  });
+  await app.tap('Send');
+  await app.openTab('Failed 1');
+  await expect(app.id('reminder-card')).toHaveText([/^Client 01.*try 1 of 3/]);
+  await app.audit('outbox-failed');
+  await app.openTab('No phone 2');
+  await expect(app.id('reminder-card')).toHaveText(Array(2).fill(/no phone number/));
+});
