@@ -1,5 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { BlankState, IconAction, Loaded, Page, PagedList } from '@/components/kit';
 import { ForwardSheet } from '@/components/reminders/ForwardSheet';
@@ -22,7 +21,8 @@ const EMPTY_TITLES: Record<ReminderList, string> = {
   BirthdaysUpcoming: 'No birthdays coming',
 };
 
-export function RemindersScreen({ route }: BottomTabScreenProps<TabRoutes, 'Reminders'>) {
+export function RemindersScreen() {
+  const route = useRoute<RouteProp<TabRoutes, 'Reminders'>>();
   const navigation = useNavigation();
   const { leadDays } = useProfile();
   const today = useToday();
