@@ -1,9 +1,8 @@
-import { and, eq, gte, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { birthDatesOn } from '@/rules/birthdays';
 import { MATURITY_SMS_DAYS } from '@/rules/reminders';
 import type { Day } from '@/types/policy-types';
 import { addDays } from '@/utils/days';
-import { valueList } from './bulk';
 import { isDueSql, statusSql } from './policy-sql';
 import { policies } from './schema/policies';
 import { smsMessages } from './schema/reminders';
@@ -15,11 +14,13 @@ export const countWhereSql = (where: SQL) => sql<number>`count(*) filter (where 
 /** A date of birth as MMDD. */
 export const birthDateSql = sql<number>`${policies.dob} % 10000`;
 
-/** One person is one name and date of birth, however many policies they hold. */
-const personSql = sql`${policies.nameKey}, ${policies.dob}`;
+/**
+ * One person is one name and date of birth, however many policies they hold. The date comes first,
+ * or SQLite would walk the whole book through the index of names.
+ */
+const personSql = sql`${policies.dob}, ${policies.nameKey}`;
 
-const hasBirthdaySql = (days: readonly Day[]) =>
-  sql`${birthDateSql} in ${valueList(days.flatMap(birthDatesOn))}`;
+const hasBirthdaySql = (days: readonly Day[]) => inArray(birthDateSql, days.flatMap(birthDatesOn));
 
 /** A `birth_date` (MMDD) for each person who has a birthday on one of these days. */
 export const celebrantsSql = (days: readonly Day[]) =>

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { readProfile } from '@/db/profile-table';
 import { countWhereSql, isSmsWantedSql } from '@/db/reminder-sql';
@@ -32,15 +32,15 @@ const keySql = (key: SmsKey) =>
   and(eq(policyId, key.policyId), eq(kind, key.kind), eq(eventDate, key.eventDate))!;
 
 /** A message that is no longer wanted is in no list, even before the daily job has dropped it. */
-async function readLists(db: Db, today: Day): Promise<Record<OutboxList, SQL>> {
-  const isWanted = isSmsWantedSql(today, await readProfile(db));
-  return {
-    Queued: and(eq(state, 'Queued'), isNotNull(policies.phone), isWanted)!,
-    NoPhone: and(eq(state, 'Queued'), isNull(policies.phone), isWanted)!,
-    Failed: and(eq(state, 'Failed'), isWanted)!,
-    Sent: eq(state, 'Sent'),
-  };
-}
+const readShown = async (db: Db, today: Day) =>
+  or(eq(state, 'Sent'), isSmsWantedSql(today, await readProfile(db)))!;
+
+const LISTS: Record<OutboxList, SQL> = {
+  Queued: and(eq(state, 'Queued'), isNotNull(policies.phone))!,
+  NoPhone: and(eq(state, 'Queued'), isNull(policies.phone))!,
+  Failed: eq(state, 'Failed'),
+  Sent: eq(state, 'Sent'),
+};
 
 /** Birthdays cannot wait, so they lead. A message that was opened and not sent goes to the back. */
 const QUEUE_ORDER = sql`${openedAt} nulls first, ${kind} <> 'Birthday', ${eventDate}, ${policies.policyNo}, ${kind}`;
@@ -55,19 +55,23 @@ async function readFirst(db: Db, where: SQL, today: Day): Promise<Reminder | und
 
 /** One list of the outbox, the counts of them all, and the message to ask the agent about. */
 export async function listOutbox(list: OutboxList, today: Day) {
-  const { lists, counts, unconfirmed } = await readBook(async (db) => {
-    const lists = await readLists(db, today);
+  const { isShown, counts, unconfirmed } = await readBook(async (db) => {
+    const isShown = await readShown(db, today);
     const [counts] = await db
       .select({
-        Queued: countWhereSql(lists.Queued),
-        NoPhone: countWhereSql(lists.NoPhone),
-        Failed: countWhereSql(lists.Failed),
-        Sent: countWhereSql(lists.Sent),
+        Queued: countWhereSql(LISTS.Queued),
+        NoPhone: countWhereSql(LISTS.NoPhone),
+        Failed: countWhereSql(LISTS.Failed),
+        Sent: countWhereSql(LISTS.Sent),
       })
-      .from(withPolicies);
-    return { lists, counts: counts!, unconfirmed: await readFirst(db, isUnconfirmed, today) };
+      .from(withPolicies)
+      .where(isShown);
+    return { isShown, counts: counts!, unconfirmed: await readFirst(db, isUnconfirmed, today) };
   });
-  const refs = refsSql(lists[list], list === 'Sent' ? sql`${openedAt} desc` : QUEUE_ORDER);
+  const refs = refsSql(
+    and(LISTS[list], isShown)!,
+    list === 'Sent' ? sql`${openedAt} desc` : QUEUE_ORDER
+  );
   const listing = await openReminders(list, counts[list], refs, today);
   return { list, counts, unconfirmed, listing };
 }
@@ -75,7 +79,7 @@ export async function listOutbox(list: OutboxList, today: Day) {
 /** How many messages wait for the agent, to be sent or to be confirmed. */
 export const countWaitingSms = (today: Day) =>
   readBook(async (db) =>
-    db.$count(withPolicies, sql`${(await readLists(db, today)).Queued} or ${isUnconfirmed}`)
+    db.$count(withPolicies, or(isUnconfirmed, and(LISTS.Queued, await readShown(db, today))))
   );
 
 /**
@@ -88,8 +92,8 @@ const takeFromQueue = (now: Date, only?: SmsKey) =>
       throw new AgentError('First say whether the last message was sent.');
     }
     const today = fromDate(now);
-    const { Queued } = await readLists(db, today);
-    const reminder = await readFirst(db, and(Queued, only && keySql(only))!, today);
+    const isReady = and(LISTS.Queued, only && keySql(only), await readShown(db, today))!;
+    const reminder = await readFirst(db, isReady, today);
     if (!reminder) return null;
     const key = smsKeyOf(reminder);
     await db
