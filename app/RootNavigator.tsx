@@ -30,7 +30,7 @@ export function RootNavigator() {
   useEffect(() => {
     if (!isReady) return;
     return notifier.onTap(() =>
-      navigation.navigate('Tabs', { screen: 'Reminders' }, { pop: true })
+      navigation.navigate('Tabs', { screen: 'Reminders', params: {} }, { pop: true })
     );
   }, [isReady, navigation]);
   return (

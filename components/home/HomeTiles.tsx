@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { calendarMonth } from '@/rules/periods';
 import type { HomeFigures } from '@/services/home-service';
 import { useToday } from '@/stores/book-store';
-import { formatCounted, formatMoney, formatPolicies } from '@/utils/format';
+import { formatCount, formatMoney } from '@/utils/format';
 import { FigureTile, TileGrid } from '../kit';
 
 export function HomeTiles({ figures }: { figures: HomeFigures }) {
@@ -15,14 +15,15 @@ export function HomeTiles({ figures }: { figures: HomeFigures }) {
         icon="wallet-outline"
         tone="warn"
         label="Premium due"
-        value={formatPolicies(due.count)}
+        value={formatCount(due.count)}
         note={formatMoney(due.premium)}
         onPress={() => navigation.navigate('PremiumDue')}
       />
       <FigureTile
         icon="gift-outline"
         label="Birthdays today"
-        value={formatCounted(birthdays, 'client')}
+        value={formatCount(birthdays)}
+        note="Send a greeting"
         onPress={() =>
           navigation.navigate('Tabs', { screen: 'Reminders', params: { show: 'birthdays' } })
         }
@@ -31,15 +32,16 @@ export function HomeTiles({ figures }: { figures: HomeFigures }) {
         icon="alert-circle-outline"
         tone="bad"
         label="Lapsed"
-        value={formatPolicies(lapsed)}
+        value={formatCount(lapsed)}
+        note="See commission lost"
         onPress={() => navigation.navigate('Lapsed')}
       />
       <FigureTile
         icon="trending-up-outline"
         tone="good"
-        label="New business this month"
-        value={formatPolicies(newPolicies)}
-        note={`${formatMoney(newSumAssured)} assured`}
+        label="New business"
+        value={formatCount(newPolicies)}
+        note={`${formatMoney(newSumAssured)} assured this month`}
         onPress={() => navigation.navigate('Insight', { range: calendarMonth(today) })}
       />
     </TileGrid>

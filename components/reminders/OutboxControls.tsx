@@ -33,7 +33,7 @@ export function OutboxControls({ run, queued, unconfirmed, isOnline }: Props) {
       {unconfirmed ? (
         <>
           <Txt kind="heading" aria-live="polite">
-            {`Did you send the SMS to ${unconfirmed.policy.holderName}?`}
+            {`Did you send the ${unconfirmed.kind.toLowerCase()} SMS to ${unconfirmed.policy.holderName}?`}
           </Txt>
           <View className="flex-row gap-2">
             {answerButton(unconfirmed, false)}

@@ -19,7 +19,7 @@ export function ReminderNotices() {
   return (
     <View className="gap-2 px-4 pb-2">
       <Notice tone="bad" message={error && `Alerts and auto-SMS could not be updated. ${error}`} />
-      <Notice tone="warn" message={isOff && 'Notifications are off, so there is no daily alert.'}>
+      <Notice tone="warn" message={isOff && 'Notifications are off: no daily alert.'}>
         <ActionButton
           look="plain"
           label={permission === 'denied' ? 'Open notification settings' : 'Allow notifications'}

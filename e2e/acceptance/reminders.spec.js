@@ -40,7 +40,7 @@ test('9. Lapse', async ({ app }) => {
   await app.start();
   await app.importFile(csvOf([{ DOC: '06/05/2020', FUP: '06/05/2026' }, {}]));
   await app.openTab('Home');
-  await app.tap(/^Lapsed 1 policy/);
+  await app.tap(/^Lapsed 1/);
   // One installment of ₹9,000 in policy year 7, at 5%.
   await expect(app.id('lapsed-card')).toHaveText([/^Client 01.*8 months unpaid₹450\.00 lost/]);
   await expect(app.text('₹450.00')).toBeVisible();
