@@ -3,7 +3,7 @@ import { SHARED_LABELS } from '@/utils/due-text';
 import { ActionButton, Notice, Txt } from '../kit';
 import { ChannelRow } from './ChannelRow';
 
-export function QuoteChannels({ draft }: { draft: QuoteDraft }) {
+export function QuoteChannels({ draft, disabled }: { draft: QuoteDraft; disabled?: boolean }) {
   return (
     <>
       <Notice
@@ -18,7 +18,7 @@ export function QuoteChannels({ draft }: { draft: QuoteDraft }) {
       )}
       <ChannelRow
         message={draft.message}
-        disabled={draft.isOutdated}
+        disabled={disabled || draft.isOutdated}
         beforeSend={draft.confirm}
         onShared={draft.record}
         onNeedPhone={() => draft.setAskingPhone(true)}

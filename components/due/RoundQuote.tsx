@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useQuoteDraft } from '@/hooks/useQuoteDraft';
 import type { RoundStep } from '@/services/round-service';
@@ -7,6 +7,9 @@ import { formatCount } from '@/utils/format';
 import { ActionButton, DiscardGuard, DiscardSheet, IconAction, Page } from '../kit';
 import { QuoteChannels } from './QuoteChannels';
 import { QuoteFields } from './QuoteFields';
+
+/** The second half of a double tap must not send to, or skip, the next client. */
+const SETTLING_MS = 500;
 
 interface Props {
   step: RoundStep;
@@ -21,6 +24,11 @@ export function RoundQuote({ step, stop, onMove, onRestart }: Props) {
   const draft = useQuoteDraft(stop.quote, moveOn);
   const [leaving, setLeaving] = useState<{ go(): void } | null>(null);
   const leave = (go: () => void) => () => (draft.hasUnsentEdit ? setLeaving({ go }) : go());
+  const [isSettling, setSettling] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettling(false), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Page
       title="Send one by one"
@@ -37,7 +45,7 @@ export function RoundQuote({ step, stop, onMove, onRestart }: Props) {
       }
       footer={
         <>
-          <QuoteChannels draft={draft} />
+          <QuoteChannels draft={draft} disabled={isSettling} />
           <View className="flex-row gap-2">
             <ActionButton
               className="flex-1"
@@ -46,7 +54,13 @@ export function RoundQuote({ step, stop, onMove, onRestart }: Props) {
               disabled={step.previousPlace === null}
               onPress={leave(() => onMove({ place: step.previousPlace!, isPast: false }))}
             />
-            <ActionButton className="flex-1" look="outlined" label="Skip" onPress={leave(moveOn)} />
+            <ActionButton
+              className="flex-1"
+              look="outlined"
+              label="Skip"
+              disabled={isSettling}
+              onPress={leave(moveOn)}
+            />
           </View>
         </>
       }>
