@@ -1,7 +1,9 @@
+import { sql } from 'drizzle-orm';
 import { MODE_LABELS } from '@/constants/labels';
-import { BULK_ROWS } from '@/db/bulk';
-import { readBook } from '@/db/connection';
+import { BULK_ROWS, readTuples } from '@/db/bulk';
+import { readBook, type Db } from '@/db/connection';
 import { readProfile } from '@/db/profile-table';
+import { policies } from '@/db/schema/policies';
 import { readFacts } from '@/db/sync-table';
 import { lastDayOfGrace } from '@/rules/dues';
 import type { QuotePaper } from '@/rules/quote-paper';
@@ -24,8 +26,17 @@ import { formatPlan } from '@/utils/policy-text';
 import { renderReport, reportTable, reportText } from '@/utils/report';
 import { readDueView, type DueEntry } from './due-service';
 
-/** About 80 pages. A phone's PDF maker runs out of memory on much longer documents. */
+/** About 90 pages, which a cheap phone has to lay out in memory all at once. */
 export const MOST_PRINTED = 2000;
+
+async function readSampleNumbers(db: Db) {
+  const rows = await readTuples<[number]>(
+    db,
+    [policies.policyNo],
+    sql`from ${policies} where ${policies.isSample}`
+  );
+  return new Set(rows.flat());
+}
 
 const readWholeList = (view: DueView, today: Day, most = Infinity) =>
   readBook(async (db) => {
@@ -36,13 +47,18 @@ const readWholeList = (view: DueView, today: Day, most = Infinity) =>
         `A PDF holds up to ${formatCount(most)} policies. Choose a segment, search, or export a CSV.`
       );
     }
-    const rows: (DueEntry & { policy: PolicyFacts })[] = [];
+    const samples = await readSampleNumbers(db);
+    const rows: (DueEntry & { policy: PolicyFacts; name: string })[] = [];
     for (const chunk of chunksOf(entries, BULK_ROWS)) {
       const facts = await readFacts(
         db,
         chunk.map(({ number }) => number)
       );
-      rows.push(...chunk.map((entry) => ({ ...entry, policy: facts.get(entry.number)! })));
+      for (const entry of chunk) {
+        const policy = facts.get(entry.number)!;
+        const name = `${policy.holderName}${samples.has(entry.number) ? ' (sample)' : ''}`;
+        rows.push({ ...entry, policy, name });
+      }
     }
     return { profile, totals, rows };
   });
@@ -54,9 +70,9 @@ export async function dueListCsv(view: DueView, today: Day) {
     'Policy number,Holder name,Phone,Plan,Mode,FUP,Last day of grace,Stage,Premium,Installments due,Amount due,Commission'.split(
       ','
     ),
-    ...rows.map(({ policy, fup, stage, owed }) => [
+    ...rows.map(({ policy, name, fup, stage, owed }) => [
       policy.policyNo,
-      policy.holderName,
+      name,
       policy.phone && formatPhone(policy.phone),
       policy.planNo,
       policy.mode,
@@ -85,8 +101,8 @@ export async function dueListReport(view: DueView, today: Day) {
       { title: 'Amount due', isFigure: true },
       { title: 'Paid', isFigure: true },
     ],
-    rows: rows.map(({ policy, fup, stage, owed }) => [
-      html`<b>${policy.holderName}</b><br>${policy.phone && formatPhone(policy.phone)}`,
+    rows: rows.map(({ policy, name, fup, stage, owed }) => [
+      html`<b>${name}</b><br>${policy.phone && formatPhone(policy.phone)}`,
       html`${policy.policyNo}<br>${formatPlan(policy)} ${MODE_LABELS[policy.mode]}`,
       html`${formatDay(fup)}<br>${SEGMENT_LABELS[stage]}`,
       formatDay(lastDayOfGrace(fup, policy.mode)),
@@ -120,6 +136,8 @@ function policyTable({ words, items, total }: QuotePaper) {
   });
 }
 
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 const familyTable = ({ words, items, total }: QuotePaper) =>
   reportTable({
     columns: [
@@ -130,7 +148,7 @@ const familyTable = ({ words, items, total }: QuotePaper) =>
     ],
     rows: items.map((item) => [
       html`<b>${item.holderName}</b><br>${item.policyNo}<br>${item.plan}`,
-      html`<b>${item.dates.join(', ')}</b><br>${item.sentence}`,
+      html`<b>${item.dates.map(unbroken).join(', ')}</b><br>${item.sentence}`,
       `${item.dates.length} × ${item.premium}`,
       item.total,
     ]),

@@ -8,6 +8,7 @@ import { loadDueTotals } from '@/services/due-service';
 import { markPaid } from '@/services/payment-service';
 import { recordShare } from '@/services/quote-share-service';
 import { loadRoundStep } from '@/services/round-service';
+import { addSampleBook } from '@/services/sample-service';
 import { DUE_STAGES } from '@/types/due-types';
 import { anyBook } from '../support/arbitraries';
 import { casesOf, freshBook, importFile, TODAY } from '../support/book';
@@ -104,6 +105,14 @@ describe('exports', () => {
     expect(page).toContain('=&#60;b&#62;Rao');
     expect(page).toContain('₹2,469.00');
     expect(page).not.toMatch(/commission|123\.46/i);
+  });
+
+  test('sample policies are marked', async () => {
+    await freshBook();
+    await addSampleBook(TODAY);
+    const { count } = (await dues()).totals;
+    expect((await dueListCsv(ALL, TODAY)).match(/\(sample\)/g)).toHaveLength(count);
+    expect((await dueListReport(ALL, TODAY)).match(/\(sample\)/g)).toHaveLength(count);
   });
 
   test('a list too long for a PDF is refused', async () => {
