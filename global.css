@@ -7,3 +7,19 @@ input::placeholder,
 textarea::placeholder {
   color: var(--muted);
 }
+
+/* html2canvas finds a font's baseline with an inline image, which Tailwind makes a block. */
+body > div > img {
+  display: inline;
+}
+
+/*
+ * The screens that React Navigation has covered. A list under display: none measures its rows as
+ * 0 px and draws them all, and a tab that is merely behind another still takes keyboard focus.
+ */
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='z-index: -1'] > [aria-hidden='true'],
+#root [style*='z-index: -1'][aria-hidden='true'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -9,6 +9,8 @@ let queue: Promise<unknown> = Promise.resolve();
 const listeners = new Set<() => void>();
 
 export async function connect(driver: SqlDriver) {
+  // Only a new database takes this. Lists scan the table, and larger pages mean fewer file reads.
+  await driver.exec('PRAGMA page_size = 16384');
   await migrate(driver);
   await driver.exec(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'

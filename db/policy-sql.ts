@@ -49,10 +49,7 @@ function modesSql(modes: NonNullable<PolicyFilter['modes']>) {
   return or(inArray(policies.mode, modes), modes.includes('LTD') ? paysForLess : undefined);
 }
 
-/** Reading the whole table is quicker than jumping into it from an index for many of its rows. */
-const unindexed = (column: SQLWrapper) => sql`+${column}`;
-
-const within = (value: SQL, min?: number, max?: number) =>
+const within = (value: SQLWrapper, min?: number, max?: number) =>
   and(
     min === undefined ? undefined : gte(value, min),
     max === undefined ? undefined : lte(value, max)
@@ -60,11 +57,11 @@ const within = (value: SQL, min?: number, max?: number) =>
 
 export const filterSql = (filter: PolicyFilter, today: Day) =>
   and(
-    within(sql`${policies.doc}`, filter.docFrom, filter.docTo),
-    within(unindexed(policies.fup), filter.fupFrom, filter.fupTo),
-    within(sql`${policies.maturityDate}`, filter.matFrom, filter.matTo),
-    within(sql`${policies.sumAssured}`, filter.saMin, filter.saMax),
-    within(sql`${policies.installmentPremium}`, filter.premMin, filter.premMax),
+    within(policies.doc, filter.docFrom, filter.docTo),
+    within(policies.fup, filter.fupFrom, filter.fupTo),
+    within(policies.maturityDate, filter.matFrom, filter.matTo),
+    within(policies.sumAssured, filter.saMin, filter.saMax),
+    within(policies.installmentPremium, filter.premMin, filter.premMax),
     within(commissionSql(today), filter.commMin, filter.commMax),
     filter.modes?.length ? modesSql(filter.modes) : undefined,
     filter.statuses?.length ? inArray(statusSql(today), filter.statuses) : undefined,
@@ -74,8 +71,9 @@ export const filterSql = (filter: PolicyFilter, today: Day) =>
 /** Unknown values come last, and ties go by policy number. */
 export function orderSql(sort: Sort, today: Day, isWholeBook = false): SQL {
   const orders: Record<Sort, SQL> = {
-    name: isWholeBook ? sql`${policies.nameKey}` : unindexed(policies.nameKey),
-    fup: sql`${unindexed(policies.fup)} nulls last`,
+    // The plus turns the index off: walking it for scattered matches is slower than one scan.
+    name: isWholeBook ? sql`${policies.nameKey}` : sql`+${policies.nameKey}`,
+    fup: sql`${policies.fup} nulls last`,
     newest: sql`${policies.doc} desc`,
     commission: sql`${commissionSql(today)} desc`,
     premium: sql`${policies.installmentPremium} desc`,

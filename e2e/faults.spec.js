@@ -92,7 +92,7 @@ test('a full disk gets a clear message, loses nothing, and the import can be tri
   await app.start();
   await app.importFile(BEFORE);
   await app.chooseImport(LARGER);
-  await sql(page, 'pragma max_page_count = 200');
+  await sql(page, 'pragma max_page_count = 80');
   await app.tap('Confirm import');
   await expect(app.role('alert')).toContainText(/storage may be full.*Nothing was changed/);
   await app.audit('import-disk-full');

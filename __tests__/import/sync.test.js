@@ -138,7 +138,7 @@ describe('an import that does not finish leaves the book exactly as it was', () 
   });
 
   test('when the disk fills, and it goes through once there is room', async () => {
-    book.database.pragma('max_page_count = 250');
+    book.database.pragma('max_page_count = 80');
     expect(await commitImport(plan).catch(explain)).toMatch(
       /storage may be full.*Nothing was changed/
     );

@@ -102,7 +102,6 @@ CREATE TABLE `policies` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `policies_id_unique` ON `policies` (`id`);--> statement-breakpoint
 CREATE INDEX `policies_name` ON `policies` (`name_key`);--> statement-breakpoint
-CREATE INDEX `policies_fup` ON `policies` (`fup`);--> statement-breakpoint
 CREATE TABLE `plan_rates` (
 	`plan_no` integer NOT NULL,
 	`age` integer NOT NULL,

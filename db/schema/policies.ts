@@ -42,7 +42,7 @@ export const policies = sqliteTable(
     contactName: text('contact_name'),
     notes: text('notes'),
   },
-  (table) => [index('policies_name').on(table.nameKey), index('policies_fup').on(table.fup)]
+  (table) => [index('policies_name').on(table.nameKey)]
 );
 
 /** The column of a row that belongs to a policy and is deleted with it. */

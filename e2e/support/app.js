@@ -109,7 +109,7 @@ class App {
     if (process.env.SHOTS) await page.screenshot({ path: join(process.env.SHOTS, `${name}.png`) });
     const isSheetOpen = (await page.locator('[aria-modal=true]').count()) > 0;
     const { violations } = await new AxeBuilder({ page })
-      .include(isSheetOpen ? '[aria-modal=true]' : 'html')
+      .include(isSheetOpen ? '[aria-modal=true][role=dialog]' : 'html')
       .setLegacyMode()
       .analyze();
     const serious = violations.filter(
