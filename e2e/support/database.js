@@ -1,7 +1,8 @@
 /**
  * Gives the page `window.sqlite`, a handle on the app's own connection in its SQLite worker.
- * `exec(sql)` and `query(sql, params)` send what expo-sqlite would; `onStatement(sql)` and
- * `onExecuted(sql)` see each of the app's statements start, and a BEGIN or COMMIT end.
+ * `exec(sql)` and `query(sql, params)` send what expo-sqlite would. `onStatement(sql)` sees each of
+ * the app's statements start, `onExecuted(sql)` sees a BEGIN or COMMIT end, and `lastReplyAt` is
+ * when the worker last answered.
  */
 exports.tapDatabase = (page) =>
   page.addInitScript(() => {
@@ -37,6 +38,7 @@ exports.tapDatabase = (page) =>
       if (!worker) {
         worker = this;
         this.addEventListener('message', ({ data }) => {
+          window.sqlite.lastReplyAt = performance.now();
           waiting.get(data.id)?.(data);
           waiting.delete(data.id);
         });
