@@ -5,21 +5,21 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunksOf } from '@/utils/pacing';
 import type { Db } from './connection';
 
-// Rows cross to and from SQLite as one JSON text, several times faster than value by value.
-
 export const BULK_ROWS = 2500;
+const NEEDS_ESCAPE = /['\0]/;
 
 /** The values of a JSON array, for `column in ${valueList(values)}`. It has no length limit. */
 export const valueList = (values: readonly (string | number)[]) =>
   sql`(select value from json_each(${JSON.stringify(values)}))`;
 
 /**
- * Reads many rows as arrays of raw values: no column's mapping is applied, so a policy number is
- * an integer and a boolean is 0 or 1. `rest` starts at `from`. The order is not defined.
+ * Reads many rows as one JSON text, several times faster than value by value. No column's mapping is
+ * applied, so a policy number is an integer and a boolean is 0 or 1. `rest` starts at `from`. The
+ * order is not defined.
  */
 export async function readTuples<Tuple extends unknown[]>(
   db: Db,
@@ -40,25 +40,50 @@ export async function readOrdered<Value>(db: Db, column: SQLWrapper, rest: SQL, 
   return JSON.parse(row![0]) as Value[];
 }
 
-/** Inserts many rows, which must all have the keys of the first. `rest` may add `on conflict`. */
-export async function insertRows<Table extends SQLiteTable>(
-  db: Db,
-  table: Table,
-  rows: readonly InferInsertModel<Table>[],
-  rest: SQL = sql``
-) {
-  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in (rows[0] ?? {}));
+/**
+ * A value as SQL. Doubling its quotes is all that SQLite's text needs, apart from NUL, which would
+ * end the statement.
+ */
+export function literal(value: unknown): string {
+  if (typeof value !== 'string') return value == null ? 'null' : `${Number(value)}`;
+  return NEEDS_ESCAPE.test(value)
+    ? `'${value.replaceAll("'", "''").replaceAll('\0', "'||char(0)||'")}'`
+    : `'${value}'`;
+}
+
+interface BulkInsert<Item> {
+  table: SQLiteTable;
+  columns: SQLiteColumn[];
+  items: readonly Item[];
+  /** An item's raw values, in the order of `columns`. */
+  valuesOf(item: Item): unknown[];
+  onConflict: SQL;
+  afterChunk?(rows: number): Promise<void>;
+}
+
+/**
+ * Inserts many rows as literals, which takes half the time of binding them one by one or as JSON.
+ * Each chunk is written out while SQLite is busy with the one before.
+ */
+export async function insertRows<Item>(db: Db, insert: BulkInsert<Item>) {
+  const { table, columns, items, valuesOf, onConflict, afterChunk } = insert;
   const names = sql.join(
-    columns.map(([, column]) => sql.identifier(column.name)),
+    columns.map(({ name }) => sql.identifier(name)),
     sql`, `
   );
-  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
-  for (const chunk of chunksOf(rows as readonly Record<string, unknown>[], BULK_ROWS)) {
-    const tuples = chunk.map((row) =>
-      columns.map(([key, column]) => (row[key] == null ? null : column.mapToDriverValue(row[key])))
-    );
-    await db.run(
-      sql`insert into ${table} (${names}) select ${values} from json_each(${JSON.stringify(tuples)}) where true ${rest}`
-    );
+  let writing: Promise<unknown> | undefined;
+  try {
+    for (const chunk of chunksOf(items, BULK_ROWS)) {
+      const values = chunk.map((item) => valuesOf(item).map(literal).join()).join('),(');
+      await afterChunk?.(chunk.length);
+      await writing;
+      writing = db
+        .run(sql`insert into ${table} (${names}) values (${sql.raw(values)}) ${onConflict}`)
+        .execute();
+      // Lets the statement leave for SQLite before this thread gets busy again.
+      await Promise.race([writing, new Promise((resume) => setTimeout(resume))]);
+    }
+  } finally {
+    await writing;
   }
 }

@@ -1,7 +1,7 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
 import DEFAULT_RATES from '@/constants/commission-rates.json';
 import { commissionAtFup, makeRateCard, type RateCard } from '@/rules/commission';
-import { foldForSearch } from '@/rules/search';
+import { foldLowerCase } from '@/rules/search';
 import { statusTimeline } from '@/rules/status';
 import type {
   CommissionRate,
@@ -28,9 +28,10 @@ export const readRateCard = async (db: Db) => makeRateCard(await readRates(db));
 /** The columns that are worked out from a policy's facts. Every write of the facts includes them. */
 export function derivedColumns(facts: PolicyFacts, rates: RateCard) {
   const { baseStatus, lapsedAfter, maturedAfter } = statusTimeline(facts);
+  const nameKey = facts.holderName.toLowerCase();
   return {
-    searchText: `${foldForSearch(facts.holderName)} ${facts.policyNo}`,
-    nameKey: facts.holderName.toLowerCase(),
+    searchText: `${foldLowerCase(nameKey)} ${facts.policyNo}`,
+    nameKey,
     baseStatus,
     lapsedAfter,
     maturedAfter,

@@ -1,20 +1,18 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { FIELDS } from '@/constants/fields';
 import type { ChangeFlag, PolicyFacts } from '@/types/policy-types';
-import { chunksOf } from '@/utils/pacing';
-import { BULK_ROWS, insertRows, readTuples, valueList } from './bulk';
+import { insertRows, readTuples, valueList } from './bulk';
 import type { Db } from './connection';
 import { derivedColumns, readRateCard } from './policy-table';
 import { policies } from './schema/policies';
 
-/** Differs whenever a policy has been added, changed or deleted. */
+/** `stamp` differs whenever a policy has been added, changed or deleted. */
 export async function readBookStamp(db: Db) {
-  return String(
-    await db.values(
-      sql`select count(*), total(${policies.updatedAt} % 1000000007), total(${policies.fup}) from ${policies}`
-    )
+  const [sums] = await db.values(
+    sql`select count(*), total(${policies.updatedAt} % 1000000007), total(${policies.fup}) from ${policies}`
   );
+  return { stamp: String(sums), isEmpty: sums![0] === 0 };
 }
 
 /** The stored facts of these policies by number, among those that meet `where`. */
@@ -35,35 +33,58 @@ export async function readFacts(db: Db, numbers: number[], where: SQL = sql`true
   return found;
 }
 
-const KEPT_BY_SYNC = ['policyNo', 'id', 'contactId', 'contactName', 'notes'];
+const p = policies;
 
+// prettier-ignore
+const WRITTEN = [
+  p.policyNo, p.id, p.holderName, p.dob, p.phone, p.email, p.planNo, p.term, p.ppt, p.mode,
+  p.sumAssured, p.installmentPremium, p.doc, p.fup, p.maturityDate, p.statedStatus,
+  p.searchText, p.nameKey, p.baseStatus, p.lapsedAfter, p.maturedAfter, p.commissionAtFup,
+  p.changeFlag, p.isSample, p.updatedAt,
+];
+
+/** A policy that is already there keeps its number, id, notes and contact. */
 const OVERWRITE = sql.raw(
-  `on conflict (policy_no) do update set ${Object.entries(getTableColumns(policies))
-    .filter(([key]) => !KEPT_BY_SYNC.includes(key))
-    .map(([, { name }]) => `${name} = excluded.${name}`)
-    .join(', ')}`
+  `on conflict (policy_no) do update set ${[...WRITTEN.slice(2), p.isHandEdited].map(({ name }) => `${name} = excluded.${name}`)}`
 );
 
 /** Adds policies, or overwrites the facts of those whose numbers are in the book. */
 export async function writeFacts(
   db: Db,
   facts: readonly PolicyFacts[],
-  marks: { changeFlag?: ChangeFlag; isSample?: boolean },
+  { changeFlag = 'None', isSample = false }: { changeFlag?: ChangeFlag; isSample?: boolean },
   afterChunk?: (rows: number) => Promise<void>
 ) {
+  if (facts.length === 0) return;
   const rates = await readRateCard(db);
   const updatedAt = Date.now();
-  // In key order the table only ever grows at its end.
-  const sorted = [...facts].sort((a, b) => (a.policyNo < b.policyNo ? -1 : 1));
-  for (const chunk of chunksOf(sorted, BULK_ROWS)) {
-    const rows = chunk.map((policy) => ({
-      ...policy,
-      ...derivedColumns(policy, rates),
-      ...marks,
-      id: randomUUID(),
-      updatedAt,
-    }));
-    await insertRows(db, policies, rows, OVERWRITE);
-    await afterChunk?.(chunk.length);
-  }
+  // One random UUID serves the whole batch, with each policy's number as its last digits. In key
+  // order, the table and its index of ids then only ever grow at their ends.
+  const idStart = randomUUID().slice(0, -9);
+  const items = inNumberOrder(facts);
+  const valuesOf = (f: PolicyFacts) => {
+    const d = derivedColumns(f, rates);
+    // prettier-ignore
+    return [
+      Number(f.policyNo), idStart + f.policyNo, f.holderName, f.dob, f.phone, f.email, f.planNo, f.term, f.ppt, f.mode,
+      f.sumAssured, f.installmentPremium, f.doc, f.fup, f.maturityDate, f.statedStatus,
+      d.searchText, d.nameKey, d.baseStatus, d.lapsedAfter, d.maturedAfter, d.commissionAtFup,
+      changeFlag, isSample, updatedAt,
+    ];
+  };
+  await insertRows(db, {
+    table: p,
+    columns: WRITTEN,
+    items,
+    valuesOf,
+    onConflict: OVERWRITE,
+    afterChunk,
+  });
+}
+
+/** A typed array sorts without calling back, which matters on Hermes. */
+function inNumberOrder(facts: readonly PolicyFacts[]) {
+  const places = 2 ** 20;
+  const keys = Float64Array.from(facts, ({ policyNo }, index) => Number(policyNo) * places + index);
+  return Array.from(keys.sort(), (key) => facts[key % places]!);
 }

@@ -1,8 +1,7 @@
 const NOT_ASCII = /[^ -~]/;
 
-/** Lower case, without Latin accents, and with a phone keyboard's curly apostrophe made plain. */
-export function foldForSearch(text: string): string {
-  const lower = text.toLowerCase();
+/** Lower-case text without Latin accents, and with a phone keyboard's curly apostrophe made plain. */
+export function foldLowerCase(lower: string): string {
   if (!NOT_ASCII.test(lower)) return lower;
   return lower
     .normalize('NFD')
@@ -10,4 +9,6 @@ export function foldForSearch(text: string): string {
     .replace(/[‘’]/g, "'");
 }
 
-export const searchWords = (typed: string) => [...new Set(foldForSearch(typed).match(/\S+/g))];
+export const searchWords = (typed: string) => [
+  ...new Set(foldLowerCase(typed.toLowerCase()).match(/\S+/g)),
+];

@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { literal } from '@/db/bulk';
 import { changeBook, connect, readBook } from '@/db/connection';
 import { migrate, SCHEMA_VERSION } from '@/db/migrate';
 import STEPS from '@/db/migrations/steps.json';
@@ -44,4 +46,23 @@ test('a read never sees the inside of a transaction that fails', async () => {
   const counted = readBook((db) => db.$count(policies));
   await expect(failing).rejects.toThrow('stop');
   expect(await counted).toBe(1);
+});
+
+test('any text stays the same text as a literal', () => {
+  const { database } = openNodeDriver();
+  const unit = fc.oneof(
+    fc.constantFrom("'", "''", '\0', '\\', '--', ');', '?', '$&'),
+    fc.string({ unit: 'grapheme' })
+  );
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => {
+      expect(
+        database
+          .prepare(`select ${literal(text)}`)
+          .raw()
+          .all()
+      ).toEqual([[text]]);
+    }),
+    { numRuns: 2000 }
+  );
 });

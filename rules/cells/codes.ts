@@ -63,6 +63,7 @@ export interface PlanCell {
 
 /** 814, "814 New Endowment", 814/21 or 736/21/15. */
 export function readPlan(cell: string): PlanCell | Problem {
+  if (/^[1-9]\d\d$/.test(cell)) return { planNo: Number(cell) };
   const parts =
     /^(\d{1,4})(?:[.,]0+| ?[-/–] ?(\d{1,3})(?: ?[-/–] ?(\d{1,3}))?)?$/.exec(cell) ??
     /^\D*(\d{3})\D*$/.exec(cell);

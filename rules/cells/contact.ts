@@ -4,6 +4,7 @@ const INDIAN_MOBILE = /^(?:\+91|0{0,2}91)?0?([6-9]\d{9})$/;
 
 /** A mobile number in international form. Of several in one cell, the first usable one. */
 export function readPhone(cell: string): string | Problem {
+  if (/^[6-9]\d{9}$/.test(cell)) return `+91${cell}`;
   for (const part of cell.split(/[,;/\n]/)) {
     const digits = part.replace(/^(\d{10,12})\.0+$/, '$1').replace(/[\s().–-]/g, '');
     const indian = INDIAN_MOBILE.exec(digits);

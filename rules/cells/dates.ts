@@ -23,6 +23,7 @@ const INDIAN_MIDNIGHT = new Problem(
 const TIME =
   /(?:T|,? )\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)? ?(?:[ap]m)? ?(?:Z|IST|UTC|GMT|[+-]\d\d:?\d\d)?$/i;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
+const USUAL = /^(?!00)\d\d[-/.](?:0[1-9]|1[0-2])[-/.](?:19|20)\d\d$/;
 const DIGITS = /^(\d{1,4}) ?[-/. ] ?(\d{1,4})(?: ?[-/. ] ?(\d{1,4}))?$/;
 const NAMED =
   /^(?:(\d{1,4})(?:st|nd|rd|th)?[-/., ]*)?([a-z]{3,9})[-/.,' ]*(?:(\d{1,2})(?:st|nd|rd|th)?[-/., ]+)?(\d{1,4})$/i;
@@ -60,8 +61,24 @@ function fromNamed(
     : written(last, month, before ?? between);
 }
 
+const pairAt = (text: string, at: number) =>
+  text.charCodeAt(at) * 10 + text.charCodeAt(at + 1) - 11 * 48;
+
+/** A good dd/mm/yyyy, which is most of a large file, read without cutting any strings. */
+function readUsualDate(cell: string): WrittenDate | undefined {
+  if (!USUAL.test(cell)) return undefined;
+  const year = pairAt(cell, 6) * 100 + pairAt(cell, 8);
+  const month = pairAt(cell, 3);
+  const date = pairAt(cell, 0);
+  return date <= daysIn(makeMonth(year, month))
+    ? { year, month, date, provesDayFirst: date > 12 }
+    : undefined;
+}
+
 /** Reads any spelling of a date or a month. A two-digit year is left for the caller to place. */
 export function readWrittenDate(cell: string): WrittenDate | Problem {
+  const usual = readUsualDate(cell);
+  if (usual) return usual;
   let digits = DIGITS.exec(cell);
   if (digits) return fromDigits(digits[1]!, digits[2]!, digits[3]);
   if (/18:30:00(?:\.0+)?(?:Z|\+00:?00)$/i.test(cell)) return INDIAN_MIDNIGHT;

@@ -40,7 +40,7 @@ export function commitImport(plan: ImportPlan, takesOlderFup = false, watch?: Wa
   let done = 0;
 
   return changeBook(async (db) => {
-    if ((await readBookStamp(db)) !== plan.bookStamp) {
+    if ((await readBookStamp(db)).stamp !== plan.bookStamp) {
       throw new AgentError(
         'Your book has changed since this file was read. Choose the file again.'
       );

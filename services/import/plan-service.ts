@@ -9,7 +9,7 @@ import { headingScore, layoutKey } from '@/rules/import/headings';
 import { isShifted, looksLikePolicy } from '@/rules/import/row-kinds';
 import type { PickedFile } from '@/types/file-types';
 import type { ColumnChoices, ImportPlan } from '@/types/import-types';
-import type { Day } from '@/types/policy-types';
+import type { Day, PolicyFacts } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { pacer, type Watch } from '@/utils/pacing';
 import { checkRowLimit, findTable, rowBatches, type TableStart } from './csv-table';
@@ -23,6 +23,7 @@ async function readTable(
   table: CsvText & TableStart,
   choices: Choices,
   builder: PlanBuilder,
+  readStored: (sources: SourceRow[]) => Promise<Map<number, PolicyFacts>>,
   afterBatch: (read: number) => Promise<void>
 ) {
   const { name: file, text, delimiter, headingRow } = table;
@@ -72,9 +73,7 @@ async function readTable(
         damage = DAMAGE.cutShort;
       sources.push({ file, row, raw, cells, policyNo, damage });
     });
-    const numbers = sources.map(({ policyNo }) => Number(policyNo ?? -1));
-    // Samples do not count as stored: the import removes them.
-    const stored = await readBook((db) => readFacts(db, numbers, eq(policies.isSample, false)));
+    const stored = await readStored(sources);
     for (const source of sources)
       builder.add(source, stored.get(Number(source.policyNo)), spelling);
     await afterBatch(end);
@@ -114,7 +113,18 @@ export async function planImport(
   );
   await checkRowLimit(tables, pace);
 
-  const bookStamp = await readBook(readBookStamp);
+  const { stamp: bookStamp, isEmpty } = await readBook(readBookStamp);
+  // Samples do not count as stored: the import removes them.
+  const readStored = async (sources: SourceRow[]) =>
+    isEmpty
+      ? new Map()
+      : readBook((db) =>
+          readFacts(
+            db,
+            sources.map(({ policyNo }) => Number(policyNo ?? -1)),
+            eq(policies.isSample, false)
+          )
+        );
   const remembered = await readBook((db) => db.select().from(fileLayouts));
   const choices = {
     ...Object.fromEntries(remembered.map((row) => [row.layout, row.choices])),
@@ -125,7 +135,7 @@ export async function planImport(
   let done = 0;
   for (const table of tables) {
     await naming(table.name, () =>
-      readTable(table, choices, builder, (read) => pace((done + read) / total))
+      readTable(table, choices, builder, readStored, (read) => pace((done + read) / total))
     );
     done += table.text.length;
   }

@@ -1,6 +1,6 @@
 import { FIELD_LABELS } from '@/constants/fields';
 import { hasDecimalComma } from '@/rules/cells/amounts';
-import { MONTH_FIRST, readWrittenDate, type WrittenDate } from '@/rules/cells/dates';
+import { MONTH_FIRST, readWrittenDate } from '@/rules/cells/dates';
 import { Problem } from '@/rules/cells/problem';
 import { tidyCell } from '@/rules/cells/text';
 import { layoutKey, matchHeadings } from '@/rules/import/headings';
@@ -82,7 +82,8 @@ export class FileSpelling implements Spelling {
   readonly amounts: Spelling['amounts'];
   /** A spreadsheet turns 03/2027 into 01/03/2027, which is not the day that the premium is due. */
   readonly fupIsMonth: boolean;
-  private readonly dates = new Map<string, WrittenDate | Problem>();
+  private monthFirstExample: string | undefined;
+  private hasDayFirst = false;
 
   constructor(text: string, { delimiter, sample }: TableStart, columns: Columns) {
     function* everyRow() {
@@ -115,8 +116,9 @@ export class FileSpelling implements Spelling {
   }
 
   readonly readDate = (cell: string) => {
-    let written = this.dates.get(cell);
-    if (!written) this.dates.set(cell, (written = readWrittenDate(cell)));
+    const written = readWrittenDate(cell);
+    if (written === MONTH_FIRST) this.monthFirstExample ??= cell;
+    else if (!(written instanceof Problem) && written.provesDayFirst) this.hasDayFirst = true;
     return written;
   };
 
@@ -127,15 +129,9 @@ export class FileSpelling implements Spelling {
 
   /** In a month-first file, 03/04/2020 would be misread without any sign. */
   checkDayFirst() {
-    const seen = [...this.dates];
-    const monthFirst = seen.find(([, written]) => written === MONTH_FIRST);
-    if (
-      !monthFirst ||
-      seen.some(([, written]) => !(written instanceof Problem) && written.provesDayFirst)
-    )
-      return;
+    if (!this.monthFirstExample || this.hasDayFirst) return;
     throw new AgentError(
-      `The dates in this file have the month first, such as ${monthFirst[0]}. Format them as day/month/year and save the file again.`
+      `The dates in this file have the month first, such as ${this.monthFirstExample}. Format them as day/month/year and save the file again.`
     );
   }
 }
