@@ -6,10 +6,10 @@ test('the form offers what the plan allows, and says why it cannot calculate', a
   await app.openTab('Calculator');
   await app.audit('calculator-empty');
   await fillCalculator(app, { age: '51', term: '35' });
-  await expect(app.text('Plan 714 takes ages 18 to 50, in whole years.')).toBeVisible();
+  await expect(app.role('alert')).toHaveText('Plan 714 takes ages 18 to 50, in whole years.');
   await expect(app.button('Calculate')).toBeDisabled();
   await app.fill({ Age: '45' });
-  await expect(app.text(/^A term of 35 years is not offered at age 45/)).toBeVisible();
+  await expect(app.role('alert')).toHaveText(/^A term of 35 years is not offered at age 45/);
   await expect(app.role('radio', '31')).toHaveCount(0);
 
   await app.role('radio', '717 Single premium').click();
@@ -19,7 +19,7 @@ test('the form offers what the plan allows, and says why it cannot calculate', a
   await expect(app.role('radio', '25')).toBeChecked();
   await app.role('radio', 'Maturity value').click();
   await app.fill({ Age: '30', 'Maturity value (₹)': '100' });
-  await expect(app.text(/^That is too small for any cover/)).toBeVisible();
+  await expect(app.role('alert')).toHaveText(/^That is too small for any cover/);
   await expect(app.button('Calculate')).toBeDisabled();
   await app.audit('calculator-refusing');
 
@@ -62,7 +62,7 @@ test('a quote is shared, saved once, kept through new rates, copied and deleted'
   await app.tap('Back');
 
   await app.tap('Saved quotes');
-  await expect(app.id('quote-card')).toHaveText([/^Asha Rao.*\(Indicative\)₹8,497\.00/]);
+  await expect(app.id('quote-card')).toHaveText([/^Asha Rao[^]*\(Indicative\)₹8,497\.00/]);
   await app.tap('Duplicate Asha Rao');
   await app.fill({ 'Client name (optional)': 'Ravi Rao' });
   await app.audit('quote-duplicate');
@@ -71,7 +71,7 @@ test('a quote is shared, saved once, kept through new rates, copied and deleted'
   await app.audit('saved-quotes');
   await app.tap('Delete Asha Rao');
   await app.tap('Delete');
-  await expect(app.id('quote-card')).toHaveText([/^Ravi Rao.*₹8,497\.00/]);
+  await expect(app.id('quote-card')).toHaveText([/^Ravi Rao[^]*₹8,497\.00/]);
   await app.tap('Delete Ravi Rao');
   await app.tap('Delete');
   await expect(app.text('No saved quotes')).toBeVisible();

@@ -16,9 +16,10 @@ const BLANK: Typed = {
 
 /** Says why Calculate is off, since the field at fault may have scrolled out of sight. */
 function nextStep(form: Typed, { problems }: QuoteReading) {
-  if (problems.age || !form.age.trim()) return `${problems.age ? 'Check' : 'Enter'} the age.`;
-  if (problems.term || form.term === null) return 'Choose a term.';
-  return `${problems.amount ? 'Check' : 'Enter'} the amount.`;
+  const problem = problems.age ?? problems.term ?? problems.amount;
+  if (problem) return problem;
+  if (!form.age.trim()) return 'Enter the age.';
+  return form.term === null ? 'Choose a term.' : 'Enter the amount.';
 }
 
 /** The calculator's form, read afresh at every key. Undefined until the plans have loaded. */

@@ -1,14 +1,17 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { PROJECTION_NOTE, PROJECTION_TITLE } from '@/rules/calculator/quote-wording';
 import type { ProjectedYear } from '@/types/quote-types';
 import { formatMoney } from '@/utils/format';
 import { Panel, Txt } from '../kit';
 
 /** About the width of a character of a figure, so that every row gives its amounts equal room. */
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = { body: 8, small: 6.8 };
 
 export function ProjectionPanel({ projection }: { projection: ProjectedYear[] }) {
-  const widest = formatMoney(projection.at(-1)?.surrender ?? 0).length * CHARACTER_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const longest = formatMoney(projection.at(-1)?.surrender ?? 0).length;
+  const kind = longest > 13 ? 'small' : 'body';
+  const width = longest * CHARACTER_WIDTH[kind] * fontScale;
   const rows = [
     ['Year', 'Surrender', 'Loan'],
     ...projection.map((row) => [row.year, formatMoney(row.surrender), formatMoney(row.loan)]),
@@ -21,16 +24,16 @@ export function ProjectionPanel({ projection }: { projection: ProjectedYear[] })
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
         <View role="table" aria-label={PROJECTION_TITLE} className="grow">
           {rows.map((cells, index) => (
-            <View key={index} role="row" className="flex-row gap-1 border-b border-line py-1.5">
+            <View key={index} role="row" className="flex-row border-b border-line py-1.5">
               {cells.map((cell, column) => (
                 <Txt
                   key={column}
                   role={index === 0 ? 'columnheader' : 'cell'}
-                  kind={index === 0 ? 'label' : 'body'}
+                  kind={index === 0 ? 'label' : kind}
                   colour={index === 0 ? 'muted' : 'ink'}
                   isFigure
                   className={column === 0 ? 'min-w-8' : 'grow text-right'}
-                  style={column > 0 && { minWidth: widest }}>
+                  style={column > 0 && { width }}>
                   {cell}
                 </Txt>
               ))}

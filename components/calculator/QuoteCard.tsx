@@ -37,7 +37,7 @@ export function QuoteCard({ quote, onDuplicate, onDelete }: Props) {
         {name}
       </Txt>
       <Txt kind="small" colour="muted">
-        {`${quoteTitle(quote)} · age ${quote.age} · term ${quote.term} · ${formatDay(quote.quotedOn)}`}
+        {`${quoteTitle(quote)}\nAge ${quote.age} · term ${quote.term} · ${formatDay(quote.quotedOn)}`}
       </Txt>
       {amounts.map(([label, amount]) => (
         <CardLine key={label}>

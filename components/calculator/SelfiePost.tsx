@@ -8,7 +8,7 @@ import { signatureOf } from '@/rules/profile';
 import { useProfile } from '@/stores/book-store';
 import type { QuoteFigures } from '@/types/quote-types';
 import { formatMoney } from '@/utils/format';
-import { ActionButton, HeroAmount, Notice, Txt } from '../kit';
+import { ActionButton, Notice, Txt } from '../kit';
 
 interface Props {
   photo: string;
@@ -26,6 +26,11 @@ export function SelfiePost({ photo, quote, onRetake }: Props) {
     shareFile(`plan-${quote.planNo}.png`, await capturePng(post.current!), 'image/png')
   );
   const paying = quote.mode === 'SGL' ? 'pay once' : `pay for ${quote.ppt} years`;
+  const smallPrint = [
+    `${coverLabel(quote)} ${formatMoney(quote.sumAssured)}`,
+    `Age ${quote.age} · term ${quote.term} years · ${paying}`,
+    'Taxes extra. The insurer sets the premium.',
+  ];
   return (
     <>
       <View ref={post} collapsable={false} testID="selfie-post" className="bg-hero-to">
@@ -36,15 +41,16 @@ export function SelfiePost({ photo, quote, onRetake }: Props) {
           style={{ width: '100%', aspectRatio: 1 }}
           onLoad={() => setDrawn(true)}
         />
-        <View className="gap-1 p-3">
+        <View className="items-center gap-1 p-4">
           <Txt kind="strong" colour="on-hero" className="text-center">
-            {quoteTitle(quote)}
+            {`${quoteTitle(quote)}\n${premiumLabel(quote)}`}
           </Txt>
-          <HeroAmount
-            label={premiumLabel(quote)}
-            value={formatMoney(quote.installmentPremium)}
-            note={`${coverLabel(quote)} ${formatMoney(quote.sumAssured)}\nAge ${quote.age} · term ${quote.term} years · ${paying}\nTaxes extra. The insurer sets the final premium.`}
-          />
+          <Txt kind="hero" colour="on-hero" className="text-center">
+            {formatMoney(quote.installmentPremium)}
+          </Txt>
+          <Txt kind="small" colour="on-hero-soft" className="text-center">
+            {smallPrint.join('\n')}
+          </Txt>
           <Txt kind="label" colour="on-hero" className="text-center">
             {signature}
           </Txt>

@@ -9,7 +9,7 @@ import { FailedState } from '../kit';
 const EVERY_ORIGIN = ['*'];
 
 function mayOpen(url: string) {
-  if (url === 'about:blank' || isSecureAddress(url)) return true;
+  if (url.startsWith('about:') || isSecureAddress(url)) return true;
   showToast('That link was not opened, because it does not use https.');
   return false;
 }
@@ -37,10 +37,12 @@ export function PortalView({ address, ref, onNavigate, onFailed }: Props) {
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={({ url }) => mayOpen(url)}
       onOpenWindow={({ nativeEvent: { targetUrl } }) =>
-        targetUrl !== 'about:blank' && mayOpen(targetUrl) && setVisit({ ...visit, uri: targetUrl })
+        !targetUrl.startsWith('about:') &&
+        mayOpen(targetUrl) &&
+        setVisit({ ...visit, uri: targetUrl })
       }
       onNavigationStateChange={onNavigate}
-      onLoadStart={() => onFailed(false)}
+      onLoad={() => onFailed(false)}
       onError={() => onFailed(true)}
       onRenderProcessGone={restart}
       onContentProcessDidTerminate={restart}
