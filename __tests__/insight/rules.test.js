@@ -50,6 +50,14 @@ test.each([
   expect(`${formatInUnit(amount, unit)} ${unit.name}`).toBe(written);
 });
 
+test('a long range of small months stays in lakh', () => {
+  const total = 15_00_00_000_00;
+  expect([unitFor(total, total / 276).name, unitFor(total, total / 12).name]).toEqual([
+    '₹ lakh',
+    '₹ crore',
+  ]);
+});
+
 test.each([
   [9, 8, '+12.5%'],
   [0, 8, '−100%'],

@@ -51,7 +51,7 @@ export function FigureScreen({ route: { params } }: ScreenProps<'InsightFigure'>
             }
             renderRow={(contribution) => (
               <ContributionCard
-                measure={measure}
+                figure={params}
                 contribution={contribution}
                 onList={setListed}
                 onQuote={setQuotedId}

@@ -4,7 +4,8 @@ import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { STATUS_TONES } from '@/constants/theme';
 import { isOfStarts, isOfUnpaid } from '@/rules/insight/measures';
 import { formatRange } from '@/rules/insight/wording';
-import type { Contribution, Measure } from '@/types/insight-types';
+import type { Contribution, FigureAddress } from '@/types/insight-types';
+import { monthOf } from '@/utils/days';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
 import { formatField, formatPlan } from '@/utils/policy-text';
 import { CardLine, IconAction, SlideSheet, StripeCard, Tag, Txt } from '../kit';
@@ -60,25 +61,33 @@ export function InstallmentsSheet({
 }
 
 interface Props {
-  measure: Measure;
+  figure: FigureAddress;
   contribution: Contribution;
   onList(contribution: Contribution): void;
   onQuote(policyId: string): void;
 }
 
-export function ContributionCard({ measure, contribution, onList, onQuote }: Props) {
+export function ContributionCard({
+  figure: { measure, range },
+  contribution,
+  onList,
+  onQuote,
+}: Props) {
   const navigation = useNavigation();
   const { policy, entries } = contribution;
   const tone = STATUS_TONES[policy.status];
   const isLong = entries.length > MOST_LINES;
   const canQuote = isOfUnpaid(measure);
+  // Either every card of a list has a button or none has, so that their amounts line up.
+  const mayBeLong = !isOfStarts(measure) && monthOf(range.to) - monthOf(range.from) >= MOST_LINES;
+  const canList = canQuote ? isLong : mayBeLong;
   return (
     <StripeCard
       testID="contribution"
       tone={tone}
       onPress={() => navigation.dispatch(StackActions.push('PolicyDetail', { id: policy.id }))}
       actions={
-        (canQuote || isLong) && (
+        (canQuote || canList) && (
           <>
             {canQuote && (
               <IconAction
@@ -87,7 +96,7 @@ export function ContributionCard({ measure, contribution, onList, onQuote }: Pro
                 onPress={() => onQuote(policy.id)}
               />
             )}
-            {isLong && (
+            {canList && (
               <IconAction
                 icon="list-outline"
                 label={`Installments of ${policy.holderName}`}

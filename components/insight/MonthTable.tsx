@@ -41,7 +41,7 @@ const HEADER_INDEX = [1];
 export function MonthTable({ table, onOpen, children }: Props) {
   const { totals, range, today } = table;
   const { width, fontScale } = useWindowDimensions();
-  const layout = useMemo(() => layOutTable(totals, width, fontScale), [totals, width, fontScale]);
+  const layout = useMemo(() => layOutTable(table, width, fontScale), [table, width, fontScale]);
   const [openYears, setOpenYears] = useState<Month[]>([]);
   const scrolling = useLinkedScroll();
   const rows = visibleRows(table, openYears).map((line) => ({ ...line, layout, today }));
@@ -71,7 +71,7 @@ export function MonthTable({ table, onOpen, children }: Props) {
               />
             ))}
           </View>
-          <ScrollView {...scrolling.link('rows')}>
+          <ScrollView {...scrolling.link('rows')} snapToOffsets={layout.pageStarts}>
             <View>
               {rows.map((line) => (
                 <RowFigures key={line.kind + line.row.month} {...line} onOpen={onOpen} />
@@ -82,7 +82,7 @@ export function MonthTable({ table, onOpen, children }: Props) {
       </ScrollView>
       <View className="flex-row border-t border-accent bg-brand-tint">
         <RowName {...total} />
-        <ScrollView {...scrolling.link('totals')}>
+        <ScrollView {...scrolling.link('totals')} snapToOffsets={layout.pageStarts}>
           <RowFigures {...total} onOpen={onOpen} />
         </ScrollView>
       </View>

@@ -32,7 +32,12 @@ export function MonthlyLine({
   const step = axisStep(largest, SECTIONS);
   const sections = Math.ceil(largest / step);
   const unit = unitFor(step * sections);
-  const axisText = { color: palette.muted, fontSize: 12 };
+  const axisText = {
+    color: palette.muted,
+    fontSize: 12,
+    width: AXIS_WIDTH - 4,
+    textAlign: 'right',
+  };
   const monthLabel = (month: Month) => (
     <Txt
       kind="small"

@@ -62,9 +62,14 @@ const RUPEES = { name: '₹', paise: 100 };
 const LAKH = { name: '₹ lakh', paise: 1_00_000_00 };
 const CRORE = { name: '₹ crore', paise: 1_00_00_000_00 };
 
-/** One unit for a whole column or axis, so that its digits line up and compare at a glance. */
-export const unitFor = (largest: Paise): MoneyUnit =>
-  largest < 10 * LAKH.paise ? RUPEES : largest < 10 * CRORE.paise ? LAKH : CRORE;
+/**
+ * One unit for a whole column or axis, so that its digits line up and compare at a glance. Crore
+ * waits for months of that size, which would otherwise read as 0.01, or for a total too long in lakh.
+ */
+export function unitFor(largest: Paise, typicalMonth: Paise = largest): MoneyUnit {
+  if (largest < 10 * LAKH.paise) return RUPEES;
+  return typicalMonth < CRORE.paise && largest < 100 * CRORE.paise ? LAKH : CRORE;
+}
 
 /** Whole rupees, or lakh and crore to two places. An amount above zero never reads as zero. */
 export function formatInUnit(amount: Paise, unit: MoneyUnit) {

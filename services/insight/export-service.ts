@@ -116,6 +116,6 @@ export function insightAsReport(table: InsightTable, { name, agentCode }: AgentP
       ...tableSections('Month', months, formatMonth, totals),
       ...(comparison ? [comparisonSection(comparison)] : []),
     ],
-    footnote: `${RENEWAL_NOTE} ${missingSumNote(table)}\n${MEASURE_LABELS.unpaidRenewals}. ${MEASURE_MEANINGS.unpaidRenewals}\nAs the book stood on ${formatDay(today)}.`,
+    footnote: `${RENEWAL_NOTE} ${missingSumNote(table)}\n${MEASURE_LABELS.unpaidRenewals}: ${MEASURE_MEANINGS.unpaidRenewals.toLowerCase()}\nAs the book stood on ${formatDay(today)}.`,
   });
 }
