@@ -8,7 +8,8 @@ import type { InsightPolicy } from '@/types/insight-types';
 import { MODES, STATUSES, type Day, type DayRange, type Paise } from '@/types/policy-types';
 import { pacer } from '@/utils/pacing';
 
-const CHUNK_POLICIES = 6000;
+const CHUNK_POLICIES = 10_000;
+const QUERY_HEAD_START_MS = 2;
 const POLICIES_BETWEEN_PAUSES = 250;
 const LAST_POLICY_NO = 999_999_999;
 
@@ -92,8 +93,8 @@ export async function scanBook(
   }
 
   async function visitChunk(tuples: Tuple[]) {
-    // Starting a query takes a turn of this thread. After it, SQLite reads on while this sums.
-    await new Promise((resume) => setTimeout(resume));
+    // The next query needs this thread until it is prepared. Then SQLite reads while this sums.
+    await new Promise((resume) => setTimeout(resume, QUERY_HEAD_START_MS));
     for (let start = 0; start < tuples.length; start += POLICIES_BETWEEN_PAUSES) {
       visitSome(tuples, start);
       await pace(0);
