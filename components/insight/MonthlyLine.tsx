@@ -36,7 +36,7 @@ export function MonthlyLine({
     color: palette.muted,
     fontSize: 12,
     width: AXIS_WIDTH - 4,
-    textAlign: 'right',
+    textAlign: 'right' as const,
   };
   const monthLabel = (month: Month) => (
     <Txt
