@@ -4,6 +4,7 @@ import type { Db } from './connection';
 import type { SqlDriver } from './driver';
 import { attachments } from './schema/book';
 import { policies } from './schema/policies';
+import { quotes } from './schema/quotes';
 
 // Work on every table at once. Names come from the database itself, so a new table needs no code
 // here, and no name from a file ever reaches SQL.
@@ -71,5 +72,5 @@ export async function readBookCounts(db: Db): Promise<BookCounts> {
       notes: count(sql`nullif(${policies.notes}, '')`),
     })
     .from(policies);
-  return { ...counts!, attachments: await db.$count(attachments) };
+  return { ...counts!, quotes: await db.$count(quotes), attachments: await db.$count(attachments) };
 }

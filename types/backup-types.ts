@@ -3,5 +3,6 @@ export interface BookCounts {
   policies: number;
   contacts: number;
   notes: number;
+  quotes: number;
   attachments: number;
 }

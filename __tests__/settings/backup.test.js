@@ -10,7 +10,7 @@ import { restoreBackup } from '@/services/backup/restore-service';
 import { deletePolicy } from '@/services/policy-service';
 import { Cancelled, explain } from '@/utils/errors';
 import { dump, fileOf, fixture, freshBook } from '../support/book';
-import { bookOf, edited, everything, restore } from './support';
+import { bookOf, edited, everything, restore, schemaOf } from './support';
 
 let saved;
 let backup;
@@ -53,8 +53,6 @@ describe('a restore', () => {
   });
 
   test('leaves the indexes and cascades of a new book', async () => {
-    const schemaOf = ({ database }) =>
-      database.prepare('select sql from sqlite_master order by name').all();
     await restore(backup);
     await deletePolicy(saved.tables.attachments[0].policy_id);
     expect(dump(driver).attachments).toEqual([]);

@@ -44,6 +44,9 @@ export const everything = (driver) => ({
   ),
 });
 
+export const schemaOf = ({ database }) =>
+  database.prepare('select sql from sqlite_master order by name').pluck().all();
+
 export const restore = async (zip, watch) => restoreBackup(await readBackup(fileOf(zip)), watch);
 
 /** A copy of a backup, changed by `edit({ zip, manifest, editRows })`. */

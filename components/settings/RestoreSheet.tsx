@@ -42,7 +42,7 @@ export function RestoreSheet({ backup, held, onClose }: RestoreOffer & { onClose
   return (
     <AskSheet
       title="Restore this backup?"
-      message={`${agent} made it on ${formatMoment(madeAt)}. It replaces everything in this app, with your settings, rates, templates and quotes. Changes made since then are lost.`}
+      message={`${agent} made it on ${formatMoment(madeAt)}. It replaces everything in this app, including your settings, rates and templates. Changes made since then are lost.`}
       confirmLabel="Replace everything"
       onConfirm={() => work.follow((watch) => restoreBook(backup, watch))}
       onClose={onClose}>

@@ -4,5 +4,6 @@ export const COUNT_LABELS: [keyof BookCounts, string][] = [
   ['policies', 'Policies'],
   ['contacts', 'Linked contacts'],
   ['notes', 'Notes'],
+  ['quotes', 'Saved quotes'],
   ['attachments', 'Attachments'],
 ];

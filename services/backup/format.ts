@@ -27,7 +27,13 @@ export const attachmentName = z.string().regex(/^\w[\w.-]{0,99}$/);
 export const manifestFields = manifestHead.extend({
   madeAt: tally.max(Date.UTC(9999, 0)),
   agent: z.string().max(200),
-  counts: z.object({ policies: tally, contacts: tally, notes: tally, attachments: tally }),
+  counts: z.object({
+    policies: tally,
+    contacts: tally,
+    notes: tally,
+    quotes: tally,
+    attachments: tally,
+  }),
   tables: z.array(
     z.object({
       name: z.string(),
