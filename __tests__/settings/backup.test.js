@@ -191,8 +191,9 @@ describe('nothing changes for', () => {
 
   test('a disk that fills at any point in the rows', async () => {
     const pages = driver.database.pragma('page_count', { simple: true });
-    for (const spare of [0, 10, 50, 120]) {
-      driver.database.pragma(`max_page_count = ${pages + spare}`);
+    const pageKb = driver.database.pragma('page_size', { simple: true }) / 1024;
+    for (const spareKb of [0, 64, 192, 448]) {
+      driver.database.pragma(`max_page_count = ${pages + Math.floor(spareKb / pageKb)}`);
       await expectRefusal(restore(backup), /storage may be full/);
     }
     driver.database.pragma('max_page_count = 1000000');
