@@ -28,7 +28,7 @@ test('closed at 20 random moments of an import, the book is the old one or the n
   await page.evaluate(() => {
     window.sqlite.onStatement = (source) => {
       if (source === 'COMMIT') window.committedAt ??= performance.now();
-      else window.begunAt ??= performance.now();
+      else if (source.startsWith('BEGIN')) window.begunAt ??= performance.now();
     };
   });
   await app.tap('Confirm import');
@@ -53,7 +53,8 @@ test('closed at 20 random moments of an import, the book is the old one or the n
     const reloaded = page.waitForEvent('load');
     await page.evaluate(
       (wait) => {
-        window.sqlite.onStatement = () => {
+        window.sqlite.onStatement = (source) => {
+          if (!source.startsWith('BEGIN')) return;
           window.sqlite.onStatement = undefined;
           setTimeout(() => location.reload(), wait);
         };
@@ -119,6 +120,7 @@ test('a list that cannot be read says so and can be tried again', async ({ app, 
 test('a screen that fails to draw offers a retry', async ({ app, page }) => {
   await app.start();
   await app.importFile(csvOf([{}]));
+  await expect(app.id('policy-card')).toHaveCount(1);
   await sql(page, "update policies set base_status = 'Unheard of'");
   await app.search('client');
   await expect(app.text('This screen could not be shown')).toBeVisible();
