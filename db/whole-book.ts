@@ -1,5 +1,6 @@
 import { count, sql } from 'drizzle-orm';
 import type { BookCounts } from '@/types/backup-types';
+import { literal } from './bulk';
 import type { Db } from './connection';
 import type { SqlDriver } from './driver';
 import { attachments } from './schema/book';
@@ -37,9 +38,9 @@ export async function readPart(db: Db, { name, columns }: TableShape, after: num
 }
 
 export async function insertPart(db: Db, { name, columns }: TableShape, json: string) {
-  const values = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  const values = (JSON.parse(json) as unknown[][]).map((row) => row.map(literal).join());
   await db.run(
-    sql`insert into ${sql.identifier(name)} (${namesOf(columns)}) select ${values} from json_each(${json})`
+    sql`insert into ${sql.identifier(name)} (${namesOf(columns)}) values (${sql.raw(values.join('),('))})`
   );
 }
 
