@@ -70,9 +70,10 @@ test('closed at 20 random moments in a restore, the app opens one whole book', a
 
   let held = 0;
   const outcomes = new Set();
-  // Some moments fall just after the last write.
-  const moments = fc.noBias(fc.nat(Math.round(writes * 1.15)));
-  for (const moment of fc.sample(moments, { seed: SEED, numRuns: 20 })) {
+  // Twenty moments among the writes, then one after the last.
+  const percents = [...fc.sample(fc.noBias(fc.nat(100)), { seed: SEED, numRuns: 20 }), 200];
+  for (const percent of percents) {
+    const moment = Math.round((writes * percent) / 100);
     await stopDiskAfter(app.page, moment);
     await restore(app, books[1 - held].zip);
     await app.page.close();

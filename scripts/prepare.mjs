@@ -9,7 +9,7 @@ const run = (command) => execSync(command, { stdio: ['ignore', 2, 2] });
 
 // For `npm install -g GIT_URL`, npm prepares its temporary clone with an `npm install` that inherits
 // -g. That installs no packages, and links the clone where the finished package is about to go.
-// It also discards the dependencies already unpacked there, which is why the package bundles sirv.
+// Dependencies being unpacked there meanwhile would be lost, so the package bundles sirv.
 if (isTemporaryClone && env.npm_config_global === 'true') {
   const home = join(execSync('npm root', { encoding: 'utf8' }).trim(), env.npm_package_name);
   if (lstatSync(home).isSymbolicLink() && realpathSync(home) === realpathSync('.')) {

@@ -24,7 +24,6 @@ async function finishDeleting() {
   hideToast();
   try {
     await Promise.all([eraseTraces(), clearPreferences()]);
-    showToast('All data deleted.');
   } catch {
     showToast('The book is deleted, but some of its files or alerts could not be removed.', {
       label: 'Try again',

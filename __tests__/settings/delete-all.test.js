@@ -63,7 +63,8 @@ test('goes on past a step that fails, says so and offers it again', async () => 
   expect(filesNaming('Meera')).toEqual([]);
   expect(everything(driver).files).toEqual({});
   await action.run();
-  expect(useToastStore.getState().toast.message).toBe('All data deleted.');
+  expect(notifier.cancelAll).toHaveBeenCalledTimes(2);
+  expect(useToastStore.getState().toast).toBeNull();
 });
 
 test('is undone by a backup', async () => {
