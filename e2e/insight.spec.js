@@ -181,3 +181,31 @@ test('the NB plotter draws each metric, or says that it cannot', async ({ app })
   await expect(app.text('Not enough data to plot')).toBeVisible();
   await app.audit('plotter-empty');
 });
+
+test('a saved filter narrows the table, which follows Mark paid', async ({ app }) => {
+  await app.start();
+  await app.importFile(SMALL_BOOK);
+  await app.tap('Filter');
+  await app.role('checkbox', 'Monthly').click();
+  await app.tap('Show 1 policy');
+  await app.tap('Saved filters');
+  await app.tap('Save this view');
+  await app.fill({ Name: 'Mine' });
+  await app.tap('Save');
+  await expect(app.button('Update Mine')).toBeVisible();
+  await app.tap('Close');
+
+  await app.openTab('More');
+  await app.tap('Business insight');
+  await app.tap(/^Filter/);
+  await app.role('radio', 'Mine').click();
+  await app.tap('Show figures');
+  await expect(app.button('Dec 2026, Renewal premium: ₹0.00')).toBeVisible();
+  await app.tap('Dec 2026, Unpaid renewals: 1');
+  await app.tap(/^Bala Monthly/);
+  await app.tap('Mark paid');
+  await app.tap('Mark ₹1,000.50 paid');
+  await app.tap('Back');
+  await app.tap('Back');
+  await expect(app.button('Dec 2026, Renewal premium: ₹1,000.50')).toBeVisible();
+});
