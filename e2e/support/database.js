@@ -37,11 +37,16 @@ exports.tapDatabase = (page) =>
     Worker.prototype.postMessage = function (message) {
       if (!worker) {
         worker = this;
-        this.addEventListener('message', ({ data }) => {
-          window.sqlite.lastReplyAt = performance.now();
-          waiting.get(data.id)?.(data);
-          waiting.delete(data.id);
-        });
+        // Capturing runs this before the app's own listener, and so before any drawing that follows.
+        this.addEventListener(
+          'message',
+          ({ data }) => {
+            window.sqlite.lastReplyAt = performance.now();
+            waiting.get(data.id)?.(data);
+            waiting.delete(data.id);
+          },
+          { capture: true }
+        );
       }
       const source = message.data?.source;
       if (source) {
