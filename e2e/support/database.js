@@ -34,23 +34,22 @@ exports.tapDatabase = (page) =>
       },
     };
 
-    Worker.prototype.postMessage = function (message) {
-      if (!worker) {
-        worker = this;
-        // Capturing runs this before the app's own listener, and so before any drawing that follows.
-        this.addEventListener(
-          'message',
-          ({ data }) => {
-            window.sqlite.lastReplyAt = performance.now();
-            waiting.get(data.id)?.(data);
-            waiting.delete(data.id);
-          },
-          { capture: true }
-        );
+    window.Worker = class extends Worker {
+      constructor(...args) {
+        super(...args);
+        // Listening from the start puts this before the app's listener, and so before any drawing.
+        this.addEventListener('message', ({ data }) => {
+          window.sqlite.lastReplyAt = performance.now();
+          waiting.get(data.id)?.(data);
+          waiting.delete(data.id);
+        });
       }
+    };
+
+    Worker.prototype.postMessage = function (message) {
       const source = message.data?.source;
       if (source) {
-        nativeDatabaseId = message.data.nativeDatabaseId;
+        [worker, nativeDatabaseId] = [this, message.data.nativeDatabaseId];
         if (message.type === 'exec')
           waiting.set(message.id, () => window.sqlite.onExecuted?.(source));
         window.sqlite.onStatement?.(source);
