@@ -1,10 +1,4 @@
-import {
-  getTableColumns,
-  sql,
-  type InferInsertModel,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunksOf } from '@/utils/pacing';
 import type { Db } from './connection';
