@@ -2,7 +2,7 @@ import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import type { PolicyFilter } from '@/types/query-types';
 import { formatDay, formatDecimal, formatMoney, formatTypedDay } from '@/utils/format';
 import { readAmount } from './cells/amounts';
-import { readFullDay } from './cells/dates';
+import { NOT_A_DAY, readFullDay } from './cells/dates';
 import { Problem } from './cells/problem';
 
 export const FILTER_RANGES = [
@@ -47,7 +47,7 @@ export function readDraft(draft: FilterDraft) {
       const text = draft[bound]?.trim();
       if (!text) continue;
       const value = isDate ? readFullDay(text) : readAmount(text);
-      if (value === null) errors[bound] = 'Enter a date as dd/mm/yyyy.';
+      if (value === null) errors[bound] = NOT_A_DAY;
       else if (value instanceof Problem) errors[bound] = `This ${value.why}.`;
       else filter[bound] = value;
     }

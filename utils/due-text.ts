@@ -3,7 +3,7 @@ import type { Due, DueSegment, DueStage } from '@/types/due-types';
 import type { Channel } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
 import { daysBetween, fromDate } from './days';
-import { formatCounted } from './format';
+import { formatCounted, formatLastSync } from './format';
 
 export const SEGMENT_LABELS: Record<DueSegment, string> = {
   All: 'All',
@@ -46,7 +46,7 @@ export function formatAge(moment: number, today: Day): string {
 }
 
 export const formatSyncAge = (lastSyncAt: number | null, today: Day) =>
-  lastSyncAt === null ? 'Not synced yet' : `Synced ${formatAge(lastSyncAt, today)}`;
+  formatLastSync(lastSyncAt, (at) => formatAge(at, today));
 
 /** A warning once the last sync is over a week old. */
 export const oldSyncWarning = (lastSyncAt: number | null, today: Day) =>

@@ -46,3 +46,6 @@ export const formatCounted = (count: number, one: string, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
 export const formatPolicies = (count: number) => formatCounted(count, 'policy', 'policies');
+
+export const formatLastSync = (lastSyncAt: number | null, formatWhen = formatMoment) =>
+  lastSyncAt === null ? 'Not synced yet' : `Synced ${formatWhen(lastSyncAt)}`;

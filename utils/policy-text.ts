@@ -5,6 +5,10 @@ import { formatCounted, formatDay, formatMoney, formatPhone } from './format';
 
 export const formatFup = (fup: Day | null) => (fup === null ? FULLY_PAID : formatDay(fup));
 
+/** FUP where no label names it. */
+export const formatFupLine = (fup: Day | null) =>
+  fup === null ? FULLY_PAID : `FUP ${formatDay(fup)}`;
+
 /** 814/21, as the insurer writes plan and term. */
 export const formatPlan = ({ planNo, term }: Pick<PolicyFacts, 'planNo' | 'term'>) =>
   `${planNo}/${term}`;

@@ -8,7 +8,7 @@ import { useBookQuery } from '@/hooks/useBookQuery';
 import { loadHome } from '@/services/home-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { addDays } from '@/utils/days';
-import { formatDay, formatMoment, formatMoney, formatPolicies } from '@/utils/format';
+import { formatDay, formatLastSync, formatMoney, formatPolicies } from '@/utils/format';
 
 export function HomeScreen() {
   const navigation = useNavigation();
@@ -40,9 +40,7 @@ export function HomeScreen() {
                 <MenuRow
                   icon="sync-outline"
                   label="Sync your book"
-                  hint={
-                    lastSyncAt === null ? 'Not synced yet' : `Synced ${formatMoment(lastSyncAt)}`
-                  }
+                  hint={formatLastSync(lastSyncAt)}
                   onPress={() => navigation.navigate('Import')}
                 />
                 <MenuRow

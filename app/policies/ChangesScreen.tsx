@@ -7,7 +7,7 @@ import { useBookQuery } from '@/hooks/useBookQuery';
 import { listChanges } from '@/services/import/undo-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { ScreenProps } from '@/types/route-types';
-import { formatMoment } from '@/utils/format';
+import { formatLastSync } from '@/utils/format';
 
 export function ChangesScreen({ navigation }: ScreenProps<'Changes'>) {
   const { lastSyncAt } = useProfile();
@@ -17,7 +17,7 @@ export function ChangesScreen({ navigation }: ScreenProps<'Changes'>) {
   return (
     <Page
       title="Changed since last sync"
-      subtitle={lastSyncAt === null ? 'Not synced yet' : `Synced ${formatMoment(lastSyncAt)}`}
+      subtitle={formatLastSync(lastSyncAt)}
       scrolls={false}
       footer={
         <View className="flex-row gap-2">

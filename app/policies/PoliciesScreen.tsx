@@ -22,7 +22,7 @@ import { listPolicies, loadBookSize } from '@/services/policy-list-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
 import { fromDate } from '@/utils/days';
-import { formatDay, formatPolicies } from '@/utils/format';
+import { formatDay, formatLastSync, formatPolicies } from '@/utils/format';
 
 const setSearch = (search: string) => changeView({ search });
 
@@ -35,8 +35,7 @@ export function PoliciesScreen() {
   const voice = useVoiceSearch(setSearch);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const isEmpty = size?.policies === 0;
-  const synced =
-    lastSyncAt === null ? 'Not synced yet' : `Synced ${formatDay(fromDate(new Date(lastSyncAt)))}`;
+  const synced = formatLastSync(lastSyncAt, (at) => formatDay(fromDate(new Date(at))));
 
   return (
     <Page

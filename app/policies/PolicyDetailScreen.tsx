@@ -29,7 +29,7 @@ import type { Policy } from '@/types/policy-types';
 import type { ScreenProps } from '@/types/route-types';
 import { AgentError } from '@/utils/errors';
 import { formatMoney } from '@/utils/format';
-import { formatFup } from '@/utils/policy-text';
+import { formatFupLine } from '@/utils/policy-text';
 
 function PolicyHero({ policy }: { policy: Policy }) {
   return (
@@ -37,7 +37,7 @@ function PolicyHero({ policy }: { policy: Policy }) {
       <HeroAmount
         label={`${MODE_LABELS[policy.mode]} premium`}
         value={formatMoney(policy.installmentPremium)}
-        note={`${policy.fup === null ? '' : 'FUP '}${formatFup(policy.fup)}`}
+        note={formatFupLine(policy.fup)}
       />
       <View className="flex-row justify-center gap-2">
         <Tag label={STATUS_LABELS[policy.status]} tone={STATUS_TONES[policy.status]} />

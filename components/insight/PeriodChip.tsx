@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PRESET_LABELS } from '@/constants/insight-labels';
-import { readFullDay } from '@/rules/cells/dates';
+import { NOT_A_DAY, readFullDay } from '@/rules/cells/dates';
 import { periodLabel } from '@/rules/insight/wording';
 import { rangeProblem } from '@/rules/periods';
 import { PRESETS, type Period, type Preset } from '@/types/insight-types';
@@ -15,8 +15,6 @@ interface Props {
   range: DayRange | undefined;
   onChange(period: Period): void;
 }
-
-const NOT_A_DAY = 'Enter a date as dd/mm/yyyy.';
 
 function PeriodSheet({ period, range, onChange, onClose }: Props & { onClose(): void }) {
   const [first] = useState({

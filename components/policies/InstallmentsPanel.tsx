@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { takesPremiums } from '@/rules/dues';
 import { paidInstallments, unpaidInstallments } from '@/rules/installments';
 import { useToday } from '@/stores/book-store';
 import type { Policy } from '@/types/policy-types';
@@ -10,9 +11,8 @@ const MORE_SHOWN = 24;
 
 export function InstallmentsPanel({ policy }: { policy: Policy }) {
   const today = useToday();
-  const isPaying = policy.status === 'InForce' || policy.status === 'Lapsed';
   const lists = {
-    coming: isPaying ? unpaidInstallments(policy) : [],
+    coming: takesPremiums(policy) ? unpaidInstallments(policy) : [],
     paid: paidInstallments(policy).reverse(),
   };
   const [tab, setTab] = useState<keyof typeof lists>(lists.coming.length > 0 ? 'coming' : 'paid');

@@ -6,7 +6,7 @@ import { STATUS_TONES } from '@/constants/theme';
 import type { Policy } from '@/types/policy-types';
 import type { Sort } from '@/types/query-types';
 import { formatDay, formatMoney } from '@/utils/format';
-import { formatField, formatFup, formatPlan } from '@/utils/policy-text';
+import { formatField, formatFupLine, formatPlan } from '@/utils/policy-text';
 import { CardLine, StripeCard, Tag, Txt } from '../kit';
 
 /** The value that a list is sorted by, where the card would not show it anyway. */
@@ -49,9 +49,9 @@ export const PolicyCard = memo(function PolicyCard({
         {`${policy.policyNo} · Plan ${formatPlan(policy)} · ${MODE_LABELS[policy.mode]}`}
       </Txt>
       <CardLine>
-        <Txt
-          colour="muted"
-          className="shrink">{`${policy.fup === null ? '' : 'FUP '}${formatFup(policy.fup)}`}</Txt>
+        <Txt colour="muted" className="shrink">
+          {formatFupLine(policy.fup)}
+        </Txt>
         <Txt kind="strong" isFigure>
           {formatMoney(policy.installmentPremium)}
         </Txt>

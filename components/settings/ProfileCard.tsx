@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { useProfile } from '@/stores/book-store';
-import { formatMoment } from '@/utils/format';
+import { formatLastSync } from '@/utils/format';
 import { CARD_SHADOW, Glyph, Txt } from '../kit';
 
 export function ProfileCard({ onPress }: { onPress(): void }) {
@@ -21,7 +21,7 @@ export function ProfileCard({ onPress }: { onPress(): void }) {
           Agent code {agentCode}
         </Txt>
         <Txt kind="small" colour="muted">
-          {lastSyncAt === null ? 'Not synced yet' : `Synced ${formatMoment(lastSyncAt)}`}
+          {formatLastSync(lastSyncAt)}
         </Txt>
       </View>
       <Glyph name="chevron-forward" size={18} />

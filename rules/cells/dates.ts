@@ -95,6 +95,9 @@ export function readWrittenDate(cell: string): WrittenDate | Problem {
   return named ? fromNamed(named[1], named[2]!, named[3], named[4]!) : NOT_A_DATE;
 }
 
+/** What to say when `readFullDay` gives null. */
+export const NOT_A_DAY = 'Enter a date as dd/mm/yyyy.';
+
 /** A whole date with a four-digit year, as typed in a range, or null. */
 export function readFullDay(text: string): Day | null {
   const read = readWrittenDate(text.trim());
