@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { RestoreButton } from '@/components/backup/RestoreButton';
 import { ActionButton, BlankState, Notice, Page, Panel, Txt } from '@/components/kit';
-import { ProfileFields } from '@/components/ProfileFields';
-import { RestoreButton } from '@/components/settings/RestoreButton';
+import { ProfileFields } from '@/components/settings/ProfileFields';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { notifier } from '@/device/notifier';
 import { useAction } from '@/hooks/useAction';
-import { profileFields } from '@/rules/profile';
-import { saveProfile } from '@/services/profile-service';
+import { profileFields } from '@/rules/settings/profile';
+import { saveProfile } from '@/services/settings/profile-service';
 
 type Step = 'welcome' | 'profile' | 'alerts';
 

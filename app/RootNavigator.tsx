@@ -2,12 +2,15 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
 import { notifier } from '@/device/notifier';
+import { backupScreens } from './backup/screens';
 import { calculatorScreens } from './calculator/screens';
 import { dueScreens } from './due/screens';
+import { importScreens } from './import/screens';
 import { insightScreens } from './insight/screens';
-import { moreScreens } from './more/screens';
+import { messageScreens } from './messages/screens';
 import { policyScreens } from './policies/screens';
 import { reminderScreens } from './reminders/screens';
+import { settingsScreens } from './settings/screens';
 import { TabNavigator } from './TabNavigator';
 import { utilityScreens } from './utilities/screens';
 
@@ -16,12 +19,15 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   Tabs: TabNavigator,
   ...policyScreens,
+  ...importScreens,
   ...dueScreens,
+  ...messageScreens,
   ...insightScreens,
   ...reminderScreens,
   ...calculatorScreens,
   ...utilityScreens,
-  ...moreScreens,
+  ...settingsScreens,
+  ...backupScreens,
 };
 
 export function RootNavigator() {

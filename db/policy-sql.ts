@@ -12,7 +12,7 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { searchWords } from '@/rules/search';
+import { searchWords } from '@/rules/policies/search';
 import type { Day, Paise, Status } from '@/types/policy-types';
 import type { PolicyFilter, Sort } from '@/types/query-types';
 import { policies } from './schema/policies';

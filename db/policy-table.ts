@@ -1,8 +1,8 @@
 import { eq, isNotNull, sql } from 'drizzle-orm';
 import DEFAULT_RATES from '@/constants/commission-rates.json';
-import { commissionAtFup, makeRateCard, type RateCard } from '@/rules/commission';
-import { foldLowerCase } from '@/rules/search';
-import { statusTimeline } from '@/rules/status';
+import { commissionAtFup, makeRateCard, type RateCard } from '@/rules/policies/commission';
+import { foldLowerCase } from '@/rules/policies/search';
+import { statusTimeline } from '@/rules/policies/status';
 import type {
   CommissionRate,
   Day,

@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
-import { birthDatesOn } from '@/rules/birthdays';
-import { MATURITY_SMS_DAYS } from '@/rules/reminders';
+import { birthDatesOn } from '@/rules/reminders/birthdays';
+import { MATURITY_SMS_DAYS } from '@/rules/reminders/reminders';
 import type { Day } from '@/types/policy-types';
 import { addDays } from '@/utils/days';
 import { isDueSql, statusSql } from './policy-sql';

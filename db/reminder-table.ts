@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { nextBirthday } from '@/rules/birthdays';
-import { amountDue } from '@/rules/dues';
+import { amountDue } from '@/rules/due/dues';
+import { nextBirthday } from '@/rules/reminders/birthdays';
 import type { MessageKind } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
 import type { Reminder } from '@/types/reminder-types';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { listen } from '@/device/speech';
-import { searchFromSpeech } from '@/rules/spoken-search';
+import { searchFromSpeech } from '@/rules/policies/spoken-search';
 import { useAction } from './useAction';
 
 /** One tap starts listening and another stops it, as does leaving the screen. */

@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { connect } from '@/db/connection';
-import { readFullDay } from '@/rules/cells/dates';
+import { readFullDay } from '@/rules/import/cells/dates';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
 import { OUTCOMES } from '@/types/import-types';

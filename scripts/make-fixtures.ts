@@ -7,25 +7,25 @@ import { SCHEMA_VERSION } from '@/db/migrate';
 import { countRows, readTableShapes } from '@/db/whole-book';
 import { BUNDLED_PLANS, withRates } from '@/rules/calculator/plans';
 import { calculateQuote } from '@/rules/calculator/premium';
-import { wordQuote } from '@/rules/quote';
+import { wordNotice } from '@/rules/messages/due-notice';
 import { makeBackup } from '@/services/backup/backup-service';
 import { loadPlanRates } from '@/services/calculator/plan-service';
 import { newQuote, saveQuote } from '@/services/calculator/quote-service';
-import { runDailyJob } from '@/services/daily-job-service';
+import { loadDueNotice, recordShare } from '@/services/due/due-notice-service';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
-import { markPaid } from '@/services/payment-service';
-import { listPolicies } from '@/services/policy-list-service';
-import { linkContact, saveNotes } from '@/services/policy-service';
-import { saveProfile } from '@/services/profile-service';
-import { loadDueQuote, recordShare } from '@/services/quote-share-service';
-import { saveRates } from '@/services/rate-service';
-import { saveFilter } from '@/services/saved-filter-service';
-import { saveTemplate } from '@/services/template-service';
+import { saveRates } from '@/services/insight/rate-service';
+import { saveTemplate } from '@/services/messages/template-service';
+import { markPaid } from '@/services/policies/payment-service';
+import { listPolicies } from '@/services/policies/policy-list-service';
+import { linkContact, saveNotes } from '@/services/policies/policy-service';
+import { saveFilter } from '@/services/policies/saved-filter-service';
+import { runDailyJob } from '@/services/reminders/daily-job-service';
+import { saveProfile } from '@/services/settings/profile-service';
 import { addAttachment } from '@/services/utilities/attachment-service';
 import { openNodeDriver } from './node/sqlite-driver';
 
-jest.mock('@/services/alert-service', () => ({ scheduleAlerts: async () => undefined }));
+jest.mock('@/services/reminders/alert-service', () => ({ scheduleAlerts: async () => undefined }));
 
 const FOLDER = '__tests__/fixtures/released';
 const TODAY = 20270106;
@@ -52,8 +52,8 @@ async function fillPolicies() {
   await linkContact(asha!, { id: '42', name: 'Asha (office)', phones: [] });
   await saveNotes(asha!.id, 'Call after 6.\n"Prefers" हिंदी');
   await addAttachment(asha!.id, 'Status', Buffer.from('%PDF-1.4\n%%EOF\n'));
-  const quote = await loadDueQuote(asha!.id, TODAY);
-  await recordShare(wordQuote(quote!, { language: 'en', familyIds: [] }), 'WhatsApp');
+  const quote = await loadDueNotice(asha!.id, TODAY);
+  await recordShare(wordNotice(quote!, { language: 'en', familyIds: [] }), 'WhatsApp');
   await markPaid(zoe!.id, zoe!.fup!, 1, TODAY);
   await runDailyJob(new Date(2027, 0, 6, 10));
 }

@@ -3,7 +3,7 @@ import type { SqlDriver } from '@/db/driver';
 import { openExpoDriver } from '@/db/expo-driver';
 import { claimBook } from '@/device/book-lock';
 import { clearFileCopies } from '@/device/file-sharing';
-import { sweepAttachmentFiles } from './attachment-sweep-service';
+import { sweepAttachmentFiles } from './utilities/attachment-sweep-service';
 
 let driver: SqlDriver | undefined;
 

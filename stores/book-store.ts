@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { onBookChange } from '@/db/connection';
 import { currentDay, onClockTick } from '@/device/clock';
-import { loadProfile } from '@/services/profile-service';
+import { loadProfile } from '@/services/settings/profile-service';
 import { openBook } from '@/services/startup-service';
 import type { Day } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 import { onClockTick } from '@/device/clock';
 import { notifier } from '@/device/notifier';
-import { runDailyJob } from '@/services/daily-job-service';
+import { alertMoment, lastAlertDay } from '@/rules/reminders/alert-time';
+import { runDailyJob } from '@/services/reminders/daily-job-service';
 import type { PermissionState } from '@/types/notifier-types';
-import { alertMoment, lastAlertDay } from '@/utils/alert-time';
 import { explain } from '@/utils/errors';
 import { useBookStore } from './book-store';
 

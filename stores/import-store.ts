@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 import { pickFile } from '@/device/file-picker';
-import { sweepAttachmentFiles } from '@/services/attachment-sweep-service';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
 import { ColumnsNeeded } from '@/services/import/table-reader';
+import { sweepAttachmentFiles } from '@/services/utilities/attachment-sweep-service';
 import type { PickedFile } from '@/types/file-types';
 import type { Field, ImportPlan, TableLayout } from '@/types/import-types';
 import { Cancelled, explain } from '@/utils/errors';

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { confirmSms, sendQueuedSms } from '@/services/outbox-service';
+import { confirmSms, sendQueuedSms } from '@/services/reminders/outbox-service';
 import type { SmsKey } from '@/types/reminder-types';
 import { explain } from '@/utils/errors';
 

@@ -1,7 +1,7 @@
+import { formatPolicies } from '@/rules/policies/policy-text';
 import type { Backup } from '@/services/backup/backup-reader';
+import { eraseBook, eraseTraces } from '@/services/backup/erase-service';
 import { restoreBackup } from '@/services/backup/restore-service';
-import { eraseBook, eraseTraces } from '@/services/erase-service';
-import { formatPolicies } from '@/utils/format';
 import type { Watch } from '@/utils/pacing';
 import { clearPreferences } from './preferences';
 import { hideToast, showToast } from './toast-store';

@@ -38,7 +38,7 @@ export interface DueRow {
 }
 
 /** All that a quote is made from, read from the book at one moment. */
-export interface Quote extends MessageContext {
+export interface DueNotice extends MessageContext {
   profile: AgentProfile;
   policy: Policy;
   /** The other due policies with the same phone number, as many as fit in one quote. */
@@ -47,7 +47,7 @@ export interface Quote extends MessageContext {
   familyLeftOut: number;
 }
 
-export interface QuoteChoice {
+export interface DueNoticeChoice {
   language: Language;
   familyIds: string[];
 }

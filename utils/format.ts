@@ -44,8 +44,3 @@ export const formatPhone = (phone: string) => phone.replace(/^\+91(\d{5})(\d{5})
 
 export const formatCounted = (count: number, one: string, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
-
-export const formatPolicies = (count: number) => formatCounted(count, 'policy', 'policies');
-
-export const formatLastSync = (lastSyncAt: number | null, formatWhen = formatMoment) =>
-  lastSyncAt === null ? 'Not synced yet' : `Synced ${formatWhen(lastSyncAt)}`;

@@ -1,6 +1,6 @@
-import { brochureDocument, quoteDocument } from '@/rules/calculator/documents';
 import { calculateQuote } from '@/rules/calculator/premium';
 import { quoteMessage } from '@/rules/calculator/quote-wording';
+import { brochureDocument, quoteDocument } from '@/services/calculator/documents';
 import { listPlans, loadPlanRates } from '@/services/calculator/plan-service';
 import {
   deleteQuote,

@@ -1,8 +1,8 @@
-import { BUNDLED_TEMPLATES } from '@/constants/wording';
-import { wordQuote } from '@/rules/quote';
-import { listDues } from '@/services/due-service';
-import { saveProfile } from '@/services/profile-service';
-import { loadDueQuote } from '@/services/quote-share-service';
+import { wordNotice } from '@/rules/messages/due-notice';
+import { BUNDLED_TEMPLATES } from '@/rules/messages/wording';
+import { loadDueNotice } from '@/services/due/due-notice-service';
+import { listDues } from '@/services/due/due-service';
+import { saveProfile } from '@/services/settings/profile-service';
 import { allPolicies, csvOf, freshBook, importFile, TODAY } from '../support/book';
 
 export const AGENT = { name: 'Sample Agent', signature: '90000 00000', language: 'en' };
@@ -28,4 +28,4 @@ export async function bookOf(rows) {
 export const dues = (view, today = TODAY) => listDues({ ...ALL, ...view }, today, 15);
 
 export const quoteOf = async ({ id }, choice = ALONE) =>
-  wordQuote(await loadDueQuote(id, TODAY), choice);
+  wordNotice(await loadDueNotice(id, TODAY), choice);

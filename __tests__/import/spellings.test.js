@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { FIELDS } from '@/constants/fields';
 import { planImport } from '@/services/import/plan-service';
-import { viewAsCsv } from '@/services/policy-export-service';
+import { viewAsCsv } from '@/services/policies/policy-export-service';
 import { anyBook } from '../support/arbitraries';
 import { allPolicies, csvOf, fileOf, freshBook, importFile, TODAY } from '../support/book';
 import { anySpelling } from '../support/spellings';

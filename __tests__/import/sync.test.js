@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
 import { previewUndo, undoLastSync } from '@/services/import/undo-service';
-import { saveNotes } from '@/services/policy-service';
-import { loadProfile } from '@/services/profile-service';
-import { addSampleBook } from '@/services/sample-service';
+import { saveNotes } from '@/services/policies/policy-service';
+import { addSampleBook } from '@/services/policies/sample-service';
+import { loadProfile } from '@/services/settings/profile-service';
 import { Cancelled, explain } from '@/utils/errors';
 import { allPolicies, csvOf, dump, fileOf, freshBook, importFile, TODAY } from '../support/book';
 

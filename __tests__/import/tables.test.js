@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
-import { rejectsAsCsv, templateCsv } from '@/services/policy-export-service';
+import { rejectsAsCsv, templateCsv } from '@/services/policies/policy-export-service';
 import { allPolicies, csvOf, fileOf, freshBook, importFile, TODAY } from '../support/book';
 
 const plan = (content, choices) => planImport(fileOf(content), TODAY, choices);

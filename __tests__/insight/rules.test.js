@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { collectedPercent } from '@/rules/insight/comparison';
+import { presetRange, splitRange, yearEarlier } from '@/rules/insight/periods';
 import { axisStep, plotSeries } from '@/rules/insight/plot';
 import { formatChange, formatInUnit, unitFor } from '@/rules/insight/wording';
-import { presetRange, splitRange, yearEarlier } from '@/rules/periods';
 
 test.each([
   ['thisYear', 20270331, 20260401, 20270331],

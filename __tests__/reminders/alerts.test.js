@@ -1,6 +1,6 @@
 import { notifier } from '@/device/notifier';
-import { cancelAlerts, scheduleAlerts } from '@/services/alert-service';
-import { saveProfile } from '@/services/profile-service';
+import { cancelAlerts, scheduleAlerts } from '@/services/reminders/alert-service';
+import { saveProfile } from '@/services/settings/profile-service';
 import { csvOf, freshBook, importFile } from '../support/book';
 import { AGENT, january } from './phone';
 

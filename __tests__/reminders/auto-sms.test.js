@@ -2,17 +2,17 @@ import { connect, onBookChange } from '@/db/connection';
 import { isOnline } from '@/device/network';
 import { smsSender } from '@/device/sms-sender';
 import { openNodeDriver } from '@/scripts/node/sqlite-driver';
-import { runDailyJob } from '@/services/daily-job-service';
+import { deletePolicy } from '@/services/policies/policy-service';
+import { addSampleBook } from '@/services/policies/sample-service';
+import { runDailyJob } from '@/services/reminders/daily-job-service';
 import {
   confirmSms,
   countWaitingSms,
   listOutbox,
   sendQueuedSms,
   smsKeyOf,
-} from '@/services/outbox-service';
-import { deletePolicy } from '@/services/policy-service';
-import { saveProfile } from '@/services/profile-service';
-import { addSampleBook } from '@/services/sample-service';
+} from '@/services/reminders/outbox-service';
+import { saveProfile } from '@/services/settings/profile-service';
 import { createOutboxStore } from '@/stores/outbox-store';
 import { allPolicies, csvOf, dump, freshBook, importFile, TODAY } from '../support/book';
 import { AGENT, january } from './phone';

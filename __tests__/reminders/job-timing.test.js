@@ -1,10 +1,10 @@
-import { runDailyJob } from '@/services/daily-job-service';
+import { runDailyJob } from '@/services/reminders/daily-job-service';
 import { useBookStore } from '@/stores/book-store';
 import { followDailyJob, useDailyJobStore } from '@/stores/daily-job-store';
 import { january } from './phone';
 
 jest.mock('expo-notifications', () => require('./phone').fakeNotifications());
-jest.mock('@/services/daily-job-service', () => ({ runDailyJob: jest.fn() }));
+jest.mock('@/services/reminders/daily-job-service', () => ({ runDailyJob: jest.fn() }));
 jest.mock('@/services/startup-service', () => ({}));
 
 const MINUTE = 60_000;

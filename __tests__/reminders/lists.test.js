@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { nextBirthday } from '@/rules/birthdays';
-import { describeDay } from '@/rules/reminders';
+import { nextBirthday } from '@/rules/reminders/birthdays';
+import { describeDay } from '@/rules/reminders/reminders';
 import { inspectLapsed } from '@/scripts/inspect/lapsed';
-import { countDays } from '@/services/day-count-service';
-import { loadHome } from '@/services/home-service';
-import { listLapsed } from '@/services/lapsed-service';
-import { listReminders } from '@/services/reminder-service';
+import { listLapsed } from '@/services/due/lapsed-service';
+import { loadHome } from '@/services/home/home-service';
+import { countDays } from '@/services/reminders/day-count-service';
+import { listReminders } from '@/services/reminders/reminder-service';
 import { daysFrom } from '@/utils/day-runs';
 import { addDays } from '@/utils/days';
 import {

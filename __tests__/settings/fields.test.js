@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
-import { settingsFields, typedSettingsOf } from '@/rules/profile';
+import { settingsFields, typedSettingsOf } from '@/rules/settings/profile';
 
 const TYPED = typedSettingsOf({ ...PROFILE_DEFAULTS, agentCode: 'A1', name: 'M', signature: '9' });
 const read = (field, typed) => settingsFields.safeParse({ ...TYPED, [field]: typed }).data?.[field];

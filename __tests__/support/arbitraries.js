@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { fupOrSettled, STEP_MONTHS } from '@/rules/installments';
+import { fupOrSettled, STEP_MONTHS } from '@/rules/policies/installments';
 import { MODES } from '@/types/policy-types';
 import { addMonths, dayIn, makeMonth } from '@/utils/days';
 

@@ -5,7 +5,7 @@ import { attachmentFiles } from '@/device/attachment-files';
 import { openNodeDriver } from '@/scripts/node/sqlite-driver';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
-import { listPolicies } from '@/services/policy-list-service';
+import { listPolicies } from '@/services/policies/policy-list-service';
 
 export { csvOf } from './csv';
 

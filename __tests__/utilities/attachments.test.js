@@ -1,5 +1,5 @@
 import { attachmentFiles } from '@/device/attachment-files';
-import { deletePolicy } from '@/services/policy-service';
+import { deletePolicy } from '@/services/policies/policy-service';
 import {
   attachFile,
   deleteAttachment,

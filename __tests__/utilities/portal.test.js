@@ -6,7 +6,7 @@ import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { isOnline } from '@/device/network';
 import { makePdf } from '@/device/printing';
 import { copyText } from '@/device/text-sharing';
-import { hostOf } from '@/rules/online-utilities';
+import { hostOf } from '@/rules/utilities/online-utilities';
 import { listAttachments } from '@/services/utilities/attachment-service';
 import { enquiryText, preparePortal } from '@/services/utilities/enquiry-service';
 import { useBookStore } from '@/stores/book-store';

@@ -3,9 +3,9 @@ import { ActionButton, Loaded, Notice, Page, Panel, Txt } from '@/components/kit
 import { printDocument, sharePdf } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { brochureDocument } from '@/rules/calculator/documents';
 import { planTitle } from '@/rules/calculator/quote-wording';
-import { signatureOf } from '@/rules/profile';
+import { signatureOf } from '@/rules/settings/profile';
+import { brochureDocument } from '@/services/calculator/documents';
 import { listPlans } from '@/services/calculator/plan-service';
 import { useProfile } from '@/stores/book-store';
 import type { Plan } from '@/types/quote-types';

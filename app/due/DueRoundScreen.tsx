@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { RoundQuote } from '@/components/due/RoundQuote';
+import { RoundNotice } from '@/components/due/RoundNotice';
 import { ActionButton, BlankState, Loaded, Page } from '@/components/kit';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { loadRoundStep } from '@/services/round-service';
+import { loadRoundStep } from '@/services/due/round-service';
 import { useToday } from '@/stores/book-store';
 import { newRound, roundOf, saveRound, useRounds } from '@/stores/round-store';
 import type { ScreenProps } from '@/types/route-types';
@@ -22,7 +22,7 @@ export function DueRoundScreen({ navigation, route }: ScreenProps<'DueRound'>) {
 
   if (step?.stop) {
     return (
-      <RoundQuote
+      <RoundNotice
         key={step.stop.quote.policy.id}
         step={step}
         stop={step.stop}

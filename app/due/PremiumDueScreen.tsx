@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { DueCard } from '@/components/due/DueCard';
 import { DueExportSheet } from '@/components/due/DueExportSheet';
+import { DueNoticeSheet } from '@/components/due/DueNoticeSheet';
 import { DueTotalsHero } from '@/components/due/DueTotalsHero';
 import { MarkPaidSheet } from '@/components/due/MarkPaidSheet';
 import { NoDues } from '@/components/due/NoDues';
-import { QuoteSheet } from '@/components/due/QuoteSheet';
 import {
   ActionButton,
   CountTabs,
@@ -16,13 +16,13 @@ import {
   PagedList,
 } from '@/components/kit';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { listDues } from '@/services/due-service';
+import { formatSyncAge, SEGMENT_LABELS } from '@/rules/due/due-text';
+import { listDues } from '@/services/due/due-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { roundOf, useRounds } from '@/stores/round-store';
 import { DUE_SEGMENTS, type DueView } from '@/types/due-types';
 import type { Policy } from '@/types/policy-types';
 import type { ScreenProps } from '@/types/route-types';
-import { formatSyncAge, SEGMENT_LABELS } from '@/utils/due-text';
 
 const ALL_DUES: DueView = { search: '', segment: 'All' };
 
@@ -89,7 +89,7 @@ export function PremiumDueScreen({ navigation }: ScreenProps<'PremiumDue'>) {
           />
         )}
       </Loaded>
-      {quotedId && <QuoteSheet policyId={quotedId} onClose={() => setQuotedId(null)} />}
+      {quotedId && <DueNoticeSheet policyId={quotedId} onClose={() => setQuotedId(null)} />}
       {paying && <MarkPaidSheet policy={paying} onClose={() => setPaying(null)} />}
       {isExporting && (
         <DueExportSheet view={view} count={count} onClose={() => setExporting(false)} />

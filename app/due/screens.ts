@@ -1,8 +1,7 @@
 import type { DueView } from '@/types/due-types';
-import { CommissionRatesScreen } from './CommissionRatesScreen';
 import { DueRoundScreen } from './DueRoundScreen';
+import { LapsedScreen } from './LapsedScreen';
 import { PremiumDueScreen } from './PremiumDueScreen';
-import { TemplatesScreen } from './TemplatesScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -15,6 +14,5 @@ declare global {
 export const dueScreens = {
   PremiumDue: PremiumDueScreen,
   DueRound: DueRoundScreen,
-  CommissionRates: CommissionRatesScreen,
-  Templates: TemplatesScreen,
+  Lapsed: LapsedScreen,
 };

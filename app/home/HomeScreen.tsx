@@ -5,10 +5,11 @@ import { HeroAmount, Loaded, MenuGroup, MenuRow, Page } from '@/components/kit';
 import { EmptyBook } from '@/components/policies/EmptyBook';
 import { SampleBanner } from '@/components/policies/SampleBanner';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { loadHome } from '@/services/home-service';
+import { formatLastSync, formatPolicies } from '@/rules/policies/policy-text';
+import { loadHome } from '@/services/home/home-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { addDays } from '@/utils/days';
-import { formatDay, formatLastSync, formatMoney, formatPolicies } from '@/utils/format';
+import { formatDay, formatMoney } from '@/utils/format';
 
 export function HomeScreen() {
   const navigation = useNavigation();

@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import { QuoteSheet } from '@/components/due/QuoteSheet';
+import { DueNoticeSheet } from '@/components/due/DueNoticeSheet';
 import { ContributionCard, InstallmentsSheet } from '@/components/insight/ContributionCard';
 import { BlankState, HeroAmount, Loaded, Page, PagedList, Txt } from '@/components/kit';
 import { MEASURE_LABELS, MEASURE_MEANINGS } from '@/constants/insight-labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { isMoney, isOfStarts } from '@/rules/insight/measures';
 import { formatFigure, formatScope } from '@/rules/insight/wording';
+import { formatPolicies } from '@/rules/policies/policy-text';
 import { listBehindFigure } from '@/services/insight/figure-service';
 import { useToday } from '@/stores/book-store';
 import type { Contribution, Measure } from '@/types/insight-types';
 import type { ScreenProps } from '@/types/route-types';
-import { formatCounted, formatMoney, formatPolicies } from '@/utils/format';
+import { formatCounted, formatMoney } from '@/utils/format';
 
 /** A count is given its money, and money its count. */
 function noteFor(measure: Measure, behind: Awaited<ReturnType<typeof listBehindFigure>>) {
@@ -68,7 +69,7 @@ export function FigureScreen({ route: { params } }: ScreenProps<'InsightFigure'>
         )}
       </Loaded>
       {listed && <InstallmentsSheet contribution={listed} onClose={() => setListed(null)} />}
-      {quotedId && <QuoteSheet policyId={quotedId} onClose={() => setQuotedId(null)} />}
+      {quotedId && <DueNoticeSheet policyId={quotedId} onClose={() => setQuotedId(null)} />}
     </Page>
   );
 }

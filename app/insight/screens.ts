@@ -1,4 +1,5 @@
 import type { FigureAddress } from '@/types/insight-types';
+import { CommissionRatesScreen } from './CommissionRatesScreen';
 import { FigureScreen } from './FigureScreen';
 import { InsightScreen } from './InsightScreen';
 import { PlotterScreen } from './PlotterScreen';
@@ -15,4 +16,5 @@ export const insightScreens = {
   Insight: InsightScreen,
   InsightFigure: FigureScreen,
   Plotter: PlotterScreen,
+  CommissionRates: CommissionRatesScreen,
 };

@@ -18,11 +18,12 @@ import { SampleBanner } from '@/components/policies/SampleBanner';
 import { ViewChips } from '@/components/policies/ViewChips';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useVoiceSearch } from '@/hooks/useVoiceSearch';
-import { listPolicies, loadBookSize } from '@/services/policy-list-service';
+import { formatLastSync, formatPolicies } from '@/rules/policies/policy-text';
+import { listPolicies, loadBookSize } from '@/services/policies/policy-list-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
 import { fromDate } from '@/utils/days';
-import { formatDay, formatLastSync, formatPolicies } from '@/utils/format';
+import { formatDay } from '@/utils/format';
 
 const setSearch = (search: string) => changeView({ search });
 

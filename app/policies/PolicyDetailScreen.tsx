@@ -23,13 +23,13 @@ import { STATUS_TONES } from '@/constants/theme';
 import { openLink } from '@/device/links';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { deletePolicy, loadPolicyDetail } from '@/services/policy-service';
+import { formatFupLine } from '@/rules/policies/policy-text';
+import { deletePolicy, loadPolicyDetail } from '@/services/policies/policy-service';
 import { useToday } from '@/stores/book-store';
 import type { Policy } from '@/types/policy-types';
 import type { ScreenProps } from '@/types/route-types';
 import { AgentError } from '@/utils/errors';
 import { formatMoney } from '@/utils/format';
-import { formatFupLine } from '@/utils/policy-text';
 
 function PolicyHero({ policy }: { policy: Policy }) {
   return (

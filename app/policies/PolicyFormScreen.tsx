@@ -5,7 +5,7 @@ import { PolicyFields } from '@/components/policies/PolicyFields';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { BLANK_CELLS, formCellsOf, readTypedPolicy } from '@/rules/import/policy-cells';
-import { loadPolicy, savePolicy } from '@/services/policy-service';
+import { loadPolicy, savePolicy } from '@/services/policies/policy-service';
 import { useToday } from '@/stores/book-store';
 import type { PolicyCells } from '@/types/import-types';
 import type { Policy, PolicyFacts } from '@/types/policy-types';

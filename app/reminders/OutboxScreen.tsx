@@ -14,7 +14,7 @@ import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useOnline } from '@/hooks/useOnline';
 import { useOutboxRun } from '@/hooks/useOutboxRun';
-import { listOutbox, smsKeyOf, type OutboxList } from '@/services/outbox-service';
+import { listOutbox, smsKeyOf, type OutboxList } from '@/services/reminders/outbox-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { ScreenProps } from '@/types/route-types';
 

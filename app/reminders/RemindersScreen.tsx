@@ -6,7 +6,7 @@ import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { ReminderTabs } from '@/components/reminders/ReminderTabs';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { listReminders, type ReminderList } from '@/services/reminder-service';
+import { listReminders, type ReminderList } from '@/services/reminders/reminder-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { Reminder } from '@/types/reminder-types';
 import type { TabRoutes } from '@/types/route-types';

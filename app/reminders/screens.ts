@@ -1,4 +1,5 @@
-import { LapsedScreen } from './LapsedScreen';
 import { OutboxScreen } from './OutboxScreen';
 
-export const reminderScreens = { Lapsed: LapsedScreen, Outbox: OutboxScreen };
+export const reminderScreens = {
+  Outbox: OutboxScreen,
+};

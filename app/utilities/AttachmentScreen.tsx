@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AskSheet, IconAction, Loaded, Page } from '@/components/kit';
 import { AttachmentView } from '@/components/utilities/AttachmentView';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { JOB_LABELS } from '@/rules/online-utilities';
+import { JOB_LABELS } from '@/rules/utilities/online-utilities';
 import { deleteAttachment, readAttachment } from '@/services/utilities/attachment-service';
 import type { ScreenProps } from '@/types/route-types';
 import { formatMoment } from '@/utils/format';

@@ -7,7 +7,7 @@ import { PortalView } from '@/components/utilities/PortalView';
 import { makePdf } from '@/device/printing';
 import { capturePng } from '@/device/view-capture';
 import { useAction } from '@/hooks/useAction';
-import { hostOf, JOB_LABELS } from '@/rules/online-utilities';
+import { hostOf, JOB_LABELS } from '@/rules/utilities/online-utilities';
 import { addAttachment } from '@/services/utilities/attachment-service';
 import { useProfile } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';

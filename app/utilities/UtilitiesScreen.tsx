@@ -4,7 +4,7 @@ import { OfflineNotice } from '@/components/utilities/OfflineNotice';
 import { PolicyPicker } from '@/components/utilities/PolicyPicker';
 import { SavedResults } from '@/components/utilities/SavedResults';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { loadPolicy } from '@/services/policy-service';
+import { loadPolicy } from '@/services/policies/policy-service';
 import { useToday } from '@/stores/book-store';
 import type { ScreenProps } from '@/types/route-types';
 

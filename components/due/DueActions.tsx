@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { takesPremiums } from '@/rules/dues';
-import { loadUndoablePayment, undoPayment } from '@/services/payment-service';
+import { takesPremiums } from '@/rules/due/dues';
+import { loadUndoablePayment, undoPayment } from '@/services/policies/payment-service';
 import { hideToast } from '@/stores/toast-store';
 import type { Policy } from '@/types/policy-types';
 import { formatDay, formatMoment, formatMoney } from '@/utils/format';
 import { ActionButton, Notice } from '../kit';
+import { DueNoticeSheet } from './DueNoticeSheet';
 import { MarkPaidSheet } from './MarkPaidSheet';
-import { QuoteSheet } from './QuoteSheet';
 
 /** A policy's own buttons for its premium: share the quote, mark it paid, and take that back. */
 export function DueActions({ policy }: { policy: Policy }) {
@@ -48,7 +48,7 @@ export function DueActions({ policy }: { policy: Policy }) {
           />
         </Notice>
       )}
-      {isQuoting && <QuoteSheet policyId={policy.id} onClose={() => setQuoting(false)} />}
+      {isQuoting && <DueNoticeSheet policyId={policy.id} onClose={() => setQuoting(false)} />}
       {paying && <MarkPaidSheet policy={paying} onClose={() => setPaying(null)} />}
     </>
   );

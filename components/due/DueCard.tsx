@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS } from '@/constants/labels';
+import { formatAge, formatDaysLeft, STAGE_TONES } from '@/rules/due/due-text';
 import { useToday } from '@/stores/book-store';
 import type { DueRow } from '@/types/due-types';
 import type { Policy } from '@/types/policy-types';
-import { formatAge, formatDaysLeft, STAGE_TONES } from '@/utils/due-text';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
 import { IconAction, StripeCard, Tag, Txt } from '../kit';
 

@@ -1,11 +1,11 @@
 import { shareFile } from '@/device/file-sharing';
 import { sharePdf } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
-import { dueListCsv, dueListReport } from '@/services/due-document-service';
+import { formatPolicies } from '@/rules/policies/policy-text';
+import { dueListCsv, dueListReport } from '@/services/due/due-document-service';
 import { useToday } from '@/stores/book-store';
 import type { DueView } from '@/types/due-types';
 import { toIsoDay } from '@/utils/days';
-import { formatPolicies } from '@/utils/format';
 import { MenuRow, Notice, SlideSheet } from '../kit';
 
 interface Props {

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
+import { SEGMENT_LABELS } from '@/rules/due/due-text';
+import { formatPolicies } from '@/rules/policies/policy-text';
 import type { DueSegment, DueTotals } from '@/types/due-types';
-import { SEGMENT_LABELS } from '@/utils/due-text';
-import { formatMoney, formatPolicies } from '@/utils/format';
+import { formatMoney } from '@/utils/format';
 import { Glyph, HeroAmount, Txt } from '../kit';
 
 export function DueTotalsHero({ totals, segment }: { totals?: DueTotals; segment?: DueSegment }) {

@@ -1,12 +1,16 @@
 import { Pressable, View } from 'react-native';
-import type { QuoteDraft } from '@/hooks/useQuoteDraft';
-import { dueOf } from '@/rules/dues';
+import type { DueNoticeDraft } from '@/hooks/useDueNoticeDraft';
+import { dueOf } from '@/rules/due/dues';
 import { formatCount, formatCounted, formatMoney } from '@/utils/format';
 import { toggled } from '@/utils/lists';
 import { Glyph, ToggleRow, Txt } from '../kit';
 
 /** Off until the agent turns it on: people who share a number may not share their affairs. */
-export function FamilyChoice({ draft: { quote, choice, worded, choose } }: { draft: QuoteDraft }) {
+export function FamilyChoice({
+  draft: { quote, choice, worded, choose },
+}: {
+  draft: DueNoticeDraft;
+}) {
   const { family, familyLeftOut, today } = quote;
   if (family.length === 0) return null;
   const isOn = worded.policies.length > 1;

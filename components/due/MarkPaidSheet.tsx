@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
-import { dueInstallments } from '@/rules/dues';
-import { fupAfterPaying, unpaidInstallments } from '@/rules/installments';
-import { markPaid, undoPayment } from '@/services/payment-service';
+import { dueInstallments } from '@/rules/due/dues';
+import { fupAfterPaying, unpaidInstallments } from '@/rules/policies/installments';
+import { formatFup } from '@/rules/policies/policy-text';
+import { markPaid, undoPayment } from '@/services/policies/payment-service';
 import { useToday } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';
 import type { Policy } from '@/types/policy-types';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
-import { formatFup } from '@/utils/policy-text';
 import { ActionButton, FactLine, IconAction, Notice, SlideSheet, Txt } from '../kit';
 
 /** `policy` is the policy as the agent saw it on opening this, and must still take premiums. */

@@ -1,8 +1,8 @@
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { loadBookSize } from '@/services/policy-list-service';
+import { SEGMENT_LABELS } from '@/rules/due/due-text';
+import { loadBookSize } from '@/services/policies/policy-list-service';
 import { useProfile } from '@/stores/book-store';
 import type { DueView } from '@/types/due-types';
-import { SEGMENT_LABELS } from '@/utils/due-text';
 import { formatCounted } from '@/utils/format';
 import { ActionButton, BlankState } from '../kit';
 import { EmptyBook } from '../policies/EmptyBook';

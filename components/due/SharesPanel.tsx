@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { listShares } from '@/services/quote-share-service';
-import { SHARED_LABELS } from '@/utils/due-text';
+import { SHARED_LABELS } from '@/rules/due/due-text';
+import { listShares } from '@/services/due/due-notice-service';
 import { formatMoment, formatMoney } from '@/utils/format';
 import { CardLine, Notice, Panel, Txt } from '../kit';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { calendarMonth } from '@/rules/periods';
-import type { HomeFigures } from '@/services/home-service';
+import { calendarMonth } from '@/rules/insight/periods';
+import type { HomeFigures } from '@/services/home/home-service';
 import { useToday } from '@/stores/book-store';
 import { formatCount, formatMoney } from '@/utils/format';
 import { FigureTile, TileGrid } from '../kit';

@@ -1,9 +1,9 @@
 import { FIELD_LABELS, FIELDS } from '@/constants/fields';
 import type { Tone } from '@/constants/theme';
 import { changedFields } from '@/rules/import/sync';
+import { formatField } from '@/rules/policies/policy-text';
 import type { Field, RowPlace } from '@/types/import-types';
 import type { PolicyFacts } from '@/types/policy-types';
-import { formatField } from '@/utils/policy-text';
 import { FactLine, StripeCard, Txt } from '../kit';
 
 export const formatPlace = ({ file, row }: RowPlace) => `Row ${row}${file ? ` of ${file}` : ''}`;

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnknownHeading } from '@/rules/import/headings';
+import { formatPolicies } from '@/rules/policies/policy-text';
 import { setTakesOlderFup, useImportStore } from '@/stores/import-store';
 import type { ImportPlan } from '@/types/import-types';
-import { formatCount, formatPolicies } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 import { ActionButton, FigureTile, Notice, TileGrid, ToggleRow, Txt } from '../kit';
 import { ChangeCard } from './ChangeCard';
 import { ColumnsPanel } from './ColumnsPanel';

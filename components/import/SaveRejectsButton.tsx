@@ -1,6 +1,6 @@
 import { shareFile } from '@/device/file-sharing';
 import { useAction } from '@/hooks/useAction';
-import { rejectsAsCsv } from '@/services/policy-export-service';
+import { rejectsAsCsv } from '@/services/policies/policy-export-service';
 import type { RejectedRow } from '@/types/import-types';
 import { ActionButton } from '../kit';
 

@@ -1,8 +1,9 @@
 import { useBookQuery } from '@/hooks/useBookQuery';
+import { formatPolicies } from '@/rules/policies/policy-text';
 import { previewUndo, undoLastSync } from '@/services/import/undo-service';
 import { useToday } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';
-import { formatCount, formatPolicies } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 import { AskSheet, Loaded, Notice, SlideSheet, Txt } from '../kit';
 
 const TITLE = 'Undo the last sync?';

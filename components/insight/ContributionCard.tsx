@@ -4,10 +4,10 @@ import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { STATUS_TONES } from '@/constants/theme';
 import { isOfStarts, isOfUnpaid } from '@/rules/insight/measures';
 import { formatRange } from '@/rules/insight/wording';
+import { formatField, formatPlan } from '@/rules/policies/policy-text';
 import type { Contribution, FigureAddress } from '@/types/insight-types';
 import { monthOf } from '@/utils/days';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
-import { formatField, formatPlan } from '@/utils/policy-text';
 import { CardLine, IconAction, SlideSheet, StripeCard, Tag, Txt } from '../kit';
 
 const MOST_LINES = 4;

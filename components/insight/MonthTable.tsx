@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLinkedScroll } from '@/hooks/useLinkedScroll';
-import { financialYearStart } from '@/rules/periods';
+import { financialYearStart } from '@/rules/insight/periods';
 import type { InsightTable } from '@/types/insight-types';
 import type { Month } from '@/types/policy-types';
 import { toggled } from '@/utils/lists';

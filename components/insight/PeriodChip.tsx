@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PRESET_LABELS } from '@/constants/insight-labels';
-import { NOT_A_DAY, readFullDay } from '@/rules/cells/dates';
+import { NOT_A_DAY, readFullDay } from '@/rules/import/cells/dates';
+import { rangeProblem } from '@/rules/insight/periods';
 import { periodLabel } from '@/rules/insight/wording';
-import { rangeProblem } from '@/rules/periods';
 import { PRESETS, type Period, type Preset } from '@/types/insight-types';
 import type { DayRange } from '@/types/policy-types';
 import { formatTypedDay } from '@/utils/format';

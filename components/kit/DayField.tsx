@@ -1,4 +1,4 @@
-import { readFullDay } from '@/rules/cells/dates';
+import { readFullDay } from '@/rules/import/cells/dates';
 import { useToday } from '@/stores/book-store';
 import { fromDate, toDate } from '@/utils/days';
 import { formatTypedDay } from '@/utils/format';

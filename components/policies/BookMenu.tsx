@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { shareFile } from '@/device/file-sharing';
 import { useAction } from '@/hooks/useAction';
-import { viewAsCsv } from '@/services/policy-export-service';
+import { formatPolicies } from '@/rules/policies/policy-text';
+import { viewAsCsv } from '@/services/policies/policy-export-service';
 import { useToday } from '@/stores/book-store';
 import { usePolicyView } from '@/stores/policy-view-store';
 import { toIsoDay } from '@/utils/days';
-import { formatPolicies } from '@/utils/format';
 import { MenuRow, Notice, SlideSheet } from '../kit';
 
 export function BookMenu({ matches, onClose }: { matches: number; onClose(): void }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '@/hooks/useAction';
-import { addSampleBook } from '@/services/sample-service';
+import { addSampleBook } from '@/services/policies/sample-service';
 import { useToday } from '@/stores/book-store';
 import { ActionButton, BlankState } from '../kit';
 

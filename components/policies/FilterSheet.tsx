@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { draftOf, FILTER_RANGES, readDraft, type FilterDraft } from '@/rules/filter-draft';
-import { countMatches, listPlanNumbers } from '@/services/policy-list-service';
+import { draftOf, FILTER_RANGES, readDraft, type FilterDraft } from '@/rules/policies/filter-draft';
+import { formatPolicies } from '@/rules/policies/policy-text';
+import { countMatches, listPlanNumbers } from '@/services/policies/policy-list-service';
 import { useToday } from '@/stores/book-store';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
 import { MODES, STATUSES } from '@/types/policy-types';
 import { toggled } from '@/utils/lists';
-import { formatPolicies } from '@/utils/format';
 import { ActionButton, ChipChoice, DiscardSheet, SlideSheet } from '../kit';
 import { RangeFields } from './RangeFields';
 

@@ -1,8 +1,8 @@
 import { pickContact } from '@/device/contacts';
 import { useAction } from '@/hooks/useAction';
-import { linkContact } from '@/services/policy-service';
+import { formatField } from '@/rules/policies/policy-text';
+import { linkContact } from '@/services/policies/policy-service';
 import type { Policy } from '@/types/policy-types';
-import { formatField } from '@/utils/policy-text';
 import { ActionButton, FactLine, Notice, Panel } from '../kit';
 
 export function HolderPanel({ policy }: { policy: Policy }) {

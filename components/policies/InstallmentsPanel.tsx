@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { takesPremiums } from '@/rules/dues';
-import { paidInstallments, unpaidInstallments } from '@/rules/installments';
+import { takesPremiums } from '@/rules/due/dues';
+import { paidInstallments, unpaidInstallments } from '@/rules/policies/installments';
 import { useToday } from '@/stores/book-store';
 import type { Policy } from '@/types/policy-types';
 import { formatDay, formatMoney } from '@/utils/format';

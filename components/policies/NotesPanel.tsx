@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { saveNotes } from '@/services/policy-service';
+import { saveNotes } from '@/services/policies/policy-service';
 import type { Policy } from '@/types/policy-types';
 import { ActionButton, Panel, PromptSheet, Txt } from '../kit';
 

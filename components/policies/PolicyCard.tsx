@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { STATUS_TONES } from '@/constants/theme';
+import { formatField, formatFupLine, formatPlan } from '@/rules/policies/policy-text';
 import type { Policy } from '@/types/policy-types';
 import type { Sort } from '@/types/query-types';
 import { formatDay, formatMoney } from '@/utils/format';
-import { formatField, formatFupLine, formatPlan } from '@/utils/policy-text';
 import { CardLine, StripeCard, Tag, Txt } from '../kit';
 
 /** The value that a list is sorted by, where the card would not show it anyway. */

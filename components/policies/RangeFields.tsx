@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import type { Bound, FilterDraft, FilterRange } from '@/rules/filter-draft';
-import { calendarMonth, financialYear } from '@/rules/periods';
+import { calendarMonth, financialYear } from '@/rules/insight/periods';
+import type { Bound, FilterDraft, FilterRange } from '@/rules/policies/filter-draft';
 import { useToday } from '@/stores/book-store';
 import type { Day, DayRange } from '@/types/policy-types';
 import { formatTypedDay } from '@/utils/format';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
-import { removeSampleBook } from '@/services/sample-service';
+import { removeSampleBook } from '@/services/policies/sample-service';
 import { ActionButton, Txt } from '../kit';
 
 export function SampleBanner() {

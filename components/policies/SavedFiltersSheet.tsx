@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { SORT_LABELS } from '@/constants/labels';
-import { filterParts } from '@/rules/filter-draft';
-import { deleteSavedFilter, saveFilter } from '@/services/saved-filter-service';
+import { filterParts } from '@/rules/policies/filter-draft';
+import { deleteSavedFilter, saveFilter } from '@/services/policies/saved-filter-service';
 import { usePolicyView } from '@/stores/policy-view-store';
 import type { SavedFilter } from '@/types/query-types';
 import { ActionButton, AskSheet, IconAction, PromptSheet, SlideSheet, Txt } from '../kit';

@@ -1,8 +1,8 @@
 import { FIELD_LABELS } from '@/constants/fields';
+import { formatField } from '@/rules/policies/policy-text';
 import type { Field } from '@/types/import-types';
 import type { Policy } from '@/types/policy-types';
 import { formatMoment, formatMoney } from '@/utils/format';
-import { formatField } from '@/utils/policy-text';
 import { FactLine, Panel, type GlyphName } from '../kit';
 
 const LINES: [Field, GlyphName][] = [

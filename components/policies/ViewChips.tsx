@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { SORT_LABELS } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { filterParts } from '@/rules/filter-draft';
-import { listSavedFilters } from '@/services/saved-filter-service';
+import { filterParts } from '@/rules/policies/filter-draft';
+import { listSavedFilters } from '@/services/policies/saved-filter-service';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
 import { SORTS } from '@/types/query-types';
 import { Chip, ChipChoice, ChipStrip, SlideSheet } from '../kit';

@@ -1,13 +1,13 @@
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { composeMessage, composeSubject } from '@/rules/messages';
-import { loadTemplates } from '@/services/template-service';
+import { composeMessage, composeSubject } from '@/rules/messages/messages';
+import { loadTemplates } from '@/services/messages/template-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { Outgoing } from '@/types/message-types';
 import type { Reminder } from '@/types/reminder-types';
 import { formatPhone } from '@/utils/format';
-import { ChannelRow } from '../due/ChannelRow';
-import { QuoteSheet } from '../due/QuoteSheet';
+import { DueNoticeSheet } from '../due/DueNoticeSheet';
 import { FactLine, Loaded, SlideSheet, Txt } from '../kit';
+import { ChannelRow } from '../messages/ChannelRow';
 
 interface Props {
   reminder: Reminder;
@@ -46,7 +46,7 @@ function MessageSheet({ reminder: { policy, kind }, onClose }: Props) {
 /** A reminder's message to the client, ready to hand to another app. A due goes as its quote. */
 export function ForwardSheet({ reminder, onClose }: Props) {
   return reminder.kind === 'Due' ? (
-    <QuoteSheet policyId={reminder.policy.id} onClose={onClose} />
+    <DueNoticeSheet policyId={reminder.policy.id} onClose={onClose} />
   ) : (
     <MessageSheet reminder={reminder} onClose={onClose} />
   );

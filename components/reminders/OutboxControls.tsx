@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { smsKeyOf } from '@/services/outbox-service';
+import { smsKeyOf } from '@/services/reminders/outbox-service';
 import type { OutboxRun } from '@/stores/outbox-store';
 import type { Reminder } from '@/types/reminder-types';
 import { formatCount } from '@/utils/format';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
-import { bucketOf, MOST_SMS_TRIES } from '@/rules/reminders';
+import { bucketOf, MOST_SMS_TRIES } from '@/rules/reminders/reminders';
 import { useToday } from '@/stores/book-store';
 import type { Day } from '@/types/policy-types';
 import type { Reminder } from '@/types/reminder-types';

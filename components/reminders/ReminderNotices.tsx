@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { countWaitingSms } from '@/services/outbox-service';
+import { countWaitingSms } from '@/services/reminders/outbox-service';
 import { useToday } from '@/stores/book-store';
 import { allowAlerts, useDailyJobStore } from '@/stores/daily-job-store';
 import { formatCounted } from '@/utils/format';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { ReminderList } from '@/services/reminder-service';
+import type { ReminderList } from '@/services/reminders/reminder-service';
 import { CountTabs } from '../kit';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
+import { formatLastSync } from '@/rules/policies/policy-text';
 import { useProfile } from '@/stores/book-store';
-import { formatLastSync } from '@/utils/format';
 import { CARD_SHADOW, Glyph, Txt } from '../kit';
 
 export function ProfileCard({ onPress }: { onPress(): void }) {

@@ -1,8 +1,8 @@
 import { Controller, type Control } from 'react-hook-form';
-import type { Settings, TypedSettings } from '@/rules/profile';
+import type { Settings, TypedSettings } from '@/rules/settings/profile';
 import { LANGUAGES, UTILITY_JOBS, type Language } from '@/types/profile-types';
 import { ChipChoice, FormField, Panel, Txt } from '../kit';
-import { ProfileFields } from '../ProfileFields';
+import { ProfileFields } from './ProfileFields';
 import { TimeField } from './TimeField';
 
 const LANGUAGE_LABELS: Record<Language, string> = { en: 'English', hi: 'Hindi' };

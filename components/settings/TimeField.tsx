@@ -1,5 +1,5 @@
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
-import { settingsFields } from '@/rules/profile';
+import { settingsFields } from '@/rules/settings/profile';
 import { MomentPicker, TextField, type TextFieldProps } from '../kit';
 
 /** A time of day that is typed or picked. Its value is the text. */

@@ -4,7 +4,7 @@ import { shareFile } from '@/device/file-sharing';
 import { printPdf, viewPdf } from '@/device/pdf-files';
 import { printDocument } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
-import { JOB_LABELS, PDF } from '@/rules/online-utilities';
+import { JOB_LABELS, PDF } from '@/rules/utilities/online-utilities';
 import type { AttachedFile } from '@/services/utilities/attachment-service';
 import type { Attachment } from '@/types/attachment-types';
 import { dataUri, pictureDocument } from '@/utils/picture';

@@ -5,7 +5,7 @@ import { pickFile } from '@/device/file-picker';
 import { openLink } from '@/device/links';
 import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useOnline';
-import { ATTACHABLE_TYPES, hostOf, JOB_LABELS } from '@/rules/online-utilities';
+import { ATTACHABLE_TYPES, hostOf, JOB_LABELS } from '@/rules/utilities/online-utilities';
 import { ATTACHMENT_MB, attachFile } from '@/services/utilities/attachment-service';
 import { askBySms, enquiryText, preparePortal } from '@/services/utilities/enquiry-service';
 import { useProfile } from '@/stores/book-store';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { listPolicies } from '@/services/policy-list-service';
+import { listPolicies } from '@/services/policies/policy-list-service';
 import { useToday } from '@/stores/book-store';
 import type { Day, Policy } from '@/types/policy-types';
 import { BlankState, FindBox, Loaded, PagedList } from '../kit';

@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
-import { isSecureAddress } from '@/rules/online-utilities';
+import { isSecureAddress } from '@/rules/utilities/online-utilities';
 import { showToast } from '@/stores/toast-store';
 import { FailedState } from '../kit';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { JOB_LABELS, PDF } from '@/rules/online-utilities';
+import { JOB_LABELS, PDF } from '@/rules/utilities/online-utilities';
 import { listAttachments } from '@/services/utilities/attachment-service';
 import type { Policy } from '@/types/policy-types';
 import { formatMoment } from '@/utils/format';

@@ -1,6 +1,6 @@
 import type { Paise } from '@/types/policy-types';
 import type { Plan, ProjectedYear, QuoteFigures, QuoteRequest } from '@/types/quote-types';
-import { STEP_MONTHS } from '../installments';
+import { STEP_MONTHS } from '../policies/installments';
 import { pptFor, rateFor } from './plans';
 
 const RUPEE: Paise = 100;

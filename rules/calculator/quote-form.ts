@@ -1,9 +1,9 @@
 import type { Mode, Paise } from '@/types/policy-types';
 import type { Basis, Plan, QuoteFigures, QuoteRequest } from '@/types/quote-types';
 import { formatMoney } from '@/utils/format';
-import { readAmount } from '../cells/amounts';
-import { Problem } from '../cells/problem';
-import { tidyCell } from '../cells/text';
+import { readAmount } from '../import/cells/amounts';
+import { Problem } from '../import/cells/problem';
+import { tidyCell } from '../import/cells/text';
 import { termsAt } from './plans';
 import { calculateQuote, COVER_STEP } from './premium';
 

@@ -1,9 +1,9 @@
 import type { BundledPlan, PlanRate } from '@/types/quote-types';
 import { AgentError } from '@/utils/errors';
-import { readAmount } from '../cells/amounts';
-import { readPlan, readYears } from '../cells/codes';
-import { Problem } from '../cells/problem';
-import { isBlank, wordKey } from '../cells/text';
+import { readAmount } from '../import/cells/amounts';
+import { readPlan, readYears } from '../import/cells/codes';
+import { Problem } from '../import/cells/problem';
+import { isBlank, wordKey } from '../import/cells/text';
 import { pptFor } from './plans';
 
 const HEADINGS = {

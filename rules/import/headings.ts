@@ -1,6 +1,6 @@
 import { FIELD_HEADINGS, FIELDS, OTHER_HEADINGS } from '@/constants/fields';
 import type { ColumnChoices, Field } from '@/types/import-types';
-import { wordKey } from '../cells/text';
+import { wordKey } from './cells/text';
 
 const KNOWN = new Map(
   FIELDS.flatMap((field) =>

@@ -4,7 +4,7 @@ import type { Field, PolicyCells } from '@/types/import-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { addMonths } from '@/utils/days';
 import { formatDecimal, formatPhone, formatTypedDay } from '@/utils/format';
-import { tidyCell } from '../cells/text';
+import { tidyCell } from './cells/text';
 import { readPolicyRow } from './policy-row';
 import { RowReader } from './row-reader';
 

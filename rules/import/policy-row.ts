@@ -1,11 +1,11 @@
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { addMonths } from '@/utils/days';
-import { readAmount, type AmountStyle } from '../cells/amounts';
-import { readMode, readPlan, readPolicyNo, readStatus, readYears } from '../cells/codes';
-import { readEmail, readPhone } from '../cells/contact';
-import { readWrittenDate } from '../cells/dates';
-import { isBlank, readName } from '../cells/text';
-import { fupOrSettled, lastInstallmentDay, STEP_MONTHS } from '../installments';
+import { fupOrSettled, lastInstallmentDay, STEP_MONTHS } from '../policies/installments';
+import { readAmount, type AmountStyle } from './cells/amounts';
+import { readMode, readPlan, readPolicyNo, readStatus, readYears } from './cells/codes';
+import { readEmail, readPhone } from './cells/contact';
+import { readWrittenDate } from './cells/dates';
+import { isBlank, readName } from './cells/text';
 import { fupDay, laterDay, pastDay } from './row-dates';
 import type { RowReader } from './row-reader';
 

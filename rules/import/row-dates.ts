@@ -1,7 +1,7 @@
 import type { Day } from '@/types/policy-types';
 import { dateOf, dayIn, daysIn, makeDay, makeMonth, monthOf, yearOf } from '@/utils/days';
-import { NO_SUCH_DAY, type WrittenDate } from '../cells/dates';
-import { Problem } from '../cells/problem';
+import { NO_SUCH_DAY, type WrittenDate } from './cells/dates';
+import { Problem } from './cells/problem';
 
 const NEEDS_DAY = new Problem('has no day: write it as day/month/year');
 

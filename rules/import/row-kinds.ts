@@ -1,11 +1,11 @@
 import { FIELDS } from '@/constants/fields';
 import type { Field, PolicyCells } from '@/types/import-types';
-import { readAmount } from '../cells/amounts';
-import { readMode, readPlan } from '../cells/codes';
-import { readEmail, readPhone } from '../cells/contact';
-import { readWrittenDate } from '../cells/dates';
-import { Problem } from '../cells/problem';
-import { isBlank } from '../cells/text';
+import { readAmount } from './cells/amounts';
+import { readMode, readPlan } from './cells/codes';
+import { readEmail, readPhone } from './cells/contact';
+import { readWrittenDate } from './cells/dates';
+import { Problem } from './cells/problem';
+import { isBlank } from './cells/text';
 
 const REPORT_WORDS =
   /^\W*(?:(?:grand|sub|page|net)[ -]?)?(?:totals?|page|printed|generated|exported|downloaded|report|branch|agent|agency|notes?|source|end of|count|no\.? of|as on|date|sum|average)\b/i;

@@ -1,7 +1,7 @@
 import { FIELD_LABELS } from '@/constants/fields';
 import type { Field, PolicyCells } from '@/types/import-types';
-import { Problem } from '../cells/problem';
-import { isBlank } from '../cells/text';
+import { Problem } from './cells/problem';
+import { isBlank } from './cells/text';
 
 export interface FieldProblem {
   field: Field;

@@ -2,8 +2,8 @@ import { FIELDS } from '@/constants/fields';
 import type { Outcome, PolicyChange } from '@/types/import-types';
 import type { PolicyFacts } from '@/types/policy-types';
 import { LAST_DAY } from '@/utils/days';
-import { closingDay, fupOrSettled } from '../installments';
-import { statedAfterPayment } from '../status';
+import { closingDay, fupOrSettled } from '../policies/installments';
+import { statedAfterPayment } from '../policies/status';
 
 export const changedFields = (before: PolicyFacts, after: PolicyFacts) =>
   FIELDS.filter((field) => before[field] !== after[field]);

@@ -1,8 +1,8 @@
 import type { InsightPolicy, Measure } from '@/types/insight-types';
 import type { Day, DayRange, Paise, Status } from '@/types/policy-types';
 import { LAST_DAY } from '@/utils/days';
-import { commissionOn, type RateCard } from '../commission';
-import { eachPaid, eachUnpaid } from '../installments';
+import { commissionOn, type RateCard } from '../policies/commission';
+import { eachPaid, eachUnpaid } from '../policies/installments';
 
 // A policy makes dated entries of five kinds, and every figure adds up one part of some kinds.
 // Both are small integers because they index the ledger.

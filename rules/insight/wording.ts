@@ -2,12 +2,13 @@ import { PRESET_LABELS } from '@/constants/insight-labels';
 import type { InsightTable, Measure, Period } from '@/types/insight-types';
 import type { DayRange, Month, Paise } from '@/types/policy-types';
 import type { PolicyFilter } from '@/types/query-types';
-import { formatCount, formatDay, formatMoney, formatMonth, formatPolicies } from '@/utils/format';
 import { monthOf } from '@/utils/days';
-import { filterParts } from '../filter-draft';
-import { calendarMonth } from '../periods';
+import { formatCount, formatDay, formatMoney, formatMonth } from '@/utils/format';
+import { filterParts } from '../policies/filter-draft';
+import { formatPolicies } from '../policies/policy-text';
 import { percentChange } from './comparison';
 import { isMoney } from './measures';
+import { calendarMonth } from './periods';
 
 export const formatFigure = (measure: Measure, value: number) =>
   isMoney(measure) ? formatMoney(value) : formatCount(value);

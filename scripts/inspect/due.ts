@@ -1,1 +1,1 @@
-export { loadDueTotals as inspectDue } from '@/services/due-service';
+export { loadDueTotals as inspectDue } from '@/services/due/due-service';

@@ -1,4 +1,4 @@
-import { listLapsed } from '@/services/lapsed-service';
+import { listLapsed } from '@/services/due/lapsed-service';
 import type { Day } from '@/types/policy-types';
 
 export async function inspectLapsed(today: Day) {

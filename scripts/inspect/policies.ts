@@ -1,4 +1,4 @@
-import { listPolicies } from '@/services/policy-list-service';
+import { listPolicies } from '@/services/policies/policy-list-service';
 import type { Day, Policy } from '@/types/policy-types';
 import type { Sort } from '@/types/query-types';
 import { fromIsoDay, toIsoDay } from '@/utils/days';

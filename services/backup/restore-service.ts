@@ -14,9 +14,9 @@ import {
   type TableShape,
 } from '@/db/whole-book';
 import { attachmentFiles } from '@/device/attachment-files';
-import { settingsFields, typedSettingsOf } from '@/rules/profile';
+import { settingsFields, typedSettingsOf } from '@/rules/settings/profile';
 import { pacer, type Pace, type Watch } from '@/utils/pacing';
-import { sweepAttachmentFiles } from '../attachment-sweep-service';
+import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
 import { damaged, textAt, type Backup } from './backup-reader';
 import { attachmentName, attachmentPath, partPath } from './format';
 

@@ -3,7 +3,7 @@ import { changeBook, readBook, type Db } from '@/db/connection';
 import { planRates } from '@/db/schema/quotes';
 import { BUNDLED_PLANS, withRates } from '@/rules/calculator/plans';
 import { isRateHeading, readRateRows } from '@/rules/calculator/rate-rows';
-import { tidyCell } from '@/rules/cells/text';
+import { tidyCell } from '@/rules/import/cells/text';
 import type { PickedFile } from '@/types/file-types';
 import type { Plan } from '@/types/quote-types';
 import { AgentError } from '@/utils/errors';

@@ -1,8 +1,8 @@
 import { Parser, type ParseResult } from 'papaparse';
 import { IMPORT_LIMITS } from '@/constants/limits';
-import { readPolicyNo } from '@/rules/cells/codes';
-import { Problem } from '@/rules/cells/problem';
-import { tidyCell } from '@/rules/cells/text';
+import { readPolicyNo } from '@/rules/import/cells/codes';
+import { Problem } from '@/rules/import/cells/problem';
+import { tidyCell } from '@/rules/import/cells/text';
 import { headingScore } from '@/rules/import/headings';
 import { AgentError } from '@/utils/errors';
 import { formatCount } from '@/utils/format';

@@ -1,5 +1,5 @@
-import { readAmount } from '@/rules/cells/amounts';
-import { isBlank, SAVE_AS_UTF8 } from '@/rules/cells/text';
+import { readAmount } from '@/rules/import/cells/amounts';
+import { isBlank, SAVE_AS_UTF8 } from '@/rules/import/cells/text';
 import { BLANK_CELLS } from '@/rules/import/policy-cells';
 import { readPolicyRow, type Spelling } from '@/rules/import/policy-row';
 import { RowReader, type FieldProblem } from '@/rules/import/row-reader';

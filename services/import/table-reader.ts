@@ -1,8 +1,8 @@
 import { FIELD_LABELS } from '@/constants/fields';
-import { hasDecimalComma } from '@/rules/cells/amounts';
-import { MONTH_FIRST, readWrittenDate } from '@/rules/cells/dates';
-import { Problem } from '@/rules/cells/problem';
-import { tidyCell } from '@/rules/cells/text';
+import { hasDecimalComma } from '@/rules/import/cells/amounts';
+import { MONTH_FIRST, readWrittenDate } from '@/rules/import/cells/dates';
+import { Problem } from '@/rules/import/cells/problem';
+import { tidyCell } from '@/rules/import/cells/text';
 import { layoutKey, matchHeadings } from '@/rules/import/headings';
 import { mapFields } from '@/rules/import/policy-cells';
 import type { Spelling } from '@/rules/import/policy-row';

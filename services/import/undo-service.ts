@@ -7,8 +7,8 @@ import { lastSync, syncChanges } from '@/db/schema/sync';
 import { writeFacts } from '@/db/sync-table';
 import type { Day } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
-import { sweepAttachmentFiles } from '../attachment-sweep-service';
-import { listPoliciesWhere, readPolicyPage } from '../policy-list-service';
+import { listPoliciesWhere, readPolicyPage } from '../policies/policy-list-service';
+import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
 
 const NAMED_AT_RISK = 10;
 const isAdded = eq(policies.changeFlag, 'New');

@@ -16,7 +16,7 @@ import type { AgentProfile } from '@/types/profile-types';
 import { csvFile } from '@/utils/csv';
 import { toIsoDay } from '@/utils/days';
 import { formatDay, formatDecimal, formatMonth, formatTypedDay } from '@/utils/format';
-import { renderReport, reportTable } from '@/utils/report';
+import { renderReport, reportTable } from '../documents/report';
 
 export const insightFileName = ({ range }: InsightTable) =>
   `business-insight-${toIsoDay(range.from)}-to-${toIsoDay(range.to)}`;

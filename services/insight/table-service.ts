@@ -5,7 +5,13 @@ import { readRateCard } from '@/db/policy-table';
 import { policies } from '@/db/schema/policies';
 import { openLedger } from '@/rules/insight/ledger';
 import { entryWalker } from '@/rules/insight/measures';
-import { passedPart, presetRange, rangeProblem, splitRange, yearEarlier } from '@/rules/periods';
+import {
+  passedPart,
+  presetRange,
+  rangeProblem,
+  splitRange,
+  yearEarlier,
+} from '@/rules/insight/periods';
 import type { InsightTable, Period } from '@/types/insight-types';
 import type { Day, DayRange } from '@/types/policy-types';
 import type { PolicyFilter } from '@/types/query-types';

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { changeBook, readBook } from '@/db/connection';
 import { attachments } from '@/db/schema/book';
 import { attachmentFiles } from '@/device/attachment-files';
-import { fileKindOf } from '@/rules/online-utilities';
+import { fileKindOf } from '@/rules/utilities/online-utilities';
 import type { Attachment } from '@/types/attachment-types';
 import type { PickedFile } from '@/types/file-types';
 import type { UtilityJob } from '@/types/profile-types';
 import { AgentError } from '@/utils/errors';
-import { sweepAttachmentFiles } from '../attachment-sweep-service';
+import { sweepAttachmentFiles } from './attachment-sweep-service';
 
 export const ATTACHMENT_MB = 10;
 

@@ -1,8 +1,8 @@
 import { isOnline } from '@/device/network';
 import { smsSender } from '@/device/sms-sender';
 import { copyText } from '@/device/text-sharing';
-import { isSecureAddress } from '@/rules/online-utilities';
-import { fillTemplate } from '@/rules/templates';
+import { fillTemplate } from '@/rules/messages/templates';
+import { isSecureAddress } from '@/rules/utilities/online-utilities';
 import type { AgentProfile, UtilityJob } from '@/types/profile-types';
 import { AgentError } from '@/utils/errors';
 

@@ -1,0 +1,5 @@
+import { TemplatesScreen } from './TemplatesScreen';
+
+export const messageScreens = {
+  Templates: TemplatesScreen,
+};

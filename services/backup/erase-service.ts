@@ -1,0 +1,18 @@
+import { readBook, rebuildBook } from '@/db/connection';
+import STEPS from '@/db/migrations/steps.json';
+import { dropFreedPages, resetTables } from '@/db/whole-book';
+import { clearFileCopies } from '@/device/file-sharing';
+import { cancelAlerts } from '../reminders/alert-service';
+import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
+
+/** Empties every table, all or nothing. With the profile gone, the app is back at onboarding. */
+export const eraseBook = () => rebuildBook((db, exec) => resetTables(db, exec, STEPS));
+
+/** Removes what an erased book leaves behind. One step's failure does not hold up the others. */
+export const eraseTraces = () =>
+  Promise.all([
+    readBook(dropFreedPages),
+    sweepAttachmentFiles(),
+    cancelAlerts(),
+    Promise.resolve().then(clearFileCopies),
+  ]);

@@ -1,0 +1,33 @@
+import { between, count, eq, ne, sql } from 'drizzle-orm';
+import { readBook } from '@/db/connection';
+import { statusSql } from '@/db/policy-sql';
+import { celebrantsSql, countWhereSql } from '@/db/reminder-sql';
+import { policies } from '@/db/schema/policies';
+import { calendarMonth } from '@/rules/insight/periods';
+import type { Day, Paise } from '@/types/policy-types';
+import { loadDueTotals } from '../due/due-service';
+
+/** The figures of Home's tiles. */
+export async function loadHome(today: Day, leadDays: number) {
+  const { from, to } = calendarMonth(today);
+  const isNew = between(policies.doc, from, to);
+  const [due, [book]] = await Promise.all([
+    loadDueTotals(today, leadDays),
+    readBook((db) =>
+      db
+        .select({
+          policies: count(),
+          samples: countWhereSql(eq(policies.isSample, true)),
+          changed: countWhereSql(ne(policies.changeFlag, 'None')),
+          lapsed: countWhereSql(eq(statusSql(today), 'Lapsed')),
+          newPolicies: countWhereSql(isNew),
+          newSumAssured: sql<Paise>`total(${policies.sumAssured}) filter (where ${isNew})`,
+          birthdays: sql<number>`(select count(*) from ${celebrantsSql([today])})`,
+        })
+        .from(policies)
+    ),
+  ]);
+  return { due, ...book! };
+}
+
+export type HomeFigures = Awaited<ReturnType<typeof loadHome>>;
