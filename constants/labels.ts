@@ -1,4 +1,4 @@
-import type { Mode, Status } from '@/types/policy-types';
+import type { Mode, Payer, Status } from '@/types/policy-types';
 import type { Sort } from '@/types/query-types';
 
 export const MODE_LABELS: Record<Mode, string> = {
@@ -16,6 +16,13 @@ export const STATUS_LABELS: Record<Status, string> = {
   PaidUp: 'Paid-up',
   Matured: 'Matured',
   Surrendered: 'Surrendered',
+  Closed: 'Closed',
+};
+
+export const PAYER_LABELS: Record<Payer, string> = {
+  self: 'The client',
+  bank: 'Bank (NACH)',
+  salary: 'Salary (SSS)',
 };
 
 export const SORT_LABELS: Record<Sort, string> = {

@@ -21,4 +21,5 @@ export const STATUS_TONES: Record<Status, Tone> = {
   PaidUp: 'warn',
   Matured: 'brand',
   Surrendered: 'muted',
+  Closed: 'muted',
 };

@@ -1,5 +1,5 @@
-import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { inTransaction, type SqlDriver } from './driver';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { drizzleOver, inTransaction, type SqlDriver } from './driver';
 import { migrate } from './migrate';
 
 export type Db = SqliteRemoteDatabase;
@@ -15,11 +15,7 @@ export async function connect(driver: SqlDriver) {
   await driver.exec(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'
   );
-  const db = drizzle(async (statement, params, method) => {
-    const rows = await driver.query(statement, params);
-    return { rows: method === 'get' ? rows[0]! : rows };
-  });
-  connection = { driver, db };
+  connection = { driver, db: drizzleOver(driver) };
 }
 
 /** There is one connection, and a transaction would absorb any query that ran beside it. */
@@ -49,11 +45,11 @@ export const changeBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
   enqueue(({ driver, db }) => inTransaction(driver, async () => work(db))).then(announce);
 
 /** A `changeBook` that may drop and create tables: foreign keys are off, as in a migration. */
-export const rebuildBook = (work: (db: Db, exec: SqlDriver['exec']) => Promise<void>) =>
+export const rebuildBook = (work: (db: Db, driver: SqlDriver) => Promise<void>) =>
   enqueue(async ({ driver, db }) => {
     await driver.exec('PRAGMA foreign_keys = OFF');
     try {
-      await inTransaction(driver, () => work(db, driver.exec));
+      await inTransaction(driver, () => work(db, driver));
     } finally {
       await driver.exec('PRAGMA foreign_keys = ON');
     }

@@ -1,11 +1,23 @@
 import { AgentError, explain } from '@/utils/errors';
-import { inTransaction, type SqlDriver } from './driver';
-import STEPS from './migrations/steps.json';
+import { rebuildDerived } from './derived';
+import { drizzleOver, inTransaction, type SqlDriver } from './driver';
+import { STEPS, type Step } from './migrations/steps';
 
 export const SCHEMA_VERSION = STEPS.length;
 
+export async function runSteps(driver: SqlDriver, steps: readonly Step[]) {
+  for (const step of steps) await (typeof step === 'string' ? driver.exec(step) : step(driver));
+}
+
+/** Takes tables of an earlier version to the latest. Opening and restoring both come through here. */
+export async function upgrade(driver: SqlDriver, version: number, steps: readonly Step[] = STEPS) {
+  if (version === steps.length) return;
+  await runSteps(driver, steps.slice(version));
+  await rebuildDerived(drizzleOver(driver));
+}
+
 /** Brings the database up to date in one transaction, or leaves it as it was. */
-export async function migrate(driver: SqlDriver, steps: readonly string[] = STEPS) {
+export async function migrate(driver: SqlDriver, steps: readonly Step[] = STEPS) {
   const version = Number((await driver.query('PRAGMA user_version', []))[0]?.[0]);
   if (version > steps.length) {
     throw new AgentError(
@@ -17,7 +29,7 @@ export async function migrate(driver: SqlDriver, steps: readonly string[] = STEP
     // With foreign keys on, a step that rebuilds a table would cascade into its children.
     await driver.exec('PRAGMA foreign_keys = OFF');
     await inTransaction(driver, async () => {
-      for (const step of steps.slice(version)) await driver.exec(step);
+      await upgrade(driver, version, steps);
       await driver.exec(`PRAGMA user_version = ${steps.length}`);
     });
   } catch (cause) {

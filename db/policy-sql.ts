@@ -12,9 +12,11 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { searchWords } from '@/rules/policies/search';
 import type { Day, Paise, Status } from '@/types/policy-types';
 import type { PolicyFilter, Sort } from '@/types/query-types';
+import { clients } from './schema/clients';
 import { policies } from './schema/policies';
 
 /** Reads the stored status timeline for a day. */
@@ -30,9 +32,22 @@ const { searchText, nameKey, baseStatus, lapsedAfter, maturedAfter, commissionAt
 /** The columns of a `StoredPolicy`. The others are worked out from these on every write. */
 export const storedColumns = stored;
 
+/** A column of the policy's client. The names are spelled out, because drizzle drops a table's. */
+export const ofClientSql = <Column extends SQLiteColumn>(column: Column) =>
+  sql<
+    Column['_']['data'] | null
+  >`(select c.${sql.identifier(column.name)} from clients c where c.id = policies.client_id)`;
+
 /** The columns of a `Policy`. */
 export const policyColumns = (today: Day) => ({
   ...stored,
+  dob: ofClientSql(clients.dob),
+  phone: ofClientSql(clients.phone),
+  email: ofClientSql(clients.email),
+  language: ofClientSql(clients.language),
+  familyId: ofClientSql(clients.familyId),
+  contactId: ofClientSql(clients.contactId),
+  contactName: ofClientSql(clients.contactName),
   status: statusSql(today),
   commission: commissionSql(today),
 });
@@ -78,7 +93,7 @@ export function orderSql(sort: Sort, today: Day, isWholeBook = false): SQL {
     commission: sql`${commissionSql(today)} desc`,
     premium: sql`${policies.installmentPremium} desc`,
     sumAssured: sql`${policies.sumAssured} desc`,
-    maturity: sql`${policies.maturityDate}`,
+    maturity: sql`${policies.maturityDate} nulls last`,
   };
   return sql`${orders[sort]}, ${policies.policyNo}`;
 }

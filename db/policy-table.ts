@@ -6,17 +6,19 @@ import { statusTimeline } from '@/rules/policies/status';
 import type {
   CommissionRate,
   Day,
-  Mode,
+  Paise,
   Policy,
   PolicyFacts,
   StoredPolicy,
 } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
-import { readTuples, valueList } from './bulk';
+import { valueList } from './bulk';
+import { typeClientDetails } from './client-table';
 import type { Db } from './connection';
 import { policyColumns, storedColumns } from './policy-sql';
-import { commissionRates } from './schema/book';
+import { readTerms } from './policy-terms';
 import { policies } from './schema/policies';
+import { commissionRates } from './schema/rates';
 
 export async function readRates(db: Db): Promise<CommissionRate[]> {
   const own = await db.select().from(commissionRates).orderBy(commissionRates.fromYear);
@@ -67,38 +69,21 @@ export async function editPolicy(db: Db, id: string, change: Partial<StoredPolic
     .update(policies)
     .set({ ...change, ...derived, isHandEdited: true, updatedAt: Date.now() })
     .where(eq(policies.id, id));
+  await typeClientDetails(db, stored.clientId, change);
 }
 
 /** Brings every policy's stored commission in line with the rates. Call it when they change. */
 export async function refreshCommissions(db: Db) {
   const rates = await readRateCard(db);
   const p = policies;
-  const rows = await readTuples<
-    [number, number, number, number, Mode, number, Day, Day, PolicyFacts['statedStatus']]
-  >(
-    db,
-    [
-      p.policyNo,
-      p.commissionAtFup,
-      p.planNo,
-      p.installmentPremium,
-      p.mode,
-      p.ppt,
-      p.doc,
-      p.fup,
-      p.statedStatus,
-    ],
-    sql`from ${p} where ${isNotNull(p.fup)}`
-  );
-  const changed = rows.flatMap(
-    ([number, old, planNo, installmentPremium, mode, ppt, doc, fup, statedStatus]) => {
-      const now = commissionAtFup(
-        { planNo, installmentPremium, mode, ppt, doc, fup, statedStatus },
-        rates
-      );
-      return now === old ? [] : [[number, now]];
-    }
-  );
+  const rows = await readTerms<[Paise, PolicyFacts['statedStatus']]>(db, isNotNull(p.fup), [
+    p.commissionAtFup,
+    p.statedStatus,
+  ]);
+  const changed = rows.flatMap((terms) => {
+    const now = commissionAtFup({ ...terms, statedStatus: terms.more[1] }, rates);
+    return now === terms.more[0] ? [] : [[terms.number, now]];
+  });
   await db.run(
     sql`update ${p} set commission_at_fup = value ->> 1 from json_each(${JSON.stringify(changed)}) where ${p.policyNo} = value ->> 0`
   );

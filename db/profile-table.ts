@@ -2,7 +2,7 @@ import { getTableColumns } from 'drizzle-orm';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import type { AgentProfile } from '@/types/profile-types';
 import type { Db } from './connection';
-import { profile } from './schema/book';
+import { profile } from './schema/profile';
 
 const { id, ...profileColumns } = getTableColumns(profile);
 

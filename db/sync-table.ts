@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { FIELDS } from '@/constants/fields';
 import type { ChangeFlag, PolicyFacts } from '@/types/policy-types';
 import { insertRows, readTuples, valueList } from './bulk';
+import { clientsFor, settleClients } from './client-table';
 import type { Db } from './connection';
 import { derivedColumns, readRateCard } from './policy-table';
 import { policies } from './schema/policies';
@@ -15,17 +16,24 @@ export async function readBookStamp(db: Db) {
   return { stamp: String(sums), isEmpty: sums![0] === 0 };
 }
 
+// prettier-ignore
+const FACTS = [
+  ...FIELDS, 'statedFup', 'pptSource', 'paidBy', 'familyCode', 'details',
+  'firstYearRate', 'earlyRate', 'laterRate',
+] as const;
+
 /** The stored facts of these policies by number, among those that meet `where`. */
 export async function readFacts(db: Db, numbers: number[], where: SQL = sql`true`) {
   const tuples = await readTuples(
     db,
-    FIELDS.map((field) => policies[field]),
+    FACTS.map((field) => policies[field]),
     sql`from ${policies} where ${policies.policyNo} in ${valueList(numbers)} and ${where}`
   );
   const found = new Map<number, PolicyFacts>();
   for (const tuple of tuples) {
     const facts: Record<string, unknown> = {};
-    FIELDS.forEach((field, index) => (facts[field] = tuple[index]));
+    FACTS.forEach((field, index) => (facts[field] = tuple[index]));
+    facts.details &&= JSON.parse(facts.details as string);
     const number = facts.policyNo as number;
     facts.policyNo = policies.policyNo.mapFromDriverValue(number);
     found.set(number, facts as unknown as PolicyFacts);
@@ -37,15 +45,16 @@ const p = policies;
 
 // prettier-ignore
 const WRITTEN = [
-  p.policyNo, p.id, p.holderName, p.dob, p.phone, p.email, p.planNo, p.term, p.ppt, p.mode,
+  p.policyNo, p.id, p.clientId, p.holderName, p.dob, p.phone, p.email, p.planNo, p.term, p.ppt, p.mode,
   p.sumAssured, p.installmentPremium, p.doc, p.fup, p.maturityDate, p.statedStatus,
+  p.statedFup, p.pptSource, p.paidBy, p.familyCode, p.details, p.firstYearRate, p.earlyRate, p.laterRate,
   p.searchText, p.nameKey, p.baseStatus, p.lapsedAfter, p.maturedAfter, p.commissionAtFup,
   p.changeFlag, p.isSample, p.updatedAt,
 ];
 
-/** A policy that is already there keeps its number, id, notes and contact. */
+/** A policy that is already there keeps its number, id, client and notes. */
 const OVERWRITE = sql.raw(
-  `on conflict (policy_no) do update set ${[...WRITTEN.slice(2), p.isHandEdited].map(({ name }) => `${name} = excluded.${name}`)}`
+  `on conflict (policy_no) do update set ${[...WRITTEN.slice(3), p.isHandEdited].map(({ name }) => `${name} = excluded.${name}`)}`
 );
 
 /** Adds policies, or overwrites the facts of those whose numbers are in the book. */
@@ -62,12 +71,15 @@ export async function writeFacts(
   // order, the table and its index of ids then only ever grow at their ends.
   const idStart = randomUUID().slice(0, -9);
   const items = inNumberOrder(facts);
+  const clientIds = await clientsFor(db, items);
+  let next = 0;
   const valuesOf = (f: PolicyFacts) => {
     const d = derivedColumns(f, rates);
     // prettier-ignore
     return [
-      Number(f.policyNo), idStart + f.policyNo, f.holderName, f.dob, f.phone, f.email, f.planNo, f.term, f.ppt, f.mode,
+      Number(f.policyNo), idStart + f.policyNo, clientIds[next++], f.holderName, f.dob, f.phone, f.email, f.planNo, f.term, f.ppt, f.mode,
       f.sumAssured, f.installmentPremium, f.doc, f.fup, f.maturityDate, f.statedStatus,
+      f.statedFup, f.pptSource, f.paidBy, f.familyCode, f.details && JSON.stringify(f.details), f.firstYearRate, f.earlyRate, f.laterRate,
       d.searchText, d.nameKey, d.baseStatus, d.lapsedAfter, d.maturedAfter, d.commissionAtFup,
       changeFlag, isSample, updatedAt,
     ];
@@ -80,6 +92,10 @@ export async function writeFacts(
     onConflict: OVERWRITE,
     afterChunk,
   });
+  await settleClients(
+    db,
+    items.map(({ policyNo }) => Number(policyNo))
+  );
 }
 
 /** A typed array sorts without calling back, which matters on Hermes. */

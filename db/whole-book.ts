@@ -1,9 +1,12 @@
-import { count, sql } from 'drizzle-orm';
+import { count, isNotNull, sql } from 'drizzle-orm';
 import type { BookCounts } from '@/types/backup-types';
 import { literal } from './bulk';
 import type { Db } from './connection';
 import type { SqlDriver } from './driver';
-import { attachments } from './schema/book';
+import { runSteps } from './migrate';
+import type { Step } from './migrations/steps';
+import { attachments } from './schema/attachments';
+import { clients } from './schema/clients';
 import { policies } from './schema/policies';
 import { quotes } from './schema/quotes';
 
@@ -49,11 +52,11 @@ export async function clearTable(db: Db, { name }: TableShape) {
 }
 
 /** Inside `rebuildBook`: swaps every table for the new ones that these migration steps make. */
-export async function resetTables(db: Db, exec: SqlDriver['exec'], steps: readonly string[]) {
+export async function resetTables(db: Db, driver: SqlDriver, steps: readonly Step[]) {
   for (const { name } of await readTableShapes(db)) {
     await db.run(sql`drop table ${sql.identifier(name)}`);
   }
-  for (const step of steps) await exec(step);
+  await runSteps(driver, steps);
 }
 
 export const hasOrphanRows = async (db: Db) =>
@@ -69,9 +72,13 @@ export async function readBookCounts(db: Db): Promise<BookCounts> {
   const [counts] = await db
     .select({
       policies: count(),
-      contacts: count(policies.contactId),
       notes: count(sql`nullif(${policies.notes}, '')`),
     })
     .from(policies);
-  return { ...counts!, quotes: await db.$count(quotes), attachments: await db.$count(attachments) };
+  return {
+    ...counts!,
+    contacts: await db.$count(clients, isNotNull(clients.contactId)),
+    quotes: await db.$count(quotes),
+    attachments: await db.$count(attachments),
+  };
 }

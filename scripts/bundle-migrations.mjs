@@ -3,4 +3,4 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 const read = (name) => readFileSync(`db/migrations/${name}`, 'utf8');
 const steps = JSON.parse(read('meta/_journal.json')).entries.map(({ tag }) => read(`${tag}.sql`));
-writeFileSync('db/migrations/steps.json', `${JSON.stringify(steps, null, 2)}\n`);
+writeFileSync('db/migrations/statements.json', `${JSON.stringify(steps, null, 2)}\n`);

@@ -1,6 +1,10 @@
-import type { PolicyFacts } from './policy-types';
+import type { InsurerRates, PolicyFacts } from './policy-types';
 
-export type Field = keyof PolicyFacts;
+/** The facts that have a column of their own in a file. */
+export type Field = Exclude<
+  keyof PolicyFacts,
+  keyof InsurerRates | 'statedFup' | 'pptSource' | 'details' | 'paidBy' | 'familyCode'
+>;
 
 /** A policy as text, from a row of a file or from the form. An absent value is ''. */
 export type PolicyCells = Record<Field, string>;

@@ -43,6 +43,9 @@ export const toDate = (day: Day) => new Date(yearOf(day), monthOf(day) % 12, dat
 export const fromDate = (date: Date): Day =>
   makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
 
+/** The day on the phone's clock, from milliseconds since 1970. */
+export const fromMoment = (moment: number): Day => fromDate(new Date(moment));
+
 export const addDays = (day: Day, days: number): Day => fromDate(shiftDate(toDate(day), days));
 export const daysBetween = (from: Day, to: Day) =>
   differenceInCalendarDays(toDate(to), toDate(from));

@@ -147,7 +147,7 @@ describe('nothing changes for', () => {
     ['a path as a listed file', ({ manifest }) => manifest.attachments.push('../book.db')],
     ['a path as a row’s file', replacing('attachments', 'Meera.pdf', '../SQLite/book.db')],
     ['a row without its policy', replacing('attachments', /"Meera","[^"]+"/, '"Meera","gone"')],
-    ['a portal that is not https', replacing('profile', 'https:', 'javascript:')],
+    ['a portal that is not https', replacing('profile', /https:(?=[^"]*Login)/, 'javascript:')],
     ['a profile that cannot be read', replacing('profile', '{', '')],
   ])('%s', async (_, edit) => expectRefusal(restore(await edited(backup, edit)), /is damaged/));
 
@@ -190,6 +190,7 @@ describe('nothing changes for', () => {
   });
 
   test('a disk that fills at any point in the rows', async () => {
+    driver.database.exec('vacuum');
     const pages = driver.database.pragma('page_count', { simple: true });
     const pageKb = driver.database.pragma('page_size', { simple: true }) / 1024;
     for (const spareKb of [0, 64, 192, 448]) {

@@ -1,23 +1,25 @@
-import STEPS from '@/db/migrations/steps.json';
+import { STEPS } from '@/db/migrations/steps';
 import { makeBackup } from '@/services/backup/backup-service';
 import { dump, fixture, freshBook } from '../support/book';
 import { bookOf, everything, restore, schemaOf } from './support';
 
 // The app as a later release might be: one migration rebuilds the table that most others cascade
 // from, and the next renames a column and adds a table with a row of its own.
-jest.mock('@/db/migrations/steps.json', () => [
-  ...jest.requireActual('@/db/migrations/steps.json'),
-  `PRAGMA foreign_keys = OFF;
+jest.mock('@/db/migrations/steps', () => ({
+  STEPS: [
+    ...jest.requireActual('@/db/migrations/steps').STEPS,
+    `PRAGMA foreign_keys = OFF;
    CREATE TABLE set_aside AS SELECT * FROM policies;
    DELETE FROM policies;
    INSERT INTO policies SELECT * FROM set_aside;
    DROP TABLE set_aside;
    PRAGMA foreign_keys = ON;`,
-  `ALTER TABLE saved_filters RENAME COLUMN name TO title;
+    `ALTER TABLE saved_filters RENAME COLUMN name TO title;
    UPDATE saved_filters SET title = upper(title);
    CREATE TABLE branches (name text PRIMARY KEY);
    INSERT INTO branches VALUES ('Main');`,
-]);
+  ],
+}));
 
 const OLD_BACKUP = fixture('released/v1-backup.zip');
 

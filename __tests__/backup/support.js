@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import JSZip from 'jszip';
 import { changeBook } from '@/db/connection';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
+import { clients } from '@/db/schema/clients';
 import { policies } from '@/db/schema/policies';
 import { attachmentFiles } from '@/device/attachment-files';
 import { readBackup } from '@/services/backup/backup-reader';
@@ -18,11 +19,15 @@ export async function bookOf(agent, size, path) {
     csvOf(Array.from({ length: size }, (_, n) => ({ 'Holder Name': `${agent} client ${n}` })))
   );
   await changeBook(async (db) => {
-    const { id } = await db.select({ id: policies.id }).from(policies).get();
+    const { id, clientId } = await db.select().from(policies).get();
     await db
       .update(policies)
-      .set({ notes: `${agent} note`, contactId: '7', contactName: 'Asha' })
+      .set({ notes: `${agent} note` })
       .where(eq(policies.id, id));
+    await db
+      .update(clients)
+      .set({ contactId: '7', contactName: 'Asha' })
+      .where(eq(clients.id, clientId));
     await db.insert(attachments).values({
       id: agent,
       policyId: id,

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { literal } from '@/db/bulk';
 import { changeBook, connect, readBook } from '@/db/connection';
 import { migrate, SCHEMA_VERSION } from '@/db/migrate';
-import STEPS from '@/db/migrations/steps.json';
+import { STEPS } from '@/db/migrations/steps';
 import { policies } from '@/db/schema/policies';
 import { openNodeDriver } from '@/scripts/node/sqlite-driver';
 import { csvOf, dump, freshBook, importFile } from '../support/book';

@@ -95,7 +95,7 @@ describe('exports', () => {
     await bookOf([ROW, dueOn('10/01/2027')]);
     const csv = await dueListCsv({ ...ALL, segment: 'PastGrace' }, TODAY);
     expect(parse(csv.trim()).data.slice(1).join()).toBe(
-      "200000001,'=<b>Rao</b>,90000 12345,714,MLY,01/12/2026,16/12/2026,Past grace,1234.50,2,2469.00,123.46"
+      "200000001,'=<b>Rao</b>,90000 12345,714,MLY,01/12/2026,16/12/2026,Past grace,1234.50,2,2469.00,123.44"
     );
   });
 

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { FIELDS } from '@/constants/fields';
+import { readBook } from '@/db/connection';
+import { readFacts } from '@/db/sync-table';
 import { planImport } from '@/services/import/plan-service';
 import { viewAsCsv } from '@/services/policies/policy-export-service';
 import { anyBook } from '../support/arbitraries';
@@ -17,7 +19,9 @@ test('any book, in any mix of spellings, reads back the same', () =>
       await freshBook();
       const plan = await importFile(await spell(book));
       expect([...plan.rejected, ...plan.warnings]).toEqual([]);
-      expect(factsOf(await allPolicies())).toEqual(factsOf(book));
+      const numbers = book.map(({ policyNo }) => Number(policyNo));
+      const stored = await readBook((db) => readFacts(db, numbers));
+      expect(factsOf([...stored.values()])).toEqual(factsOf(book));
     }),
     { numRuns: 200 }
   ));

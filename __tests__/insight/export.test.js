@@ -15,8 +15,8 @@ test('the CSV has every month of a folded range, to the paisa', () => {
   expect(data).toHaveLength(1 + 37 + 1);
   expect([data[0], data[1], data.at(-1)].map(String)).toEqual([
     'Month,From,To,New policies,Sum assured,Renewals,Renewal premium,First-year premium,Commission,Unpaid renewals,Unpaid premium',
-    'Mar 2024 (part),05/03/2024,31/03/2024,1,200000.00,0,0.00,9000.55,2250.14,0,0.00',
-    'Total (Plan 714),05/03/2024,31/03/2027,1,200000.00,2,18001.10,9000.55,3600.22,1,9000.55',
+    'Mar 2024 (part),05/03/2024,31/03/2024,1,200000.00,0,0.00,9000.55,2250.13,0,0.00',
+    'Total (Plan 714),05/03/2024,31/03/2027,1,200000.00,2,18001.10,9000.55,3600.21,1,9000.55',
   ]);
 });
 

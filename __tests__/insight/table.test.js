@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { changeBook } from '@/db/connection';
-import { commissionRates } from '@/db/schema/book';
+import { commissionRates } from '@/db/schema/rates';
 import { writeFacts } from '@/db/sync-table';
 import { MEASURES } from '@/rules/insight/measures';
 import { listBehindFigure } from '@/services/insight/figure-service';

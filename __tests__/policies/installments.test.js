@@ -91,14 +91,14 @@ test('the status timeline agrees with the six rules, taken in order', () => {
   ]);
 });
 
-test('commission rounds half up, and a plan’s own rates win', () => {
+test('commission rounds down, and a plan’s own rates win', () => {
   const rates = makeRateCard([
     ...DEFAULT_RATES,
     { planNo: 717, fromYear: 1, toYear: 1, basisPoints: 200 },
   ]);
   const on = (planNo, installmentPremium, year) =>
     commissionOn({ planNo, installmentPremium }, year, rates);
-  expect([on(714, 200010, 4), on(714, 200009, 4), on(714, 100000, 1), on(714, 100000, 3)]).toEqual([
+  expect([on(714, 200020, 4), on(714, 200019, 4), on(714, 100000, 1), on(714, 100000, 3)]).toEqual([
     10001, 10000, 25000, 7500,
   ]);
   expect([on(717, 100000, 1), on(717, 100000, 2)]).toEqual([2000, 7500]);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 import { changeBook } from '@/db/connection';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
 import { writeFacts } from '@/db/sync-table';
 import { attachmentFiles } from '@/device/attachment-files';
 import { formCellsOf, readTypedPolicy } from '@/rules/import/policy-cells';
@@ -22,6 +22,7 @@ import {
 } from '@/services/policies/saved-filter-service';
 import { STATUSES } from '@/types/policy-types';
 import { SORTS } from '@/types/query-types';
+import { LAST_DAY } from '@/utils/days';
 import { anyBook, anyDay, anyPolicy } from '../support/arbitraries';
 import { allPolicies, csvOf, dump, freshBook, importFile, TODAY } from '../support/book';
 
@@ -108,7 +109,11 @@ test('the form gives back any policy that it was opened with', () => {
   fc.assert(
     fc.property(
       anyPolicy,
-      (policy) => void expect(readTypedPolicy(formCellsOf(policy), TODAY).facts).toEqual(policy)
+      (policy) =>
+        void expect(readTypedPolicy(formCellsOf(policy), TODAY).facts).toEqual({
+          ...policy,
+          statedFup: policy.fup ?? LAST_DAY,
+        })
     )
   );
 });
@@ -119,6 +124,7 @@ test('the sample book is valid on any day, and reaches nobody', () => {
       for (const policy of sampleBook(today)) {
         expect(readTypedPolicy(formCellsOf(policy), today).facts).toEqual({
           ...policy,
+          statedFup: policy.fup ?? LAST_DAY,
           phone: null,
           email: null,
         });

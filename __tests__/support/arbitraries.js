@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { UNSAID_FACTS } from '@/rules/policies/facts';
 import { fupOrSettled, STEP_MONTHS } from '@/rules/policies/installments';
 import { MODES } from '@/types/policy-types';
 import { addMonths, dayIn, makeMonth } from '@/utils/days';
@@ -64,11 +65,15 @@ export const anyPolicy = fc
       monthsAhead -
       makeMonth(Math.floor(doc / 10000), Math.floor(doc / 100) % 100);
     const steps = Math.max(1, Math.ceil(age / STEP_MONTHS[mode]));
+    const statedFup = addMonths(doc, steps * STEP_MONTHS[mode]);
     return {
+      ...UNSAID_FACTS,
       ...policy,
+      pptSource: ppt === term ? 'term' : 'file',
+      statedFup,
       policyNo: String(number).padStart(9, '0'),
       ppt,
-      fup: fupOrSettled({ mode, ppt, doc }, addMonths(doc, steps * STEP_MONTHS[mode])),
+      fup: fupOrSettled({ mode, ppt, doc }, statedFup),
       maturityDate: addMonths(doc, term * 12),
     };
   });

@@ -36,7 +36,7 @@ const PROFILE = { ...PROFILE_DEFAULTS, portalUrl: 'https://portal.test/login' };
 
 test('each job has its enquiry keyword', () => {
   expect(UTILITY_JOBS.map((job) => enquiryText(PROFILE, job, '012345678'))).toEqual(
-    ['PREMIUM', 'BONUS', 'REVIVAL', 'LOAN'].map((word) => `ASKLIC 012345678 ${word}`)
+    ['PREMIUM', 'PREMIUM', 'REVIVAL', 'LOAN'].map((word) => `ASKLIC 012345678 ${word}`)
   );
 });
 

@@ -8,11 +8,11 @@ import { makePdf } from '@/device/printing';
 import { capturePng } from '@/device/view-capture';
 import { useAction } from '@/hooks/useAction';
 import { hostOf, JOB_LABELS } from '@/rules/utilities/online-utilities';
+import { dataUri, pictureDocument } from '@/services/documents/picture';
 import { addAttachment } from '@/services/utilities/attachment-service';
 import { useProfile } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';
 import type { ScreenProps } from '@/types/route-types';
-import { dataUri, pictureDocument } from '@/utils/picture';
 
 export function PortalScreen({ route }: ScreenProps<'Portal'>) {
   const { policyId, policyNo, job } = route.params;

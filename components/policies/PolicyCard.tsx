@@ -14,7 +14,7 @@ const SORTED_VALUE: Partial<Record<Sort, (policy: Policy) => string>> = {
   newest: ({ doc }) => `DOC ${formatDay(doc)}`,
   commission: ({ commission }) => `Commission ${formatMoney(commission)}`,
   sumAssured: (policy) => `Sum assured ${formatField(policy, 'sumAssured') ?? 'unknown'}`,
-  maturity: ({ maturityDate }) => `Maturity ${formatDay(maturityDate)}`,
+  maturity: (policy) => `Maturity ${formatField(policy, 'maturityDate') ?? 'unknown'}`,
 };
 
 interface Props {

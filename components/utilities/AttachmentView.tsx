@@ -5,9 +5,9 @@ import { printPdf, viewPdf } from '@/device/pdf-files';
 import { printDocument } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
 import { JOB_LABELS, PDF } from '@/rules/utilities/online-utilities';
+import { dataUri, pictureDocument } from '@/services/documents/picture';
 import type { AttachedFile } from '@/services/utilities/attachment-service';
 import type { Attachment } from '@/types/attachment-types';
-import { dataUri, pictureDocument } from '@/utils/picture';
 import { ActionButton, BlankState, Notice } from '../kit';
 
 interface Props {

@@ -1,8 +1,16 @@
 import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { CHANGE_FLAGS, MODES, STATUSES, type PolicyFacts } from '@/types/policy-types';
+import {
+  CHANGE_FLAGS,
+  MODES,
+  PAYERS,
+  PPT_SOURCES,
+  STATUSES,
+  type PolicyFacts,
+  type TypedFields,
+} from '@/types/policy-types';
 
-/** Stored as the row id, so that every index breaks ties by policy number at no cost. */
-const policyNumber = customType<{ data: string; driverData: number }>({
+/** An integer. As the row id of `policies`, it lets every index break ties by number at no cost. */
+export const policyNumber = customType<{ data: string; driverData: number }>({
   dataType: () => 'integer',
   toDriver: Number,
   fromDriver: (value) => String(value).padStart(9, '0'),
@@ -18,7 +26,7 @@ export const policies = sqliteTable(
     installmentPremium: integer('installment_premium').notNull(),
     doc: integer('doc').notNull(),
     fup: integer('fup'),
-    maturityDate: integer('maturity_date').notNull(),
+    maturityDate: integer('maturity_date'),
     maturedAfter: integer('matured_after'),
     lapsedAfter: integer('lapsed_after'),
     baseStatus: text('base_status', { enum: STATUSES }).notNull(),
@@ -27,22 +35,31 @@ export const policies = sqliteTable(
     planNo: integer('plan_no').notNull(),
     term: integer('term').notNull(),
     ppt: integer('ppt').notNull(),
+    statedFup: integer('stated_fup'),
+    firstYearRate: integer('first_year_rate'),
+    earlyRate: integer('early_rate'),
+    laterRate: integer('later_rate'),
+    clientId: integer('client_id').notNull(),
+    paidBy: text('paid_by', { enum: PAYERS }).notNull().default('self'),
     nameKey: text('name_key').notNull(),
     holderName: text('holder_name').notNull(),
+    // What a file said. The values in use are the client's.
     dob: integer('dob'),
     phone: text('phone'),
     email: text('email'),
     statedStatus: text('stated_status').$type<NonNullable<PolicyFacts['statedStatus']>>(),
+    pptSource: text('ppt_source', { enum: PPT_SOURCES }).notNull(),
+    familyCode: text('family_code'),
     id: text('id').notNull().unique(),
     changeFlag: text('change_flag', { enum: CHANGE_FLAGS }).notNull().default('None'),
     isSample: integer('is_sample', { mode: 'boolean' }).notNull().default(false),
     isHandEdited: integer('is_hand_edited', { mode: 'boolean' }).notNull().default(false),
     updatedAt: integer('updated_at').notNull(),
-    contactId: text('contact_id'),
-    contactName: text('contact_name'),
+    typed: text('typed', { mode: 'json' }).$type<TypedFields>(),
+    details: text('details', { mode: 'json' }).$type<Record<string, string>>(),
     notes: text('notes'),
   },
-  (table) => [index('policies_name').on(table.nameKey)]
+  (table) => [index('policies_name').on(table.nameKey), index('policies_client').on(table.clientId)]
 );
 
 /** The column of a row that belongs to a policy and is deleted with it. */

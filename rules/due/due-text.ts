@@ -2,7 +2,7 @@ import type { Tone } from '@/constants/theme';
 import type { Due, DueSegment, DueStage } from '@/types/due-types';
 import type { Channel } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
-import { daysBetween, fromDate } from '@/utils/days';
+import { daysBetween, fromMoment } from '@/utils/days';
 import { formatCounted } from '@/utils/format';
 import { formatLastSync } from '../policies/policy-text';
 
@@ -38,7 +38,7 @@ export function formatDaysLeft({ fup }: Pick<Due, 'fup'>, today: Day): string {
   return `${formatCounted(Math.abs(days), 'day')} ${days > 0 ? 'left' : 'late'}`;
 }
 
-const daysSince = (moment: number, today: Day) => daysBetween(fromDate(new Date(moment)), today);
+const daysSince = (moment: number, today: Day) => daysBetween(fromMoment(moment), today);
 
 /** today, yesterday, 9 days ago */
 export function formatAge(moment: number, today: Day): string {

@@ -3,6 +3,7 @@ import type { Day, Mode, Paise, Policy, PremiumTerms } from '@/types/policy-type
 import { addDays } from '@/utils/days';
 import { commissionOn, type RateCard } from '../policies/commission';
 import { eachUnpaid, unpaidInstallments } from '../policies/installments';
+import { OWING_STATUSES } from '../policies/status';
 
 export interface Owed {
   installments: number;
@@ -59,4 +60,4 @@ export function dueOf(policy: PremiumTerms, today: Day): Due {
 
 /** Whether premiums can still be paid. Any other policy has nothing to quote or to mark paid. */
 export const takesPremiums = ({ fup, status }: Pick<Policy, 'fup' | 'status'>) =>
-  fup !== null && (status === 'InForce' || status === 'Lapsed');
+  fup !== null && OWING_STATUSES.includes(status);

@@ -29,7 +29,7 @@ export const cellsOf = (policy: PolicyFacts): PolicyCells => ({
   installmentPremium: formatDecimal(policy.installmentPremium),
   doc: formatTypedDay(policy.doc),
   fup: policy.fup === null ? FULLY_PAID : formatTypedDay(policy.fup),
-  maturityDate: formatTypedDay(policy.maturityDate),
+  maturityDate: policy.maturityDate === null ? '' : formatTypedDay(policy.maturityDate),
   statedStatus: policy.statedStatus ?? '',
 });
 

@@ -1,5 +1,6 @@
 import type { Day, PolicyFacts } from '@/types/policy-types';
-import { addMonths } from '@/utils/days';
+import { addMonths, LAST_DAY } from '@/utils/days';
+import { UNSAID_FACTS } from '../policies/facts';
 import { fupOrSettled, lastInstallmentDay, STEP_MONTHS } from '../policies/installments';
 import { readAmount, type AmountStyle } from './cells/amounts';
 import { readMode, readPlan, readPolicyNo, readStatus, readYears } from './cells/codes';
@@ -51,7 +52,7 @@ function readMaturity(
   const within = Math.max(term + 1, LONGEST_COVER_YEARS);
   const stated = row.read('maturityDate', (cell) => laterDay(spelling.readDate(cell), doc, within));
   const isOwn = known && known.maturityDate !== addMonths(known.doc, known.term * 12);
-  const maturity = stated ?? (isOwn ? known.maturityDate : addMonths(doc, term * 12));
+  const maturity = stated ?? (isOwn ? known.maturityDate : null) ?? addMonths(doc, term * 12);
   if (maturity <= doc) row.fault('maturityDate', 'is not after DOC');
   return maturity;
 }
@@ -109,6 +110,9 @@ export function readPolicyRow(
     return undefined;
 
   return {
+    ...(known ?? UNSAID_FACTS),
+    pptSource: ppt === term ? 'term' : 'file',
+    statedFup: fup ?? LAST_DAY,
     policyNo,
     holderName,
     dob: dob ?? known?.dob ?? null,

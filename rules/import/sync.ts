@@ -2,7 +2,7 @@ import { FIELDS } from '@/constants/fields';
 import type { Outcome, PolicyChange } from '@/types/import-types';
 import type { PolicyFacts } from '@/types/policy-types';
 import { LAST_DAY } from '@/utils/days';
-import { closingDay, fupOrSettled } from '../policies/installments';
+import { closingDay, fupOrSettled, withFup } from '../policies/installments';
 import { statedAfterPayment } from '../policies/status';
 
 export const changedFields = (before: PolicyFacts, after: PolicyFacts) =>
@@ -42,6 +42,9 @@ export function changeOf(
 export function factsToSave({ outcome, before, after }: PolicyChange, takesOlderFup: boolean) {
   if (outcome === 'unchanged') return undefined;
   if (outcome !== 'olderFup' || takesOlderFup || !before) return after;
-  const kept = { ...after, fup: storedFup(before, after), statedStatus: before.statedStatus };
+  const kept = {
+    ...withFup(after, storedFup(before, after) ?? LAST_DAY),
+    statedStatus: before.statedStatus,
+  };
   return changedFields(before, kept).length > 0 ? kept : undefined;
 }

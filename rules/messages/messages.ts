@@ -73,7 +73,7 @@ function draftOf(kind: MessageKind, policy: PolicyFacts, context: MessageContext
   const { language } = context.profile;
   const date =
     kind === 'Maturity'
-      ? clientDay(policy.maturityDate, language)
+      ? clientDay(policy.maturityDate!, language)
       : clientDay(policy.dob ?? context.today, language).replace(/ \d+$/, '');
   return [context.templates[language][kind], { date }];
 }

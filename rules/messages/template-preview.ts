@@ -2,6 +2,7 @@ import type { DueStage } from '@/types/due-types';
 import type { MessageContext, MessageKind } from '@/types/message-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { addDays, addMonths } from '@/utils/days';
+import { UNSAID_FACTS } from '../policies/facts';
 import { composeMessage } from './messages';
 import { BUNDLED_TEMPLATES } from './wording';
 
@@ -22,21 +23,20 @@ export function previewTemplate(
 ) {
   const fup = addDays(today, DAYS_TO_FUP[stage]);
   const policy: PolicyFacts = {
+    ...UNSAID_FACTS,
     policyNo: '123456789',
     holderName: 'Asha Rao',
     dob: addMonths(today, -40 * 12),
-    phone: null,
-    email: null,
     planNo: 714,
     term: 20,
     ppt: 20,
     mode: 'QLY',
-    sumAssured: null,
+    pptSource: 'term',
     installmentPremium: 2500_00,
     doc: addMonths(fup, -8 * 12),
+    statedFup: fup,
     fup,
     maturityDate: addDays(today, 15),
-    statedStatus: null,
   };
   const { language } = profile;
   const templates = {

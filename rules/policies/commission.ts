@@ -1,5 +1,12 @@
-import type { CommissionRate, Paise, PolicyFacts, PremiumTerms } from '@/types/policy-types';
+import type {
+  CommissionRate,
+  InsurerRates,
+  Paise,
+  PolicyFacts,
+  PremiumTerms,
+} from '@/types/policy-types';
 import { policyYearOn } from './installments';
+import { OWING_STATUSES } from './status';
 
 /** The rate, in hundredths of a percent, for a plan in a policy year. */
 export type RateCard = (planNo: number, policyYear: number) => number;
@@ -18,13 +25,27 @@ export function makeRateCard(rates: readonly CommissionRate[]): RateCard {
   };
 }
 
-/** Commission on one installment, rounded half up to the paisa. */
-export const commissionOn = (
-  policy: Pick<PremiumTerms, 'planNo' | 'installmentPremium'>,
+/** The insurer sets one rate for year 1, one for years 2 and 3, and one from year 4 on. */
+export const bandOf = (policyYear: number): keyof InsurerRates =>
+  policyYear === 1 ? 'firstYearRate' : policyYear <= 3 ? 'earlyRate' : 'laterRate';
+
+/** The insurer's own rate for a policy wins over the rate card's. */
+export const rateFor = (
+  policy: InsurerRates & Pick<PremiumTerms, 'planNo'>,
   policyYear: number,
   rates: RateCard
-): Paise =>
-  Math.floor((policy.installmentPremium * rates(policy.planNo, policyYear) + 5000) / 10_000);
+) => policy[bandOf(policyYear)] ?? rates(policy.planNo, policyYear);
+
+/** Rounded down to the paisa, as the insurer does. */
+export const commissionAt = (premium: Paise, basisPoints: number): Paise =>
+  Math.floor((premium * basisPoints) / 10_000);
+
+/** Commission on one installment. */
+export const commissionOn = (
+  policy: InsurerRates & Pick<PremiumTerms, 'planNo' | 'installmentPremium'>,
+  policyYear: number,
+  rates: RateCard
+): Paise => commissionAt(policy.installmentPremium, rateFor(policy, policyYear, rates));
 
 /** Commission on the installment at FUP, for as long as the policy has not matured. */
 export function commissionAtFup(
@@ -32,6 +53,6 @@ export function commissionAtFup(
   rates: RateCard
 ): Paise {
   const { fup, statedStatus } = policy;
-  if (fup === null || (statedStatus !== null && statedStatus !== 'Lapsed')) return 0;
+  if (fup === null || !OWING_STATUSES.includes(statedStatus ?? 'InForce')) return 0;
   return commissionOn(policy, policyYearOn(policy.doc, fup), rates);
 }

@@ -11,7 +11,7 @@ export const STEP_MONTHS: Record<Mode, number> = {
   SGL: 12,
 };
 
-type Paying = Omit<Schedule, 'fup'>;
+type Paying = Pick<Schedule, 'mode' | 'ppt' | 'doc'>;
 type Visit = (date: Day, policyYear: number) => void;
 
 /** The first month in which no premium falls any more. */
@@ -24,9 +24,20 @@ export const closingDay = (policy: Paying): Day => dayIn(closingMonth(policy), d
 export const lastInstallmentDay = (policy: Paying): Day =>
   dayIn(closingMonth(policy) - STEP_MONTHS[policy.mode], dateOf(policy.doc));
 
-/** The FUP to store: null when that FUP means that nothing is owed any more. */
+/** The `fup` that a stated FUP leaves: null when nothing is owed any more. */
 export const fupOrSettled = (policy: Paying, fup: Day | null): Day | null =>
   fup === null || policy.mode === 'SGL' || monthOf(fup) >= closingMonth(policy) ? null : fup;
+
+/** A policy with another FUP. Set FUP only through this, which keeps the two in step. */
+export const withFup = <Terms extends Paying>(policy: Terms, statedFup: Day | null) => ({
+  ...policy,
+  statedFup,
+  fup: fupOrSettled(policy, statedFup),
+});
+
+/** A stopped policy can come with no FUP. Only its first installment is then known to be paid. */
+export const isFupUnknown = ({ mode, statedFup }: Pick<Schedule, 'mode' | 'statedFup'>) =>
+  statedFup === null && mode !== 'SGL';
 
 export const policyYearOn = (doc: Day, day: Day) => Math.floor(wholeMonths(doc, day) / 12) + 1;
 
@@ -57,7 +68,12 @@ function walk(
 
 /** Visits the paid installments dated `from` to `to`, oldest first, without building a list. */
 export function eachPaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
-  const end = policy.fup === null ? closingMonth(policy) : monthOf(policy.fup);
+  const end =
+    policy.fup !== null
+      ? monthOf(policy.fup)
+      : isFupUnknown(policy)
+        ? monthOf(policy.doc) + 1
+        : closingMonth(policy);
   walk(policy, monthOf(policy.doc), dateOf(policy.doc), end, from, to, visit);
 }
 

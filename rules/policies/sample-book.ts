@@ -1,5 +1,6 @@
 import type { Day, Mode, PolicyFacts } from '@/types/policy-types';
 import { addDays, addMonths } from '@/utils/days';
+import { UNSAID_FACTS } from './facts';
 import { fupOrSettled, STEP_MONTHS } from './installments';
 
 const GIVEN = [
@@ -43,22 +44,23 @@ export function sampleBook(today: Day): PolicyFacts[] {
     );
     const sumAssured = pick(LAKHS, index) * 1_00_000;
     const share = mode === 'SGL' ? 0.78 : (0.98 * step) / 12 / ppt;
+    const statedFup = addMonths(doc, paidSteps * step);
     return {
+      ...UNSAID_FACTS,
       policyNo: String(index + 1).padStart(9, '0'),
       holderName: `${pick(GIVEN, person)} ${pick(FAMILY, person)}`,
       dob: addMonths(addDays(today, person * person), -12 * (34 + (person % 20))),
-      phone: null,
-      email: null,
       planNo,
       term,
       ppt,
+      pptSource: ppt === term ? 'term' : 'file',
       mode,
       sumAssured: sumAssured * 100,
       installmentPremium: Math.round(sumAssured * share) * 100,
       doc,
-      fup: fupOrSettled({ mode, ppt, doc }, addMonths(doc, paidSteps * step)),
+      statedFup,
+      fup: fupOrSettled({ mode, ppt, doc }, statedFup),
       maturityDate: addMonths(doc, term * 12),
-      statedStatus: null,
     };
   });
 }

@@ -1,5 +1,6 @@
 import type { Day, PolicyFacts, Status } from '@/types/policy-types';
 import { dateOf, dayIn, isMonthEnd, monthOf } from '@/utils/days';
+import { isFupUnknown } from './installments';
 
 const MONTHS_TO_LAPSE = 6;
 
@@ -13,15 +14,22 @@ export interface StatusTimeline {
   maturedAfter: Day | null;
 }
 
-type StatusFacts = Pick<PolicyFacts, 'fup' | 'maturityDate' | 'statedStatus'>;
+type StatusFacts = Pick<
+  PolicyFacts,
+  'mode' | 'fup' | 'statedFup' | 'maturityDate' | 'statedStatus'
+>;
 
-export function statusTimeline({ fup, maturityDate, statedStatus }: StatusFacts): StatusTimeline {
-  if (statedStatus === 'Surrendered' || statedStatus === 'Matured') {
+export function statusTimeline(policy: StatusFacts): StatusTimeline {
+  const { fup, maturityDate, statedStatus } = policy;
+  if (statedStatus === 'Surrendered' || statedStatus === 'Matured' || statedStatus === 'Closed') {
     return { baseStatus: statedStatus, lapsedAfter: null, maturedAfter: null };
   }
   const maturedAfter = maturityDate;
   if (statedStatus === 'PaidUp') return { baseStatus: 'PaidUp', lapsedAfter: null, maturedAfter };
-  if (fup === null) return { baseStatus: 'InForce', lapsedAfter: null, maturedAfter };
+  if (fup === null) {
+    const baseStatus = (isFupUnknown(policy) && statedStatus) || 'InForce';
+    return { baseStatus, lapsedAfter: null, maturedAfter };
+  }
   // The last day from which six months back, clamped, is still no later than FUP.
   const lapsedAfter = dayIn(monthOf(fup) + MONTHS_TO_LAPSE, isMonthEnd(fup) ? 31 : dateOf(fup));
   return { baseStatus: statedStatus ?? 'InForce', lapsedAfter, maturedAfter };
@@ -32,6 +40,9 @@ export function statusOn(policy: StatusFacts, today: Day): Status {
   if (maturedAfter !== null && maturedAfter < today) return 'Matured';
   return lapsedAfter !== null && lapsedAfter < today ? 'Lapsed' : baseStatus;
 }
+
+/** The statuses under which premiums are still owed. */
+export const OWING_STATUSES: readonly Status[] = ['InForce', 'Lapsed'];
 
 /** A payment revives a policy that was stated as Lapsed. */
 export const statedAfterPayment = (stated: PolicyFacts['statedStatus']) =>

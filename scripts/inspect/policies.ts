@@ -1,3 +1,4 @@
+import { planName } from '@/rules/policies/plan-directory';
 import { listPolicies } from '@/services/policies/policy-list-service';
 import type { Day, Policy } from '@/types/policy-types';
 import type { Sort } from '@/types/query-types';
@@ -14,11 +15,18 @@ function describe({
   contactName,
   notes,
   statedStatus,
+  statedFup,
+  typed,
+  clientId,
+  familyId,
   ...policy
 }: Policy) {
   const { dob, doc, fup, maturityDate } = policy;
   return {
     ...policy,
+    planName: planName(policy.planNo),
+    client: clientId,
+    family: familyId === null ? `client ${clientId}` : `family ${familyId}`,
     dob: iso(dob),
     doc: iso(doc),
     fup: iso(fup),

@@ -1,7 +1,7 @@
 import { readBook, type Db } from '@/db/connection';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { readProfile } from '@/db/profile-table';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
 import { countRows, readBookCounts, readPart, readTableShapes } from '@/db/whole-book';
 import { attachmentFiles } from '@/device/attachment-files';
 import { AgentError } from '@/utils/errors';

@@ -1,12 +1,12 @@
 import { readBook, rebuildBook } from '@/db/connection';
-import STEPS from '@/db/migrations/steps.json';
+import { STEPS } from '@/db/migrations/steps';
 import { dropFreedPages, resetTables } from '@/db/whole-book';
 import { clearFileCopies } from '@/device/file-sharing';
 import { cancelAlerts } from '../reminders/alert-service';
 import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
 
 /** Empties every table, all or nothing. With the profile gone, the app is back at onboarding. */
-export const eraseBook = () => rebuildBook((db, exec) => resetTables(db, exec, STEPS));
+export const eraseBook = () => rebuildBook((db, driver) => resetTables(db, driver, STEPS));
 
 /** Removes what an erased book leaves behind. One step's failure does not hold up the others. */
 export const eraseTraces = () =>

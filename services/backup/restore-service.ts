@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { rebuildBook, type Db } from '@/db/connection';
-import STEPS from '@/db/migrations/steps.json';
+import { upgrade } from '@/db/migrate';
+import { STEPS } from '@/db/migrations/steps';
 import { readProfile } from '@/db/profile-table';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
 import {
   clearTable,
   countRows,
@@ -77,10 +78,10 @@ export async function restoreBackup(backup: Backup, watch?: Watch) {
   const pace = pacer(watch);
   const { schema } = backup.manifest;
   try {
-    await rebuildBook(async (db, exec) => {
-      await resetTables(db, exec, STEPS.slice(0, schema));
+    await rebuildBook(async (db, driver) => {
+      await resetTables(db, driver, STEPS.slice(0, schema));
       await loadTables(db, backup, pace);
-      for (const step of STEPS.slice(schema)) await exec(step);
+      await upgrade(driver, schema);
       if ((await hasOrphanRows(db)) || !(await hasSoundProfile(db))) throw damaged();
       await writeAttachments(db, backup, pace);
       await pace(1);

@@ -3,7 +3,7 @@ import { changeBook, readBook, type Db } from '@/db/connection';
 import { isDueSql } from '@/db/policy-sql';
 import { editPolicy, readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
-import { quoteShares } from '@/db/schema/dues';
+import { quoteShares } from '@/db/schema/activity';
 import { policies } from '@/db/schema/policies';
 import { dueOf, takesPremiums } from '@/rules/due/dues';
 import { readPhone } from '@/rules/import/cells/contact';

@@ -1,13 +1,14 @@
 import { and, eq, max, sql } from 'drizzle-orm';
-import { readTuples, valueList } from '@/db/bulk';
+import { valueList } from '@/db/bulk';
 import { readBook, type Db } from '@/db/connection';
 import { isDueSql, searchSql } from '@/db/policy-sql';
 import { readPolicies, readRateCard } from '@/db/policy-table';
-import { quoteShares } from '@/db/schema/dues';
+import { readTerms } from '@/db/policy-terms';
+import { quoteShares } from '@/db/schema/activity';
 import { policies } from '@/db/schema/policies';
 import { amountDue, dueOf, stageReader, type Owed } from '@/rules/due/dues';
 import type { DueRow, DueSegment, DueStage, DueTotals, DueView } from '@/types/due-types';
-import type { Day, Mode, Paise } from '@/types/policy-types';
+import type { Day } from '@/types/policy-types';
 import type { Listing } from '@/types/query-types';
 import { addDays } from '@/utils/days';
 import { PAGE_SIZE } from '@/utils/listing';
@@ -21,21 +22,14 @@ export interface DueEntry {
 
 /** Every due policy that matches the search, as figures only, in no order. */
 async function readEntries(db: Db, search: string, today: Day, leadDays: number) {
-  const p = policies;
-  const [rates, tuples] = await Promise.all([
-    readRateCard(db),
-    readTuples<[number, number, Paise, Mode, number, Day, Day]>(
-      db,
-      [p.policyNo, p.planNo, p.installmentPremium, p.mode, p.ppt, p.doc, p.fup],
-      sql`from ${p} where ${and(isDueSql(today, addDays(today, leadDays)), searchSql(search))}`
-    ),
-  ]);
+  const isDue = and(isDueSql(today, addDays(today, leadDays)), searchSql(search));
+  const [rates, rows] = await Promise.all([readRateCard(db), readTerms(db, isDue)]);
   const stageOf = stageReader(today);
-  return tuples.map(([number, planNo, installmentPremium, mode, ppt, doc, fup]): DueEntry => ({
-    number,
-    fup,
-    stage: stageOf(fup, mode),
-    owed: amountDue({ planNo, installmentPremium, mode, ppt, doc, fup }, today, rates),
+  return rows.map((terms): DueEntry => ({
+    number: terms.number,
+    fup: terms.fup!,
+    stage: stageOf(terms.fup!, terms.mode),
+    owed: amountDue(terms, today, rates),
   }));
 }
 

@@ -1,11 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
-import { readTuples } from '@/db/bulk';
+import { eq } from 'drizzle-orm';
 import { readBook } from '@/db/connection';
 import { statusSql } from '@/db/policy-sql';
 import { readPolicies, readRateCard } from '@/db/policy-table';
-import { policies } from '@/db/schema/policies';
+import { readTerms } from '@/db/policy-terms';
 import { owedUntil } from '@/rules/due/dues';
-import type { Day, Mode, Paise, Policy } from '@/types/policy-types';
+import type { Day, Paise, Policy } from '@/types/policy-types';
 import { wholeMonths } from '@/utils/days';
 import { openListing } from '@/utils/listing';
 import { chunksOf, pacer } from '@/utils/pacing';
@@ -16,33 +15,23 @@ export interface LapsedPolicy {
   lostCommission: Paise;
 }
 
-type Terms = [policyNo: number, fup: Day, planNo: number, Paise, Mode, ppt: number, doc: Day];
-
 /** The lapsed policies and the commission lost on them. The latest to lapse, the likeliest to revive, come first. */
 export async function listLapsed(today: Day) {
-  const p = policies;
   const { rows, rates } = await readBook(async (db) => ({
     rates: await readRateCard(db),
-    rows: await readTuples<Terms>(
-      db,
-      [p.policyNo, p.fup, p.planNo, p.installmentPremium, p.mode, p.ppt, p.doc],
-      sql`from ${p} where ${eq(statusSql(today), 'Lapsed')}`
-    ),
+    rows: await readTerms(db, eq(statusSql(today), 'Lapsed')),
   }));
-  rows.sort((a, b) => b[1] - a[1] || a[0] - b[0]);
+  rows.sort((a, b) => (b.fup ?? 0) - (a.fup ?? 0) || a.number - b.number);
 
   let lostCommission = 0;
   const pace = pacer();
   for (const chunk of chunksOf(rows, 500)) {
-    for (const [, fup, planNo, installmentPremium, mode, ppt, doc] of chunk) {
-      const terms = { fup, planNo, installmentPremium, mode, ppt, doc };
-      lostCommission += owedUntil(terms, today, rates).commission;
-    }
+    for (const terms of chunk) lostCommission += owedUntil(terms, today, rates).commission;
     await pace(0);
   }
 
   const listing = await openListing<LapsedPolicy>('lapsed', rows.length, async (offset, limit) => {
-    const numbers = rows.slice(offset, offset + limit).map(([policyNo]) => policyNo);
+    const numbers = rows.slice(offset, offset + limit).map(({ number }) => number);
     return (await readBook((db) => readPolicies(db, numbers, today))).map((policy) => ({
       policy,
       // A policy can be stated as Lapsed before its FUP has come.

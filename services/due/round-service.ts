@@ -2,7 +2,7 @@ import { gte } from 'drizzle-orm';
 import { readBook } from '@/db/connection';
 import { readPolicies } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
-import { quoteShares } from '@/db/schema/dues';
+import { quoteShares } from '@/db/schema/activity';
 import { policies } from '@/db/schema/policies';
 import type { DueSegment, Round } from '@/types/due-types';
 import type { Day } from '@/types/policy-types';

@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { writeProfile } from '@/db/profile-table';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
 import { policies } from '@/db/schema/policies';
 import { lastSync, syncChanges } from '@/db/schema/sync';
 import { writeFacts } from '@/db/sync-table';

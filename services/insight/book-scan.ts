@@ -23,6 +23,10 @@ type Tuple = [
   mode: number,
   status: number,
   policyNo: number,
+  statedFup: Day | null,
+  firstYearRate: number | null,
+  earlyRate: number | null,
+  laterRate: number | null,
 ];
 
 const indexIn = (values: readonly string[], value: SQL) =>
@@ -64,6 +68,10 @@ export async function scanBook(
     indexIn(MODES, sql`${p.mode}`),
     indexIn(STATUSES, statusSql(today)),
     p.policyNo,
+    p.statedFup,
+    p.firstYearRate,
+    p.earlyRate,
+    p.laterRate,
   ];
   // Adding 10,000 to a day adds a year, and no installment falls after DOC plus the PPT.
   const canMatter = and(
@@ -88,6 +96,10 @@ export async function scanBook(
       policy.ppt = tuple[5];
       policy.mode = MODES[tuple[6]]!;
       policy.owedUntil = owedUntil[tuple[7]]!;
+      policy.statedFup = tuple[9];
+      policy.firstYearRate = tuple[10];
+      policy.earlyRate = tuple[11];
+      policy.laterRate = tuple[12];
       visit(policy, tuple[8]);
     }
   }

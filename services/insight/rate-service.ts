@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { readRates, refreshCommissions } from '@/db/policy-table';
-import { commissionRates } from '@/db/schema/book';
+import { commissionRates } from '@/db/schema/rates';
 import { bandsProblem, type RateBand } from '@/rules/insight/rate-bands';
 import { AgentError } from '@/utils/errors';
 

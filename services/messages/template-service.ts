@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { changeBook, readBook, type Db } from '@/db/connection';
-import { messageTemplates } from '@/db/schema/dues';
+import { messageTemplates } from '@/db/schema/templates';
 import { templateProblem } from '@/rules/messages/templates';
 import { BUNDLED_TEMPLATES } from '@/rules/messages/wording';
 import type { MessageKind, Templates } from '@/types/message-types';

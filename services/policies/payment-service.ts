@@ -3,10 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { editPolicy, readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
-import { markedPayments } from '@/db/schema/dues';
+import { markedPayments } from '@/db/schema/payments';
 import { policies } from '@/db/schema/policies';
 import { takesPremiums } from '@/rules/due/dues';
-import { fupAfterPaying, unpaidInstallments } from '@/rules/policies/installments';
+import { closingDay, fupAfterPaying, unpaidInstallments } from '@/rules/policies/installments';
 import { statedAfterPayment } from '@/rules/policies/status';
 import type { Day } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
@@ -37,7 +37,11 @@ export const markPaid = (policyId: string, seenFup: Day, count: number, today: D
       throw new AgentError(`Choose from 1 to ${left} installments.`);
     }
     const fup = fupAfterPaying(policy, count);
-    await editPolicy(db, policyId, { fup, statedStatus: statedAfterPayment(policy.statedStatus) });
+    await editPolicy(db, policyId, {
+      fup,
+      statedFup: fup ?? closingDay(policy),
+      statedStatus: statedAfterPayment(policy.statedStatus),
+    });
     const payment = {
       id: randomUUID(),
       policyId,
@@ -73,6 +77,10 @@ export const undoPayment = ({ id, policyId }: { id: string; policyId: string }) 
         'This policy has been changed or synced since, so it was left as it is. Correct its FUP under Edit.'
       );
     }
-    await editPolicy(db, policyId, { fup: payment.fupBefore, statedStatus: payment.statedBefore });
+    await editPolicy(db, policyId, {
+      fup: payment.fupBefore,
+      statedFup: payment.fupBefore,
+      statedStatus: payment.statedBefore,
+    });
     await db.delete(markedPayments).where(eq(markedPayments.id, id));
   });

@@ -1,7 +1,9 @@
-import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
+import { clientsFor } from '@/db/client-table';
 import { changeBook, readBook } from '@/db/connection';
 import { derivedColumns, editPolicy, readPolicy, readRateCard } from '@/db/policy-table';
+import { clients } from '@/db/schema/clients';
 import { policies } from '@/db/schema/policies';
 import { readPhone } from '@/rules/import/cells/contact';
 import type { PhoneContact } from '@/types/contact-types';
@@ -11,20 +13,6 @@ import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
 import { readPolicyPage } from './policy-list-service';
 
 const MOST_OTHERS = 20;
-
-/** The same name, with the same date of birth or, where one is unknown, the same phone. */
-function sameHolderSql({ id, holderName, dob, phone }: Policy) {
-  const sameBirth = dob === null ? isNull(policies.dob) : eq(policies.dob, dob);
-  const samePhone =
-    phone === null
-      ? undefined
-      : and(eq(policies.phone, phone), dob === null ? undefined : isNull(policies.dob));
-  return and(
-    eq(policies.nameKey, holderName.toLowerCase()),
-    ne(policies.id, id),
-    or(sameBirth, samePhone)
-  );
-}
 
 /** Null once the policy has been deleted. */
 export const loadPolicy = async (id: string, today: Day) =>
@@ -36,7 +24,14 @@ export const loadPolicyDetail = (id: string, today: Day) =>
     if (!policy) return null;
     return {
       policy,
-      others: await readPolicyPage(db, sameHolderSql(policy), 'newest', today, 0, MOST_OTHERS),
+      others: await readPolicyPage(
+        db,
+        and(eq(policies.clientId, policy.clientId), ne(policies.id, id)),
+        'newest',
+        today,
+        0,
+        MOST_OTHERS
+      ),
     };
   });
 
@@ -61,6 +56,7 @@ export const savePolicy = (facts: PolicyFacts, id?: string) =>
       ...facts,
       ...derivedColumns(facts, await readRateCard(db)),
       id: randomUUID(),
+      clientId: (await clientsFor(db, [facts]))[0]!,
       isHandEdited: true,
       updatedAt: Date.now(),
     };
@@ -74,12 +70,11 @@ export const saveNotes = (id: string, notes: string) =>
 /** Links a phone contact, or with null unlinks it. Its number fills in a missing phone. */
 export function linkContact(policy: Policy, contact: PhoneContact | null) {
   const offered = contact?.phones.map(readPhone).find((phone) => typeof phone === 'string');
-  const link = {
-    contactId: contact?.id ?? null,
-    contactName: contact?.name ?? null,
-    phone: policy.phone ?? offered ?? null,
-  };
-  return changeBook((db) => editPolicy(db, policy.id, link));
+  const link = { contactId: contact?.id ?? null, contactName: contact?.name ?? null };
+  return changeBook(async (db) => {
+    await db.update(clients).set(link).where(eq(clients.id, policy.clientId));
+    if (!policy.phone && offered) await editPolicy(db, policy.id, { phone: offered });
+  });
 }
 
 /** Whatever belongs to the policy goes with it. */

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { changeBook, readBook } from '@/db/connection';
-import { savedFilters } from '@/db/schema/book';
+import { savedFilters } from '@/db/schema/filters';
 import type { SavedFilter } from '@/types/query-types';
 import { AgentError } from '@/utils/errors';
 

@@ -1,7 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { changeBook, readBook } from '@/db/connection';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
 import { attachmentFiles } from '@/device/attachment-files';
 import { fileKindOf } from '@/rules/utilities/online-utilities';
 import type { Attachment } from '@/types/attachment-types';

@@ -1,5 +1,5 @@
 import { readBook } from '@/db/connection';
-import { attachments } from '@/db/schema/book';
+import { attachments } from '@/db/schema/attachments';
 import { attachmentFiles } from '@/device/attachment-files';
 
 /**

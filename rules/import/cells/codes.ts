@@ -46,8 +46,9 @@ export const readStatus = wordReader<Status>(
     PaidUp: 'paidup reducedpaidup',
     Matured: 'matured maturity',
     Surrendered: 'surrendered surrender',
+    Closed: 'closed',
   },
-  'is not one of In force, Lapsed, Paid-up, Matured or Surrendered'
+  'is not one of In force, Lapsed, Paid-up, Matured, Surrendered or Closed'
 );
 
 export function readYears(cell: string): number | Problem {

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { renderReport } from '@/services/documents/report';
-import { formatMoment } from './format';
-import { html } from './html';
+import { formatMoment } from '@/utils/format';
+import { html } from '@/utils/html';
+import { renderReport } from './report';
 
 export const dataUri = (bytes: Uint8Array, mimeType: string) =>
   `data:${mimeType};base64,${toBase64(bytes as Uint8Array<ArrayBuffer>)}`;

@@ -1,0 +1,10 @@
+import type { SqlDriver } from '../../driver';
+
+const markedOn = "cast(strftime('%Y%m%d', m.marked_at / 1000, 'unixepoch', 'localtime') as integer)";
+
+/** Each Mark paid becomes a payment, up to the FUP that its stamp holds. */
+export const carryPayments = (driver: SqlDriver) =>
+  driver.exec(`
+    insert into payments (policy_no, from_due, until_due, source, known_on)
+    select p.policy_no, m.fup_before, coalesce(m.stamp ->> '$[0].fup', 99991231), 'agent', ${markedOn}
+    from v1_marked_payments m join v1_policies p on p.id = m.policy_id order by m.marked_at`);

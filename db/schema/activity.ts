@@ -1,0 +1,48 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { ACTIVITY_KINDS, DELIVERIES, EVENT_KINDS } from '@/types/activity-types';
+import { CHANNELS } from '@/types/message-types';
+import { policyIdColumn, policyNumber } from './policies';
+
+/**
+ * Every message, call, promise and note. It has no foreign keys, because what went to a client must
+ * outlive an undone sync and a deleted policy.
+ */
+export const activity = sqliteTable(
+  'activity',
+  {
+    id: integer('id').primaryKey(),
+    /** Milliseconds since 1970. The rows of one message about several policies share it. */
+    at: integer('at').notNull(),
+    kind: text('kind', { enum: ACTIVITY_KINDS }).notNull(),
+    clientId: integer('client_id').notNull(),
+    /** Null for what concerns the client and no one policy. */
+    policyNo: policyNumber('policy_no'),
+    event: text('event', { enum: EVENT_KINDS }),
+    eventDate: integer('event_date'),
+    channel: text('channel', { enum: CHANNELS }),
+    delivery: text('delivery', { enum: DELIVERIES }),
+    isAutoSms: integer('is_auto_sms', { mode: 'boolean' }).notNull().default(false),
+    amount: integer('amount'),
+    promisedFor: integer('promised_for'),
+    note: text('note'),
+  },
+  (table) => [
+    index('activity_client').on(table.clientId, table.at),
+    index('activity_event').on(table.policyNo, table.event, table.eventDate),
+  ]
+);
+
+/** Each time that a quote was handed to another app. Whether it arrived is never known. */
+export const quoteShares = sqliteTable(
+  'quote_shares',
+  {
+    id: integer('id').primaryKey(),
+    policyId: policyIdColumn(),
+    channel: text('channel', { enum: CHANNELS }).notNull(),
+    sharedAt: integer('shared_at').notNull(),
+    fup: integer('fup').notNull(),
+    /** Null for an invitation to revive. */
+    amount: integer('amount'),
+  },
+  (table) => [index('quote_shares_policy').on(table.policyId)]
+);

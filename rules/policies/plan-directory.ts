@@ -1,0 +1,58 @@
+import DIRECTORY from '@/constants/plan-directory.json';
+import type { Day, Mode, PolicyFacts } from '@/types/policy-types';
+import { addMonths } from '@/utils/days';
+
+// The directory is model-compiled from the third-party source that each entry names. The names follow
+// indsure/ensuredV1-FE. The insurer's brochures were not seen.
+
+interface ListedPlan {
+  name: string;
+  /** `chosen` is picked by the buyer, so it cannot be derived. */
+  ppt?:
+    | 'term'
+    | 'single'
+    | 'chosen'
+    | { years?: number; shorterBy?: number; byTerm?: Record<string, number> };
+  /** Survival benefits: the percent of the sum assured, by the anniversary that pays it. */
+  benefits?: Record<string, number>;
+}
+
+const PLANS = DIRECTORY as Partial<Record<string, ListedPlan>>;
+
+/** Its printed term is its cover to age 100, and it matures when its premiums end. */
+const JEEVAN_ANAND = 149;
+
+export const planName = (planNo: number) => PLANS[planNo]?.name ?? null;
+
+export const survivalBenefits = (planNo: number) =>
+  Object.entries(PLANS[planNo]?.benefits ?? {}).map(([year, percent]) => ({
+    year: Number(year),
+    percent,
+  }));
+
+export const printsCoverAsTerm = (planNo: number) => planNo === JEEVAN_ANAND;
+
+type PayingTerm = Pick<PolicyFacts, 'ppt' | 'pptSource'>;
+
+/** The PPT of a policy for which neither the agent nor a file has given one. */
+export function defaultPpt(planNo: number, term: number, mode: Mode): PayingTerm {
+  if (mode === 'SGL') return { ppt: 1, pptSource: 'plan' };
+  const rule = PLANS[planNo]?.ppt;
+  if (rule === 'chosen') return { ppt: term, pptSource: 'unknown' };
+  const years =
+    typeof rule === 'object'
+      ? (rule.years ?? rule.byTerm?.[term] ?? term - (rule.shorterBy ?? 0))
+      : term;
+  return years > 0 && years < term
+    ? { ppt: years, pptSource: 'plan' }
+    : { ppt: term, pptSource: 'term' };
+}
+
+/** The maturity date of a policy for which neither the agent nor a file has given one. */
+export function defaultMaturity(
+  policy: PayingTerm & Pick<PolicyFacts, 'planNo' | 'mode' | 'term' | 'doc'>
+): Day | null {
+  const { planNo, mode, term, doc, ppt, pptSource } = policy;
+  if (!printsCoverAsTerm(planNo) || mode === 'SGL') return addMonths(doc, term * 12);
+  return pptSource === 'unknown' ? null : addMonths(doc, ppt * 12);
+}
