@@ -1,0 +1,2 @@
+export const LANGUAGES = ['en', 'hi', 'mr', 'gu', 'bn', 'ta', 'te', 'kn'] as const;
+export type Language = (typeof LANGUAGES)[number];
