@@ -2,7 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { RestoreButton } from '@/components/backup/RestoreButton';
-import { ActionButton, BlankState, Notice, Page, Panel, Txt } from '@/components/kit';
+import { ActionButton, Notice, Txt } from '@/components/kit';
+import { AlertPreview } from '@/components/onboarding/AlertPreview';
+import { OnboardingFrame } from '@/components/onboarding/OnboardingFrame';
+import { AppMark, WelcomePoints } from '@/components/onboarding/Welcome';
 import { ProfileFields } from '@/components/settings/ProfileFields';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { notifier } from '@/device/notifier';
@@ -25,43 +28,45 @@ export function OnboardingScreen() {
 
   if (step === 'welcome') {
     return (
-      <Page
+      <OnboardingFrame
+        key={step}
+        step={1}
+        mark={<AppMark />}
         title="Agent Tracker"
-        subtitle="Step 1 of 3"
+        subtitle="Your whole book, on your phone"
         footer={
           <>
             <ActionButton label="I am an insurance agent" onPress={() => setStep('profile')} />
             <RestoreButton look="plain" />
           </>
         }>
-        <BlankState
-          icon="shield-checkmark-outline"
-          title="Your whole book, on your phone"
-          hint="See who owes what, send the reminder and follow your business. It works offline, and client data leaves this phone only when you send it."
-        />
-        <Notice message="This app is for life-insurance agents and corporate agents. It is not for policyholders." />
-      </Page>
+        <WelcomePoints />
+        <Txt kind="small" colour="muted" className="mt-auto text-center">
+          For life-insurance agents and corporate agents, not for policyholders.
+        </Txt>
+      </OnboardingFrame>
     );
   }
   if (step === 'profile') {
     return (
-      <Page
+      <OnboardingFrame
+        key={step}
+        step={2}
         title="About you"
-        subtitle="Step 2 of 3"
+        subtitle="You can change all of this in Settings."
+        onBack={() => setStep('welcome')}
         footer={<ActionButton label="Continue" onPress={handleSubmit(() => setStep('alerts'))} />}>
-        <Panel>
-          <Txt colour="muted">
-            Your name and contact line sign every message. You can change all of this in Settings.
-          </Txt>
-          <ProfileFields control={control} />
-        </Panel>
-      </Page>
+        <ProfileFields control={control} />
+      </OnboardingFrame>
     );
   }
   return (
-    <Page
+    <OnboardingFrame
+      key={step}
+      step={3}
       title="Daily alert"
-      subtitle="Step 3 of 3"
+      subtitle="One notification each morning"
+      onBack={() => setStep('profile')}
       footer={
         <>
           <Notice tone="bad" message={finish.error} />
@@ -73,11 +78,11 @@ export function OnboardingScreen() {
           <ActionButton look="plain" label="Not now" onPress={() => finish.run(false)} />
         </>
       }>
-      <BlankState
-        icon="notifications-outline"
-        title="One alert each morning"
-        hint="It counts the day’s dues, maturities and birthdays. It never shows a client’s name."
-      />
-    </Page>
+      <AlertPreview />
+      <Txt colour="muted" className="text-center">
+        It counts the day’s dues, promises, maturities and birthdays. It never shows a client’s
+        name.
+      </Txt>
+    </OnboardingFrame>
   );
 }

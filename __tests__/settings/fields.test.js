@@ -10,6 +10,7 @@ test.each([
   ['alertTime', '23.59', '23:59'],
   ['leadDays', '0', 0],
   ['leadDays', '60', 60],
+  ['benefitLeadDays', '365', 365],
   ['enquiryNumber', '+91 92224-92224', '+919222492224'],
   ['enquiryNumber', '56767877', '56767877'],
   ['portalUrl', 'Https://portal.example/a?b=c#d', 'https://portal.example/a?b=c#d'],
@@ -18,6 +19,7 @@ test.each([
 test.each([
   ...['24:00', '9', '09:60', '9 pm', ''].map((typed) => ['alertTime', typed]),
   ...['61', '-1', '1.5', ''].map((typed) => ['leadDays', typed]),
+  ['benefitLeadDays', '366'],
   ...['12', '9222?body=x', ''].map((typed) => ['enquiryNumber', typed]),
   ...[
     'http://portal.example',

@@ -23,11 +23,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(settingsFields),
     values: typedSettingsOf(useProfile()),
+    // Another screen can change the profile while this one waits beneath it, half typed.
+    resetOptions: { keepDirtyValues: true },
   });
   const save = useAction(() =>
     handleSubmit(async (settings) => {
       await saveProfile(settings);
-      reset(typedSettingsOf(settings));
+      reset(typedSettingsOf(settings), { keepDirtyValues: false });
       showToast('Settings saved.');
     })()
   );
@@ -47,7 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <MenuRow
           icon="chatbox-ellipses-outline"
           label="Message templates"
-          hint="The words of due, maturity and birthday messages"
+          hint="The words of every message, and how to pay"
           onPress={() => navigation.navigate('Templates')}
         />
         <MenuRow

@@ -18,6 +18,13 @@ export function SettingsFields({
         <ProfileFields control={control} />
         <FormField
           control={control}
+          name="benefitLeadDays"
+          label="Survival benefit lead days"
+          inputMode="numeric"
+          hint="How many days ahead a money-back payment is listed, 0 to 365."
+        />
+        <FormField
+          control={control}
           name="alertTime"
           as={TimeField}
           label="Alert time"

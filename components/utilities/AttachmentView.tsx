@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { shareFile } from '@/device/file-sharing';
 import { printPdf, viewPdf } from '@/device/pdf-files';
 import { printDocument } from '@/device/printing';
@@ -9,6 +9,7 @@ import { dataUri, pictureDocument } from '@/services/documents/picture';
 import type { AttachedFile } from '@/services/utilities/attachment-service';
 import type { Attachment } from '@/types/attachment-types';
 import { ActionButton, BlankState, Notice } from '../kit';
+import { ZoomPicture } from './ZoomPicture';
 
 interface Props {
   attachment: Attachment;
@@ -33,13 +34,7 @@ export function AttachmentView({ attachment: { type, createdAt }, policyNo, file
   return (
     <View className="flex-1 gap-3 p-4">
       {uri ? (
-        <Image
-          accessibilityLabel={title}
-          source={{ uri }}
-          resizeMode="contain"
-          style={{ flex: 1 }}
-          onError={() => setDamaged(true)}
-        />
+        <ZoomPicture label={title} uri={uri} onError={() => setDamaged(true)} />
       ) : (
         <BlankState icon="document-text-outline" title={name}>
           <ActionButton label="View PDF" onPress={view.run} />

@@ -9,8 +9,16 @@ export const MATURITY_SMS_DAYS = 30;
 export const bucketOf = (eventDate: Day, today: Day): Bucket =>
   eventDate === today ? 'Today' : eventDate > today ? 'Upcoming' : 'Overdue';
 
+export const ALERT_TITLE = 'Today’s reminders';
+
 /** The daily alert's text. It holds counts only, because a locked phone shows it. */
-export function describeDay({ dues, duesToday, overdue, maturities, birthdays }: DayCounts) {
+export function describeDay({
+  dues,
+  duesToday,
+  overdue,
+  maturities,
+  birthdays,
+}: Omit<DayCounts, 'day'>) {
   const urgent = [
     duesToday > 0 && `${formatCount(duesToday)} today`,
     overdue > 0 && `${formatCount(overdue)} overdue`,

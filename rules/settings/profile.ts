@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { LANGUAGES, UTILITY_JOBS, type AgentProfile } from '@/types/profile-types';
 
-const LEAD_DAYS = 'Enter a number of days from 0 to 60.';
+function days(most: number) {
+  const message = `Enter a number of days from 0 to ${most}.`;
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number().max(most, message));
+}
 
 const words = (what: string, most: number) =>
   z.string().trim().min(1, `Enter ${what}.`).max(most, `Use at most ${most} characters.`);
@@ -11,12 +19,7 @@ export const profileFields = z.object({
   agentCode: words('your agent code', 20),
   name: words('your name', 80),
   signature: words('a phone number or other contact line', 160),
-  leadDays: z
-    .string()
-    .trim()
-    .regex(/^\d+$/, LEAD_DAYS)
-    .transform(Number)
-    .pipe(z.number().max(60, LEAD_DAYS)),
+  leadDays: days(60),
   autoSms: z.boolean(),
 });
 
@@ -25,6 +28,7 @@ const HTTPS_ADDRESS = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)*(:\d{1,5})?([/?#]\S*)?$
 
 /** Everything that Settings edits. */
 export const settingsFields = profileFields.extend({
+  benefitLeadDays: days(365),
   alertTime: z
     .string()
     .trim()
@@ -62,6 +66,7 @@ export const typedSettingsOf = (profile: Settings): TypedSettings => ({
   name: profile.name,
   signature: profile.signature,
   leadDays: String(profile.leadDays),
+  benefitLeadDays: String(profile.benefitLeadDays),
   autoSms: profile.autoSms,
   alertTime: profile.alertTime,
   language: profile.language,

@@ -1,6 +1,6 @@
 import { notifier } from '@/device/notifier';
 import { alertMoment, lastAlertDay } from '@/rules/reminders/alert-time';
-import { describeDay } from '@/rules/reminders/reminders';
+import { ALERT_TITLE, describeDay } from '@/rules/reminders/reminders';
 import { daysFrom } from '@/utils/day-runs';
 import { addDays } from '@/utils/days';
 import { loadProfile } from '../settings/profile-service';
@@ -9,7 +9,6 @@ import { countDays } from './day-count-service';
 // No code runs when a notification fires, so each day's alert is worded and scheduled ahead.
 
 const DAYS_AHEAD = 30;
-const TITLE = 'Today’s reminders';
 
 /** What the phone was given since the app started, so that an unchanged alert is not given again. */
 const scheduled = new Map<string, { at: number; body: string }>();
@@ -48,7 +47,7 @@ async function schedule(now: Date) {
   for (const [id, alert] of alerts) {
     const old = scheduled.get(id);
     if (old?.at === alert.at && old.body === alert.body) continue;
-    await notifier.schedule(id, new Date(alert.at), TITLE, alert.body);
+    await notifier.schedule(id, new Date(alert.at), ALERT_TITLE, alert.body);
     scheduled.set(id, alert);
   }
 }
