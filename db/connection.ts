@@ -1,12 +1,24 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { drizzleOver, inTransaction, type SqlDriver } from './driver';
 import { migrate } from './migrate';
+import { isOutdated, newReading, noteRead, noteWritten, tablesWrittenBy, whileReading, wordsOf, type Reading } from './revisions';
 
 export type Db = SqliteRemoteDatabase;
 
 let connection: { driver: SqlDriver; db: Db } | undefined;
 let queue: Promise<unknown> = Promise.resolve();
 const listeners = new Set<() => void>();
+/** The tables that the open transaction has written. */
+let written: Set<string> | undefined;
+
+const watched = (driver: SqlDriver): SqlDriver => ({
+  exec: (statements) => driver.exec(statements),
+  query(statement, params) {
+    if (written) for (const table of tablesWrittenBy(statement)) written.add(table);
+    else noteRead(wordsOf(statement));
+    return driver.query(statement, params);
+  },
+});
 
 export async function connect(driver: SqlDriver) {
   // Only a new database takes this. Lists scan the table, and larger pages mean fewer file reads.
@@ -15,7 +27,8 @@ export async function connect(driver: SqlDriver) {
   await driver.exec(
     'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'
   );
-  connection = { driver, db: drizzleOver(driver) };
+  connection = { driver, db: drizzleOver(watched(driver)) };
+  noteWritten();
 }
 
 /** There is one connection, and a transaction would absorb any query that ran beside it. */
@@ -35,25 +48,49 @@ function enqueue<Result>(work: (open: NonNullable<typeof connection>) => Promise
 export const readBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
   enqueue(({ db }) => work(db));
 
-function announce<Result>(result: Result) {
-  listeners.forEach((listener) => listener());
+/**
+ * A read that keeps its last answer until its arguments (compared as JSON) or a table that it read
+ * change. Callers share that answer, so they must not alter it.
+ */
+export function keptRead<Args extends unknown[], Result>(read: (db: Db, ...args: Args) => Promise<Result>) {
+  let kept: { key: string; reading: Reading; result: Result } | undefined;
+  return async (db: Db, ...args: Args) => {
+    if (written) return read(db, ...args);
+    const key = JSON.stringify(args);
+    if (kept?.key === key && !isOutdated(kept.reading)) noteRead(kept.reading.words);
+    else {
+      const reading = newReading();
+      kept = { key, reading, result: await whileReading(reading, () => read(db, ...args)) };
+    }
+    return kept.result;
+  };
+}
+
+/** One transaction. With `isWhole`, it counts as changing every table. */
+async function transact<Result>(driver: SqlDriver, work: () => PromiseLike<Result>, isWhole = false) {
+  const tables = (written = new Set<string>());
+  const result = await inTransaction(driver, async () => work()).finally(() => (written = undefined));
+  if (isWhole || tables.size > 0) {
+    noteWritten(isWhole ? undefined : tables);
+    listeners.forEach((listener) => listener());
+  }
   return result;
 }
 
 /** Writes all or nothing, then tells the screens. The same care applies as for `readBook`. */
 export const changeBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
-  enqueue(({ driver, db }) => inTransaction(driver, async () => work(db))).then(announce);
+  enqueue(({ driver, db }) => transact(driver, () => work(db)));
 
 /** A `changeBook` that may drop and create tables: foreign keys are off, as in a migration. */
 export const rebuildBook = (work: (db: Db, driver: SqlDriver) => Promise<void>) =>
   enqueue(async ({ driver, db }) => {
     await driver.exec('PRAGMA foreign_keys = OFF');
     try {
-      await inTransaction(driver, () => work(db, driver));
+      await transact(driver, () => work(db, driver), true);
     } finally {
       await driver.exec('PRAGMA foreign_keys = ON');
     }
-  }).then(announce);
+  });
 
 export function onBookChange(listener: () => void) {
   listeners.add(listener);

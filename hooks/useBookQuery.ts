@@ -14,7 +14,8 @@ export interface BookQuery<Data> {
 }
 
 /**
- * Calls a service, and again whenever its arguments (compared as JSON) or the book change.
+ * Calls a service, and again whenever its arguments (compared as JSON) or a table that it
+ * read change.
  * A hidden screen waits until it is shown.
  */
 export function useBookQuery<Args extends unknown[], Data>(
@@ -22,9 +23,10 @@ export function useBookQuery<Args extends unknown[], Data>(
   ...args: Args
 ): BookQuery<Data> {
   const [store] = useState(createQueryStore<Data>);
-  const { data, error, answered, request, retry } = useStore(store);
-  const key = `${useBookStore((state) => state.revision)} ${JSON.stringify(args)}`;
+  const { data, error, answered, edition, review, request, retry } = useStore(store);
+  const key = `${edition} ${JSON.stringify(args)}`;
   const isFocused = useIsFocused();
+  useEffect(() => useBookStore.subscribe(review), [review]);
   useEffect(() => {
     if (isFocused) request(key, () => load(...args));
   });

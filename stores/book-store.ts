@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { onBookChange } from '@/db/connection';
+import { currentRevision, isOutdated, newReading } from '@/db/revisions';
 import { currentDay, onClockTick } from '@/device/clock';
 import { loadProfile } from '@/services/settings/profile-service';
 import { openBook } from '@/services/startup-service';
@@ -13,7 +14,7 @@ interface BookState {
   error: string | null;
   profile: AgentProfile;
   today: Day;
-  /** Goes up with every write, so that whatever shows the book reads it again. */
+  /** Goes up with every write, once `profile` is current. */
   revision: number;
 }
 
@@ -29,12 +30,16 @@ const { setState } = useBookStore;
 
 function followBook() {
   onClockTick(() => setState({ today: currentDay() }));
-  onBookChange(() =>
+  const ofProfile = newReading('profile');
+  onBookChange(() => {
+    const revision = currentRevision();
+    if (!isOutdated(ofProfile)) return setState({ revision });
+    ofProfile.since = revision;
     loadProfile().then(
-      (profile) => setState(({ revision }) => ({ profile, revision: revision + 1 })),
+      (profile) => setState({ profile, revision: currentRevision() }),
       (error) => setState({ error: explain(error) })
-    )
-  );
+    );
+  });
 }
 
 export async function startBook() {
