@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FailedState, GhostRow, Page } from '@/components/kit';
+import { FailedState, GhostRow, Page, TapShield } from '@/components/kit';
 import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { startBook, useBookStore } from '@/stores/book-store';
@@ -35,6 +35,7 @@ export function AppRoot() {
         <BookGate />
       </CrashGuard>
       <ToastHost />
+      <TapShield />
     </SafeAreaProvider>
   );
 }

@@ -1,6 +1,13 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
+import { useColorScheme } from 'react-native';
+import { PALETTE } from '@/constants/theme';
 import { notifier } from '@/device/notifier';
 import { backupScreens } from './backup/screens';
 import { calculatorScreens } from './calculator/screens';
@@ -30,7 +37,19 @@ const SCREENS = {
   ...backupScreens,
 };
 
+function themeOf(base: typeof DefaultTheme) {
+  const { brand, page, card, ink, line } = PALETTE[base.dark ? 'dark' : 'light'];
+  return {
+    ...base,
+    colors: { ...base.colors, primary: brand, background: page, card, text: ink, border: line },
+  };
+}
+
+/** What shows behind a screen while it slides. */
+const THEMES = { light: themeOf(DefaultTheme), dark: themeOf(DarkTheme) };
+
 export function RootNavigator() {
+  const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
   useEffect(() => {
@@ -42,6 +61,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigation}
+      theme={theme}
       onReady={() => setReady(true)}
       documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,7 +1,16 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { drizzleOver, inTransaction, type SqlDriver } from './driver';
 import { migrate } from './migrate';
-import { isOutdated, newReading, noteRead, noteWritten, tablesWrittenBy, whileReading, wordsOf, type Reading } from './revisions';
+import {
+  isOutdated,
+  newReading,
+  noteRead,
+  noteWritten,
+  tablesWrittenBy,
+  whileReading,
+  wordsOf,
+  type Reading,
+} from './revisions';
 
 export type Db = SqliteRemoteDatabase;
 
@@ -52,7 +61,9 @@ export const readBook = <Result>(work: (db: Db) => PromiseLike<Result>) =>
  * A read that keeps its last answer until its arguments (compared as JSON) or a table that it read
  * change. Callers share that answer, so they must not alter it.
  */
-export function keptRead<Args extends unknown[], Result>(read: (db: Db, ...args: Args) => Promise<Result>) {
+export function keptRead<Args extends unknown[], Result>(
+  read: (db: Db, ...args: Args) => Promise<Result>
+) {
   let kept: { key: string; reading: Reading; result: Result } | undefined;
   return async (db: Db, ...args: Args) => {
     if (written) return read(db, ...args);
@@ -67,9 +78,15 @@ export function keptRead<Args extends unknown[], Result>(read: (db: Db, ...args:
 }
 
 /** One transaction. With `isWhole`, it counts as changing every table. */
-async function transact<Result>(driver: SqlDriver, work: () => PromiseLike<Result>, isWhole = false) {
+async function transact<Result>(
+  driver: SqlDriver,
+  work: () => PromiseLike<Result>,
+  isWhole = false
+) {
   const tables = (written = new Set<string>());
-  const result = await inTransaction(driver, async () => work()).finally(() => (written = undefined));
+  const result = await inTransaction(driver, async () => work()).finally(
+    () => (written = undefined)
+  );
   if (isWhole || tables.size > 0) {
     noteWritten(isWhole ? undefined : tables);
     listeners.forEach((listener) => listener());

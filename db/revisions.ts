@@ -49,7 +49,10 @@ export async function whileReading<Result>(reading: Reading, work: () => Promise
   }
 }
 
-export const newReading = (...tables: string[]): Reading => ({ since: revision, words: new Set(tables) });
+export const newReading = (...tables: string[]): Reading => ({
+  since: revision,
+  words: new Set(tables),
+});
 
 export function isOutdated({ since, words }: Reading) {
   for (const [table, at] of writtenAt) {

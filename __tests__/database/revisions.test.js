@@ -5,7 +5,8 @@ import { policies } from '@/db/schema/policies';
 import { createQueryStore } from '@/stores/query-store';
 import { csvOf, freshBook, importFile } from '../support/book';
 
-const addFilter = (db, id) => db.insert(savedFilters).values({ id, name: id, filter: {}, sort: 'name' });
+const addFilter = (db, id) =>
+  db.insert(savedFilters).values({ id, name: id, filter: {}, sort: 'name' });
 const settled = () => new Promise((resume) => setTimeout(resume));
 
 /** A query as a screen holds it, which says whether a write has outdated it. */
@@ -54,7 +55,9 @@ test('a transaction that writes nothing, or fails, tells nobody', async () => {
   const listener = jest.fn();
   const stop = onBookChange(listener);
   await changeBook((db) => db.$count(policies));
-  await expect(changeBook(async (db) => [await addFilter(db, 'a'), await addFilter(db, 'a')])).rejects.toThrow();
+  await expect(
+    changeBook(async (db) => [await addFilter(db, 'a'), await addFilter(db, 'a')])
+  ).rejects.toThrow();
   stop();
   expect(listener).not.toHaveBeenCalled();
 });
@@ -68,5 +71,7 @@ test('a kept read runs again only when it could differ, and still ties its calle
   expect(read).toHaveBeenCalledTimes(1);
   expect(await changeBook(async (db) => (await addFilter(db, 'a'), kept(db, 10)))).toBe(11);
   expect(ofKept()).toBe(true);
-  expect([await readBook((db) => kept(db, 10)), await readBook((db) => kept(db, 20))]).toEqual([11, 21]);
+  expect([await readBook((db) => kept(db, 10)), await readBook((db) => kept(db, 20))]).toEqual([
+    11, 21,
+  ]);
 });

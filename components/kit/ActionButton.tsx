@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Glyph, type GlyphName } from './Glyph';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 const LOOKS = {
@@ -32,12 +33,12 @@ export function ActionButton({
   const { box, colour } = LOOKS[look];
   const palette = usePalette();
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-2xl px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}>
       {isBusy ? (
         <ActivityIndicator aria-hidden size={18} color={palette[colour]} />
@@ -47,6 +48,6 @@ export function ActionButton({
       <Txt kind="strong" colour={colour} className="shrink text-center">
         {label}
       </Txt>
-    </Pressable>
+    </Tap>
   );
 }

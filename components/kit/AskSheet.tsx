@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { ActionButton } from './ActionButton';
 import { Notice } from './Notice';
-import { SlideSheet } from './SlideSheet';
+import { QuestionSheet } from './SlideSheet';
 import { Txt } from './Txt';
 
 interface Props {
@@ -31,7 +31,7 @@ export function AskSheet({
     onClose();
   });
   return (
-    <SlideSheet
+    <QuestionSheet
       title={title}
       onClose={onClose}
       footer={
@@ -53,6 +53,6 @@ export function AskSheet({
       }>
       <Txt>{message}</Txt>
       {children}
-    </SlideSheet>
+    </QuestionSheet>
   );
 }

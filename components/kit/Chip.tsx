@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Glyph, type GlyphName } from './Glyph';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 interface Props {
@@ -26,11 +27,11 @@ export function Chip({
 }: Props) {
   const colour = isOn ? 'on-brand' : 'ink';
   return (
-    <Pressable
+    <Tap
       role={role}
       aria-label={spoken ?? label}
       aria-checked={role === 'button' ? undefined : isOn}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60">
       <View
         className={`flex-row items-center justify-center gap-1 rounded-full border px-3 py-1.5 ${isOn ? 'border-brand bg-brand' : 'border-line bg-card'}`}>
@@ -40,7 +41,7 @@ export function Chip({
         </Txt>
         {endIcon && <Glyph name={endIcon} size={16} colour={colour} />}
       </View>
-    </Pressable>
+    </Tap>
   );
 }
 

@@ -1,5 +1,6 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { formatCount } from '@/utils/format';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 interface Props<Key> {
@@ -20,7 +21,7 @@ export function CountTabs<Key extends string>({ tabs, chosen, onPick }: Props<Ke
           {tabs.map(({ key, label, count }) => {
             const isOn = key === chosen;
             return (
-              <Pressable
+              <Tap
                 key={key}
                 role="tab"
                 aria-selected={isOn}
@@ -35,7 +36,7 @@ export function CountTabs<Key extends string>({ tabs, chosen, onPick }: Props<Ke
                     {formatCount(count)}
                   </Txt>
                 )}
-              </Pressable>
+              </Tap>
             );
           })}
         </View>

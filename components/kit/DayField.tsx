@@ -3,7 +3,7 @@ import { useToday } from '@/stores/book-store';
 import { fromDate, toDate } from '@/utils/days';
 import { formatTypedDay } from '@/utils/format';
 import { MomentPicker } from './MomentPicker';
-import { TextField, type TextFieldProps } from './TextField';
+import { DIGIT_KEYS, TextField, type TextFieldProps } from './TextField';
 
 /** A date that is typed or picked. Its value is the text; read that with `readFullDay`. */
 export function DayField(props: TextFieldProps) {
@@ -11,7 +11,7 @@ export function DayField(props: TextFieldProps) {
   return (
     <TextField
       placeholder="dd/mm/yyyy"
-      keyboardType="numbers-and-punctuation"
+      keyboardType={DIGIT_KEYS}
       autoCorrect={false}
       maxLength={24}
       trailing={

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { GlyphDisc, type GlyphName } from './Glyph';
 import { CARD_SHADOW } from './Panel';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 interface Props {
@@ -17,10 +18,10 @@ interface Props {
 /** Half the width of a `TileGrid`, or all of it when its figure needs the room. */
 export function FigureTile({ icon, tone, label, value, note, onPress }: Props) {
   return (
-    <Pressable
+    <Tap
       role={onPress && 'button'}
       focusable={Boolean(onPress)}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress}
       style={CARD_SHADOW}
       className={`grow gap-1 rounded-2xl bg-card p-3 active:opacity-70 ${value.length > 13 ? 'basis-full' : 'basis-2/5'}`}>
       {icon && <GlyphDisc name={icon} tone={tone} />}
@@ -35,7 +36,7 @@ export function FigureTile({ icon, tone, label, value, note, onPress }: Props) {
           {note}
         </Txt>
       ) : null}
-    </Pressable>
+    </Tap>
   );
 }
 

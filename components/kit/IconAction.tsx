@@ -1,6 +1,6 @@
-import { Pressable } from 'react-native';
 import type { Colour } from '@/constants/theme';
 import { Glyph, type GlyphName } from './Glyph';
+import { Tap } from './Tap';
 
 interface Props {
   icon: GlyphName;
@@ -13,13 +13,13 @@ interface Props {
 
 export function IconAction({ icon, label, onPress, colour = 'brand', disabled }: Props) {
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-50 ${disabled ? 'opacity-40' : ''}`}>
       <Glyph name={icon} size={22} colour={colour} />
-    </Pressable>
+    </Tap>
   );
 }

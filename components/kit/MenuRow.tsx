@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { Glyph, GlyphDisc, type GlyphName } from './Glyph';
 import { CARD_SHADOW } from './Panel';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 interface Props {
@@ -15,11 +16,11 @@ interface Props {
 
 export function MenuRow({ icon, label, hint, tone, onPress }: Props) {
   return (
-    <Pressable
+    <Tap
       role="button"
       aria-label={label}
       accessibilityHint={hint}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-60">
       <GlyphDisc name={icon} tone={tone} />
       <View className="flex-1">
@@ -31,7 +32,7 @@ export function MenuRow({ icon, label, hint, tone, onPress }: Props) {
         ) : null}
       </View>
       <Glyph name="chevron-forward" size={18} />
-    </Pressable>
+    </Tap>
   );
 }
 

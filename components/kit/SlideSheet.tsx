@@ -1,73 +1,54 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconAction } from './IconAction';
-import { Txt } from './Txt';
+import { createContext, use, useLayoutEffect, useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { SheetBody, type SheetProps } from './SheetBody';
+import { TapShield } from './Tap';
 
-const RISE = 240;
+/** The question that lies over a sheet, if any. */
+type Overlay = StoreApi<{ question: SheetProps | null }>;
 
-interface Props {
-  title: string;
-  onClose(): void;
-  footer?: ReactNode;
-  children: ReactNode;
+const OverlayContext = createContext<Overlay | null>(null);
+
+function OverlaidQuestion({ overlay }: { overlay: Overlay }) {
+  const { question } = useStore(overlay);
+  return (
+    question && (
+      <View role="dialog" aria-modal aria-label={question.title} style={StyleSheet.absoluteFill}>
+        <SheetBody {...question} />
+      </View>
+    )
+  );
 }
 
 /** A bottom sheet, open for as long as it is rendered. To open one over it, render that inside it. */
-export function SlideSheet({ title, onClose, footer, children }: Props) {
-  const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(RISE));
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [translateY]);
+export function SlideSheet(props: SheetProps) {
+  const [overlay] = useState((): Overlay => createStore(() => ({ question: null })));
+  const isCovered = useStore(overlay, ({ question }) => question !== null);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-
-      aria-label={title}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.5)' }}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          className="grow"
-          style={{ minHeight: insets.top + 24 }}
-          onPress={onClose}
-        />
-        <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
-          <View className="shrink rounded-t-3xl bg-card" style={{ paddingBottom: insets.bottom }}>
-            <View className="flex-row items-center pl-4 pr-1 pt-2">
-              <Txt role="heading" kind="title" className="flex-1" numberOfLines={2}>
-                {title}
-              </Txt>
-              <IconAction icon="close" label="Close" colour="muted" onPress={onClose} />
-            </View>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 bg-card px-4 pb-4 pt-2">
-              {children}
-            </ScrollView>
-            {footer ? <View className="gap-2 border-t border-line px-4 py-3">{footer}</View> : null}
-          </View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      aria-label={props.title}
+      onRequestClose={() => (overlay.getState().question ?? props).onClose()}>
+      <View aria-hidden={isCovered} className="flex-1">
+        <OverlayContext value={overlay}>
+          <SheetBody {...props} />
+        </OverlayContext>
+      </View>
+      <OverlaidQuestion overlay={overlay} />
+      <TapShield />
     </Modal>
   );
+}
+
+/**
+ * A sheet with no text field, whose answer may close the sheet beneath it too. It shares that one's
+ * Modal, because on iOS two that close together can leave a layer that swallows every touch.
+ */
+export function QuestionSheet(props: SheetProps) {
+  const overlay = use(OverlayContext);
+  useLayoutEffect(() => overlay?.setState({ question: props }));
+  useLayoutEffect(() => () => overlay?.setState({ question: null }), [overlay]);
+  return overlay ? null : <SlideSheet {...props} />;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/constants/theme';
 import { CARD_SHADOW } from './Panel';
+import { Tap } from './Tap';
 
 interface Props {
   tone: Tone;
@@ -21,12 +22,9 @@ export function StripeCard({ tone, onPress, actions, testID, children }: Props) 
       style={CARD_SHADOW}>
       <View className={`w-1 ${TONE_CLASSES[tone].solid}`} />
       {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          className="flex-1 gap-1 p-3 active:opacity-60">
+        <Tap role="button" onPress={onPress} className="flex-1 gap-1 p-3 active:opacity-60">
           {children}
-        </Pressable>
+        </Tap>
       ) : (
         <View className="flex-1 gap-1 p-3">{children}</View>
       )}

@@ -1,8 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { Txt } from './Txt';
+
+/** Digits and separators, for dates and times. Android has no such keyboard but the dialler's. */
+export const DIGIT_KEYS = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '@/hooks/useAction';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { hideToast, useToastStore } from '@/stores/toast-store';
 import { IconAction } from './IconAction';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 const SHOWN_MS = 8000;
@@ -13,6 +15,7 @@ const LIFT = 84;
 export function ToastHost() {
   const { toast } = useToastStore();
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   const act = useAction(async () => {
     hideToast();
     await toast?.action?.run();
@@ -27,19 +30,19 @@ export function ToastHost() {
       role="status"
       aria-live="polite"
       className="absolute inset-x-4 flex-row items-center rounded-xl bg-ink pl-4"
-      style={{ bottom: insets.bottom + LIFT }}>
+      style={{ bottom: insets.bottom + keyboard + LIFT }}>
       <Txt colour="card" className="flex-1 py-3">
         {toast.message}
       </Txt>
       {toast.action && (
-        <Pressable
+        <Tap
           role="button"
-          onPress={() => act.run()}
+          onPress={act.run}
           className="min-h-11 justify-center px-3 active:opacity-60">
           <Txt kind="heading" colour="card">
             {toast.action.label}
           </Txt>
-        </Pressable>
+        </Tap>
       )}
       <IconAction icon="close" label="Dismiss" colour="card" onPress={hideToast} />
     </View>

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tap } from './Tap';
 import { Txt } from './Txt';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
 /** A switch whose whole row can be tapped. */
 export function ToggleRow({ label, hint, value, onChange }: Props) {
   return (
-    <Pressable
+    <Tap
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -29,6 +30,6 @@ export function ToggleRow({ label, hint, value, onChange }: Props) {
         className={`w-12 rounded-full p-1 ${value ? 'items-end bg-brand' : 'items-start bg-muted'}`}>
         <View className="h-5 w-5 rounded-full bg-card" />
       </View>
-    </Pressable>
+    </Tap>
   );
 }

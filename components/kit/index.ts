@@ -24,6 +24,7 @@ export * from './PromptSheet';
 export * from './SlideSheet';
 export * from './StripeCard';
 export * from './Tag';
+export * from './Tap';
 export * from './TextField';
 export * from './ToggleRow';
 export * from './Txt';

@@ -1,0 +1,36 @@
+import { Pressable, View, type PressableProps } from 'react-native';
+import { STRAY, takeTap, useTapStore } from '@/stores/tap-store';
+
+interface Props extends Omit<PressableProps, 'onPress'> {
+  onPress?(): unknown;
+}
+
+/** Whatever can be tapped. A double tap acts once, here and on anything that takes its place. */
+export function Tap({ onPress, ...rest }: Props) {
+  return (
+    <Pressable
+      {...rest}
+      onPress={
+        onPress &&
+        ((event) => {
+          // A keyboard or a screen reader presses at no place.
+          const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+          if (!x || takeTap({ x, y })) onPress();
+        })
+      }
+    />
+  );
+}
+
+/** Covers the spot just tapped, so that a second tap reaches no tab, field or scrim beneath it. */
+export function TapShield() {
+  const { spot } = useTapStore();
+  if (!spot) return null;
+  const [left, top, size] = [spot.x - STRAY, spot.y - STRAY, 2 * STRAY];
+  return (
+    <View
+      collapsable={false}
+      style={{ position: 'absolute', left, top, width: size, height: size }}
+    />
+  );
+}
