@@ -1,3 +1,8 @@
+const expo = require('jest-expo/jest-preset');
+
+/** Packages that ship only ES modules, or source that Metro would compile. */
+const COMPILED = '@?react-native|@?expo|@exodus|@react-navigation|@noble|@scure|@libpdf|hucre';
+
 module.exports = {
   preset: 'jest-expo',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
@@ -6,6 +11,7 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/$1',
     '^expo-crypto$': '<rootDir>/scripts/node/expo-crypto.ts',
   },
-  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@exodus|@react-navigation))'],
+  transform: { '\\.mjs$': expo.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [`/node_modules/(?!${COMPILED})`],
   testTimeout: 60_000,
 };

@@ -11,7 +11,7 @@ export async function shareFile(name: string, content: string | Uint8Array, mime
 
 /** Deletes the copies of client data that picking, printing and sharing leave in the cache. */
 export function clearFileCopies() {
-  for (const name of ['outgoing', 'DocumentPicker', 'Print', 'Camera']) {
+  for (const name of ['incoming', 'outgoing', 'DocumentPicker', 'Print', 'Camera']) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

@@ -1,4 +1,5 @@
 import { Cancelled } from './errors';
+import { pause } from './pause';
 
 /** Lets a screen follow and stop long work. */
 export interface Watch {
@@ -18,7 +19,7 @@ export function pacer({ signal, onProgress }: Watch = {}) {
   return async (share: number) => {
     if (performance.now() - sliceStart > SLICE_MS) {
       onProgress?.(share);
-      await new Promise((resume) => setTimeout(resume));
+      await pause();
       sliceStart = performance.now();
     }
     if (signal?.aborted) throw new Cancelled();

@@ -1,91 +1,106 @@
-import JSZip from 'jszip';
+import { Inflate, ZipPassThrough } from 'fflate';
+import { partsOf, sourceOf, type ByteSource } from './byte-source';
 import { AgentError, Cancelled } from './errors';
 import { formatCount } from './format';
 import type { Pace } from './pacing';
+import { findContent, findDirectory, recordsOf, type ZipRecord } from './zip-directory';
 
 export interface ZipLimits {
   entries: number;
   unpackedBytes: number;
 }
 
+export interface Zip {
+  /** Each file's name and unpacked size. Folders are left out. */
+  sizes: ReadonlyMap<string, number>;
+  /** Unpacks one file and checks it. `pace` gets the finished share of that file. */
+  read(name: string, pace?: Pace): Promise<Uint8Array>;
+}
+
+export class DamagedZip extends AgentError {
+  constructor() {
+    super('The zip is damaged or incomplete. Download or copy it again.');
+  }
+}
+
+const READ_BYTES = 256 * 1024;
+/** Small, because a slice can unpack to a thousand times its size without a pause. */
+const SLICE_BYTES = 4096;
+const DIRECTORY_BYTES_PER_ENTRY = 2048;
+
 export const isZip = (bytes: Uint8Array) => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2]! < 9;
 
-/** The count in the zip's closing record. JSZip would build every entry before we could count. */
-function declaredEntries(bytes: Uint8Array): number {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  for (let at = bytes.length - 22; at >= Math.max(0, bytes.length - 66_000); at--) {
-    if (view.getUint32(at, true) === 0x06054b50) return view.getUint16(at + 10, true);
-  }
-  return 0;
+const tooLarge = ({ unpackedBytes }: ZipLimits) =>
+  new AgentError(`The zip unpacks to more than ${unpackedBytes / 2 ** 20} MB, which is the limit.`);
+
+function blameZip(error: unknown): never {
+  throw error instanceof AgentError || error instanceof Cancelled ? error : new DamagedZip();
 }
 
-/** `internalStream` is documented by JSZip but missing from its types. */
-type Entry = JSZip.JSZipObject & {
-  internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
-};
-
-function inflate(entry: Entry, onChunk: (chunk: Uint8Array) => void) {
-  return new Promise<void>((resolve, reject) => {
-    const stream = entry.internalStream('uint8array');
-    stream.on('data', (chunk) => {
-      try {
-        onChunk(chunk);
-      } catch (error) {
-        stream.pause();
-        reject(error);
-      }
-    });
-    stream.on('error', reject).on('end', resolve).resume();
-  });
-}
-
-function join(chunks: Uint8Array[]) {
-  const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  chunks.reduce((at, chunk) => (whole.set(chunk, at), at + chunk.length), 0);
-  return whole;
-}
-
-/** A zip's files by name. Sizes are counted while unpacking, because a zip's own can be false. */
-export async function unzip(
-  bytes: Uint8Array,
-  limits: ZipLimits,
-  pace?: Pace
-): Promise<Map<string, Uint8Array>> {
-  const checkCount = (count: number) => {
-    if (count <= limits.entries) return;
+async function readRecords(source: ByteSource, limits: ZipLimits, pace?: Pace) {
+  const { count, start, length } = await findDirectory(source);
+  if (count > limits.entries) {
     throw new AgentError(
       `The zip has more than ${formatCount(limits.entries)} entries, which is the limit.`
     );
-  };
-  const files = new Map<string, Uint8Array>();
-  let unpacked = 0;
-  try {
-    checkCount(declaredEntries(bytes));
-    const entries = Object.values((await JSZip.loadAsync(bytes)).files);
-    checkCount(entries.length);
-    for (const entry of entries.filter(({ dir }) => !dir)) {
-      const chunks: Uint8Array[] = [];
-      await inflate(entry as Entry, (chunk) => {
-        unpacked += chunk.length;
-        if (unpacked > limits.unpackedBytes) {
-          throw new AgentError(
-            `The zip unpacks to more than ${limits.unpackedBytes / 2 ** 20} MB, which is the limit.`
-          );
-        }
-        chunks.push(chunk);
-      });
-      files.set(entry.name, join(chunks));
-      await pace?.(0);
-    }
-    // JSZip checks sums only by unpacking everything without a limit, which is safe by now.
-    await JSZip.loadAsync(bytes, { checkCRC32: true });
-  } catch (error) {
-    if (error instanceof AgentError || error instanceof Cancelled) throw error;
-    throw new AgentError(
-      /encrypted/i.test(String(error))
-        ? 'The zip has a password. Unzip it first, then choose the file inside.'
-        : 'The zip is damaged or incomplete. Download or copy it again.'
-    );
   }
+  if (length > limits.entries * DIRECTORY_BYTES_PER_ENTRY) throw new DamagedZip();
+  const records = new Map<string, ZipRecord>();
+  for (const record of recordsOf(await source.readAt(start, length), count)) {
+    if (record.isLocked) {
+      throw new AgentError('The zip has a password. Unzip it first, then choose the file inside.');
+    }
+    if (!record.name.endsWith('/')) records.set(record.name, record);
+    await pace?.(0);
+  }
+  return records;
+}
+
+/** Lists a zip's files without unpacking any. */
+export async function openZip(source: ByteSource, limits: ZipLimits, pace?: Pace): Promise<Zip> {
+  const records = await readRecords(source, limits, pace).catch(blameZip);
+  const sizes = new Map([...records].map(([name, { size }]) => [name, size]));
+  const room = [...sizes.values()].reduce((left, size) => left - size, limits.unpackedBytes);
+  if (room < 0) throw tooLarge(limits);
+
+  async function unpack(record: ZipRecord | undefined, pace?: Pace) {
+    if (!record) throw new DamagedZip();
+    if (record.method !== 0 && record.method !== 8) {
+      throw new AgentError(
+        'The zip is packed in a way that the app cannot open. Unzip it first, then choose the file inside.'
+      );
+    }
+    const content = new Uint8Array(record.size);
+    let filled = 0;
+    // fflate works out a checksum only for a file that it is about to write.
+    const checksum = new ZipPassThrough('');
+    checksum.ondata = (_error, chunk) => {
+      if (filled + chunk.length <= content.length) content.set(chunk, filled);
+      filled += chunk.length;
+      // A zip's own sizes can be false.
+      if (filled - record.size > room) throw tooLarge(limits);
+    };
+    const unpacker = record.method === 8 ? new Inflate((chunk) => checksum.push(chunk)) : checksum;
+    const start = await findContent(source, record);
+    const end = Math.min(source.size, start + record.packedSize);
+    for await (const part of partsOf(source, READ_BYTES, start, end)) {
+      for (let at = 0; at < part.length; at += SLICE_BYTES) {
+        unpacker.push(part.subarray(at, at + SLICE_BYTES));
+        await pace?.(filled / Math.max(filled, record.size, 1));
+      }
+    }
+    checksum.push(new Uint8Array(), true);
+    if (filled !== record.size || (checksum.crc | 0) !== record.crc) throw new DamagedZip();
+    return content;
+  }
+
+  return { sizes, read: (name, pace) => unpack(records.get(name), pace).catch(blameZip) };
+}
+
+/** A zip's files by name. */
+export async function unzip(bytes: Uint8Array, limits: ZipLimits, pace?: Pace) {
+  const zip = await openZip(sourceOf(bytes), limits, pace);
+  const files = new Map<string, Uint8Array>();
+  for (const name of zip.sizes.keys()) files.set(name, await zip.read(name, pace));
   return files;
 }

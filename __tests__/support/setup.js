@@ -2,6 +2,10 @@ const fc = require('fast-check');
 
 fc.configureGlobal({ seed: Number(process.env.SEED ?? 20270106) });
 
+// A phone's idle callbacks, which go on while its timers are stopped.
+const { setImmediate } = require('node:timers');
+globalThis.requestIdleCallback = (callback) => setImmediate(callback);
+
 // The phone's attachment folder, as a map that tests can read.
 jest.mock('@/device/attachment-files', () => {
   const files = new Map();

@@ -1,0 +1,2 @@
+/** Other apps cannot share files to a web page. */
+export const onFilesShared = () => () => undefined;
