@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DueView } from './due-types';
 import type { DayRange } from './policy-types';
 
 export type TabRoutes = {
@@ -19,7 +20,7 @@ declare global {
       PolicyForm: { id: string } | undefined;
       Import: undefined;
       Changes: undefined;
-      PremiumDue: undefined;
+      PremiumDue: Partial<DueView> | undefined;
       CommissionRates: undefined;
       Templates: undefined;
       Lapsed: undefined;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MenuGroup, MenuRow, Page } from '@/components/kit';
 import { ProfileCard } from '@/components/settings/ProfileCard';
+import { StorageNotice } from '@/components/StorageNotice';
 
 const GROUPS = [
   {
@@ -44,6 +45,7 @@ export function MoreScreen() {
   return (
     <Page title="More">
       <ProfileCard onPress={() => navigation.navigate('Settings')} />
+      <StorageNotice />
       {GROUPS.map(({ title, rows }) => (
         <MenuGroup key={title} title={title}>
           {rows.map(([route, icon, label]) => (

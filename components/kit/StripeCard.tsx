@@ -9,26 +9,33 @@ interface Props {
   onPress?(): unknown;
   /** Controls at the right edge, outside the card's own tap area. */
   actions?: ReactNode;
+  /** A row across the card's foot, outside its tap area. */
+  footer?: ReactNode;
   testID?: string;
   children: ReactNode;
 }
 
 /** A list row: a card with a status stripe. */
-export function StripeCard({ tone, onPress, actions, testID, children }: Props) {
+export function StripeCard({ tone, onPress, actions, footer, testID, children }: Props) {
+  const body = onPress ? (
+    <Tap role="button" onPress={onPress} className="shrink grow gap-1 p-3 active:opacity-60">
+      {children}
+    </Tap>
+  ) : (
+    <View className="shrink grow gap-1 p-3">{children}</View>
+  );
   return (
-    <View
-      testID={testID}
-      className="flex-row overflow-hidden rounded-2xl bg-card"
-      style={CARD_SHADOW}>
-      <View className={`w-1 ${TONE_CLASSES[tone].solid}`} />
-      {onPress ? (
-        <Tap role="button" onPress={onPress} className="flex-1 gap-1 p-3 active:opacity-60">
-          {children}
-        </Tap>
+    <View testID={testID} className="overflow-hidden rounded-2xl bg-card pl-1" style={CARD_SHADOW}>
+      <View className={`absolute inset-y-0 left-0 w-1 ${TONE_CLASSES[tone].solid}`} />
+      {actions ? (
+        <View className="flex-row">
+          {body}
+          <View className="justify-center pr-1">{actions}</View>
+        </View>
       ) : (
-        <View className="flex-1 gap-1 p-3">{children}</View>
+        body
       )}
-      {actions ? <View className="justify-center pr-1">{actions}</View> : null}
+      {footer}
     </View>
   );
 }
