@@ -184,7 +184,8 @@ CREATE TABLE `commission_rates` (
 	`plan_no` integer,
 	`from_year` integer NOT NULL,
 	`to_year` integer,
-	`basis_points` integer NOT NULL
+	`basis_points` integer NOT NULL,
+	`sold_from` integer
 );
 --> statement-breakpoint
 CREATE TABLE `sms_messages` (

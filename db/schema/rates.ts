@@ -6,4 +6,6 @@ export const commissionRates = sqliteTable('commission_rates', {
   fromYear: integer('from_year').notNull(),
   toYear: integer('to_year'),
   basisPoints: integer('basis_points').notNull(),
+  /** The first DOC that earns it, where a plan's rates changed with the date of sale. */
+  soldFrom: integer('sold_from'),
 });

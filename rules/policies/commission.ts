@@ -1,5 +1,6 @@
 import type {
   CommissionRate,
+  Day,
   InsurerRates,
   Paise,
   PolicyFacts,
@@ -8,20 +9,27 @@ import type {
 import { policyYearOn } from './installments';
 import { OWING_STATUSES } from './status';
 
-/** The rate, in hundredths of a percent, for a plan in a policy year. */
-export type RateCard = (planNo: number, policyYear: number) => number;
+/** The rate, in hundredths of a percent, in a policy year, for a plan sold on `doc`. */
+export type RateCard = (planNo: number, policyYear: number, doc: Day) => number;
 
-/** A plan's own rates win over the defaults. */
-export function makeRateCard(rates: readonly CommissionRate[]): RateCard {
-  const known = new Map<number, number[]>();
+/** With `soldFrom`, it is for the plan's policies whose DOC is that day or later. */
+export type DatedRate = CommissionRate & { soldFrom?: Day | null };
+
+/** A plan's own rates win over the defaults, and of those the latest that had begun by DOC. */
+export function makeRateCard(rates: readonly DatedRate[]): RateCard {
+  const latestFirst = [...rates].sort((a, b) => (b.soldFrom ?? 0) - (a.soldFrom ?? 0));
+  const known = new Map<number, DatedRate[][]>();
   const find = (planNo: number | null, year: number) =>
-    rates.find(
+    latestFirst.filter(
       (rate) => rate.planNo === planNo && rate.fromYear <= year && year <= (rate.toYear ?? year)
-    )?.basisPoints;
-  return (planNo, year) => {
+    );
+  return (planNo, year, doc) => {
     let byYear = known.get(planNo);
     if (!byYear) known.set(planNo, (byYear = []));
-    return (byYear[year] ??= find(planNo, year) ?? find(null, year) ?? 0);
+    const choices = (byYear[year] ??= [...find(planNo, year), ...find(null, year)]);
+    let index = 0;
+    while ((choices[index]?.soldFrom ?? 0) > doc) index++;
+    return choices[index]?.basisPoints ?? 0;
   };
 }
 
@@ -31,10 +39,10 @@ export const bandOf = (policyYear: number): keyof InsurerRates =>
 
 /** The insurer's own rate for a policy wins over the rate card's. */
 export const rateFor = (
-  policy: InsurerRates & Pick<PremiumTerms, 'planNo'>,
+  policy: InsurerRates & Pick<PremiumTerms, 'planNo' | 'doc'>,
   policyYear: number,
   rates: RateCard
-) => policy[bandOf(policyYear)] ?? rates(policy.planNo, policyYear);
+) => policy[bandOf(policyYear)] ?? rates(policy.planNo, policyYear, policy.doc);
 
 /** Rounded down to the paisa, as the insurer does. */
 export const commissionAt = (premium: Paise, basisPoints: number): Paise =>
@@ -42,7 +50,7 @@ export const commissionAt = (premium: Paise, basisPoints: number): Paise =>
 
 /** Commission on one installment. */
 export const commissionOn = (
-  policy: InsurerRates & Pick<PremiumTerms, 'planNo' | 'installmentPremium'>,
+  policy: InsurerRates & Pick<PremiumTerms, 'planNo' | 'doc' | 'installmentPremium'>,
   policyYear: number,
   rates: RateCard
 ): Paise => commissionAt(policy.installmentPremium, rateFor(policy, policyYear, rates));
