@@ -3,6 +3,16 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// This package's `browser` field leads to files that its `exports` leave out.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    platform === 'web' && name.startsWith('@exodus/bytes/')
+      ? { ...context, unstable_enablePackageExports: false }
+      : context,
+    name,
+    platform
+  );
+
 // A module runs when it is first used, so start-up pays only for what Home needs.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = async (...args) => {

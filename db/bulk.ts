@@ -1,6 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunksOf } from '@/utils/pacing';
+import { pause } from '@/utils/pause';
 import type { Db } from './connection';
 
 export const BULK_ROWS = 2500;
@@ -75,7 +76,7 @@ export async function insertRows<Item>(db: Db, insert: BulkInsert<Item>) {
         .run(sql`insert into ${table} (${names}) values (${sql.raw(values)}) ${onConflict}`)
         .execute();
       // Lets the statement leave for SQLite before this thread gets busy again.
-      await Promise.race([writing, new Promise((resume) => setTimeout(resume))]);
+      await Promise.race([writing, pause()]);
     }
   } finally {
     await writing;

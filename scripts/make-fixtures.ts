@@ -1,7 +1,7 @@
 // Saves this schema version's database and backup, which every later version must open:
 // npm run fixtures. It runs under Jest, whose set-up stands in for the phone's attachment folder.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { connect, readBook } from '@/db/connection';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { countRows, readTableShapes } from '@/db/whole-book';
@@ -20,12 +20,9 @@ import { markPaid } from '@/services/policies/payment-service';
 import { listPolicies } from '@/services/policies/policy-list-service';
 import { linkContact, saveNotes } from '@/services/policies/policy-service';
 import { saveFilter } from '@/services/policies/saved-filter-service';
-import { runDailyJob } from '@/services/reminders/daily-job-service';
 import { saveProfile } from '@/services/settings/profile-service';
 import { addAttachment } from '@/services/utilities/attachment-service';
 import { openNodeDriver } from './node/sqlite-driver';
-
-jest.mock('@/services/reminders/alert-service', () => ({ scheduleAlerts: async () => undefined }));
 
 const FOLDER = '__tests__/fixtures/released';
 const TODAY = 20270106;
@@ -55,7 +52,6 @@ async function fillPolicies() {
   const quote = await loadDueNotice(asha!.id, TODAY);
   await recordShare(wordNotice(quote!, { language: 'en', familyIds: [] }), 'WhatsApp');
   await markPaid(zoe!.id, zoe!.fup!, 1, TODAY);
-  await runDailyJob(new Date(2027, 0, 6, 10));
 }
 
 async function fillTheRest() {

@@ -3,6 +3,7 @@ import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { onBookChange } from '@/db/connection';
 import { currentRevision, isOutdated, newReading } from '@/db/revisions';
 import { currentDay, onClockTick } from '@/device/clock';
+import { fetchLateScripts } from '@/device/late-scripts';
 import { loadProfile } from '@/services/settings/profile-service';
 import { openBook } from '@/services/startup-service';
 import type { Day } from '@/types/policy-types';
@@ -49,6 +50,7 @@ export async function startBook() {
     if (!wasOpen) await openBook();
     setState({ isOpen: true, profile: await loadProfile() });
     if (!wasOpen) followBook();
+    fetchLateScripts();
   } catch (error) {
     setState({ error: explain(error) });
   }

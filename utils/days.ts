@@ -1,10 +1,11 @@
-import { addDays as shiftDate, differenceInCalendarDays } from 'date-fns';
 import type { Day, Month } from '@/types/policy-types';
 
-// Month arithmetic runs millions of times over a large book, so it stays on integers.
+// This arithmetic runs millions of times over a large book, so it stays on integers.
 // The tests hold it equal to date-fns.
 
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+const DAY_MS = 86_400_000;
 
 export const LAST_DAY: Day = 9999_12_31;
 
@@ -46,13 +47,17 @@ export const fromDate = (date: Date): Day =>
 /** The day on the phone's clock, from milliseconds since 1970. */
 export const fromMoment = (moment: number): Day => fromDate(new Date(moment));
 
-export const addDays = (day: Day, days: number): Day => fromDate(shiftDate(toDate(day), days));
-export const daysBetween = (from: Day, to: Day) =>
-  differenceInCalendarDays(toDate(to), toDate(from));
+/** Counted in UTC, where every day has the same length. */
+const dayNumber = (day: Day) => Date.UTC(yearOf(day), monthOf(day) % 12, dateOf(day)) / DAY_MS;
+
+export function addDays(day: Day, days: number): Day {
+  const date = new Date((dayNumber(day) + days) * DAY_MS);
+  return makeDay(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+}
+
+export const daysBetween = (from: Day, to: Day) => dayNumber(to) - dayNumber(from);
 
 export const toIsoDay = (day: Day) => String(day).replace(/(\d\d)(\d\d)$/, '-$1-$2');
 export const fromIsoDay = (text: string): Day => Number(text.replaceAll('-', ''));
 
-/** Counted in UTC, because some time zones have skipped a whole day. */
-export const fromSpreadsheetSerial = (serial: number): Day =>
-  fromIsoDay(new Date(Date.UTC(1899, 11, 30 + serial)).toISOString().slice(0, 10));
+export const fromSpreadsheetSerial = (serial: number): Day => addDays(1899_12_30, serial);
