@@ -2,6 +2,9 @@ import type { MessageContext } from './message-types';
 import type { Day, Paise, Policy } from './policy-types';
 import type { AgentProfile, Language } from './profile-types';
 
+/** Where a date stands against today. Overdue also holds the maturities that have passed. */
+export type Bucket = 'Upcoming' | 'Today' | 'Overdue';
+
 /** Where a premium stands against its date and its days of grace. */
 export const DUE_STAGES = ['Upcoming', 'Today', 'InGrace', 'PastGrace'] as const;
 export type DueStage = (typeof DUE_STAGES)[number];

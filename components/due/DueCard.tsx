@@ -6,6 +6,7 @@ import { formatAge, formatDaysLeft, STAGE_TONES } from '@/rules/due/due-text';
 import { useToday } from '@/stores/book-store';
 import type { DueRow } from '@/types/due-types';
 import type { Policy } from '@/types/policy-types';
+import { fromMoment } from '@/utils/days';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
 import { IconAction, StripeCard, Tag, Txt } from '../kit';
 
@@ -58,7 +59,7 @@ export const DueCard = memo(function DueCard({ row, onShare, onMarkPaid }: Props
       <Txt kind="small" colour="muted">
         {`${formatCounted(due.dates.length, 'installment')} · `}
         <Txt kind={sharedAt ? 'label' : 'small'} colour={sharedAt ? 'good' : 'muted'}>
-          {sharedAt ? `Shared ${formatAge(sharedAt, today)}` : 'Not shared yet'}
+          {sharedAt ? `Shared ${formatAge(fromMoment(sharedAt), today)}` : 'Not shared yet'}
         </Txt>
       </Txt>
     </StripeCard>

@@ -1,6 +1,7 @@
 CREATE TABLE `activity` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`at` integer NOT NULL,
+	`day` integer NOT NULL,
 	`kind` text NOT NULL,
 	`client_id` integer NOT NULL,
 	`policy_no` integer,
@@ -16,6 +17,7 @@ CREATE TABLE `activity` (
 --> statement-breakpoint
 CREATE INDEX `activity_client` ON `activity` (`client_id`,`at`);--> statement-breakpoint
 CREATE INDEX `activity_event` ON `activity` (`policy_no`,`event`,`event_date`);--> statement-breakpoint
+CREATE INDEX `activity_kind` ON `activity` (`kind`,`day`);--> statement-breakpoint
 CREATE TABLE `quote_shares` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`policy_id` text NOT NULL,

@@ -13,6 +13,8 @@ export const activity = sqliteTable(
     id: integer('id').primaryKey(),
     /** Milliseconds since 1970. The rows of one message about several policies share it. */
     at: integer('at').notNull(),
+    /** The day on the phone's clock at that moment. */
+    day: integer('day').notNull(),
     kind: text('kind', { enum: ACTIVITY_KINDS }).notNull(),
     clientId: integer('client_id').notNull(),
     /** Null for what concerns the client and no one policy. */
@@ -29,9 +31,9 @@ export const activity = sqliteTable(
   (table) => [
     index('activity_client').on(table.clientId, table.at),
     index('activity_event').on(table.policyNo, table.event, table.eventDate),
+    index('activity_kind').on(table.kind, table.day),
   ]
 );
-
 /** Each time that a quote was handed to another app. Whether it arrived is never known. */
 export const quoteShares = sqliteTable(
   'quote_shares',

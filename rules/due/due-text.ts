@@ -1,9 +1,9 @@
 import type { Tone } from '@/constants/theme';
-import type { Due, DueSegment, DueStage } from '@/types/due-types';
+import type { Bucket, Due, DueSegment, DueStage } from '@/types/due-types';
 import type { Channel } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
 import { daysBetween, fromMoment } from '@/utils/days';
-import { formatCounted } from '@/utils/format';
+import { formatCounted, formatDay } from '@/utils/format';
 import { formatLastSync } from '../policies/policy-text';
 
 export const SEGMENT_LABELS: Record<DueSegment, string> = {
@@ -14,11 +14,17 @@ export const SEGMENT_LABELS: Record<DueSegment, string> = {
   PastGrace: 'Past grace',
 };
 
-export const STAGE_TONES: Record<DueStage, Tone> = {
+export const BUCKET_TONES: Record<Bucket, Tone> = {
   Upcoming: 'brand',
   Today: 'good',
+  Overdue: 'bad',
+};
+
+export const STAGE_TONES: Record<DueStage, Tone> = {
+  Upcoming: BUCKET_TONES.Upcoming,
+  Today: BUCKET_TONES.Today,
   InGrace: 'warn',
-  PastGrace: 'bad',
+  PastGrace: BUCKET_TONES.Overdue,
 };
 
 /** The app only ever knows that it handed a quote over, never that it arrived. */
@@ -38,19 +44,29 @@ export function formatDaysLeft({ fup }: Pick<Due, 'fup'>, today: Day): string {
   return `${formatCounted(Math.abs(days), 'day')} ${days > 0 ? 'left' : 'late'}`;
 }
 
-const daysSince = (moment: number, today: Day) => daysBetween(fromMoment(moment), today);
+/** 10 Jan, for a day near enough to need no year. */
+export const formatNearDay = (day: Day) => formatDay(day).replace(/ \d+$/, '');
 
-/** today, yesterday, 9 days ago */
-export function formatAge(moment: number, today: Day): string {
-  const days = daysSince(moment, today);
-  return days <= 0 ? 'today' : days === 1 ? 'yesterday' : `${formatCounted(days, 'day')} ago`;
+/** today, yesterday, 9 days ago. A day still to come was written by a wrong clock, so it is named. */
+export function formatAge(day: Day, today: Day): string {
+  const days = daysBetween(day, today);
+  if (days < 0) return `on ${formatDay(day)}`;
+  return days === 0 ? 'today' : days === 1 ? 'yesterday' : `${formatCounted(days, 'day')} ago`;
 }
 
 export const formatSyncAge = (lastSyncAt: number | null, today: Day) =>
-  formatLastSync(lastSyncAt, (at) => formatAge(at, today));
+  formatLastSync(lastSyncAt, (at) => formatAge(fromMoment(at), today));
 
-/** A warning once the last sync is over a week old. */
-export const oldSyncWarning = (lastSyncAt: number | null, today: Day) =>
-  lastSyncAt !== null && daysSince(lastSyncAt, today) > 7
-    ? `Your last sync was ${formatAge(lastSyncAt, today)}. The client may have paid since.`
+const FRESH_SYNC_DAYS = 7;
+
+/** A warning once the last sync is over a week old, or its age cannot be told. */
+export function oldSyncWarning(lastSyncAt: number | null, today: Day) {
+  if (lastSyncAt === null) return null;
+  const day = fromMoment(lastSyncAt);
+  if (day > today) {
+    return `Your last sync is dated ${formatDay(day)}, which is still to come. Check the phone’s clock, and sync again.`;
+  }
+  return daysBetween(day, today) > FRESH_SYNC_DAYS
+    ? `Your last sync was ${formatAge(day, today)}. The client may have paid since.`
     : null;
+}

@@ -1,4 +1,4 @@
-import type { Due, DueStage } from '@/types/due-types';
+import type { Bucket, Due, DueStage } from '@/types/due-types';
 import type { Day, Mode, Paise, Policy, PremiumTerms } from '@/types/policy-types';
 import { addDays } from '@/utils/days';
 import { commissionOn, type RateCard } from '../policies/commission';
@@ -35,11 +35,15 @@ export const graceDays = (mode: Mode) => (mode === 'MLY' ? 15 : 30);
 
 export const lastDayOfGrace = (fup: Day, mode: Mode): Day => addDays(fup, graceDays(mode));
 
+export const bucketOf = (date: Day, today: Day): Bucket =>
+  date === today ? 'Today' : date > today ? 'Upcoming' : 'Overdue';
+
 /** Returns the stage of a FUP today. The calendar work is done once, for use over a whole book. */
 export function stageReader(today: Day) {
   const oldestInGrace: Partial<Record<Mode, Day>> = {};
   return (fup: Day, mode: Mode): DueStage => {
-    if (fup >= today) return fup === today ? 'Today' : 'Upcoming';
+    const bucket = bucketOf(fup, today);
+    if (bucket !== 'Overdue') return bucket;
     const oldest = (oldestInGrace[mode] ??= addDays(today, -graceDays(mode)));
     return fup >= oldest ? 'InGrace' : 'PastGrace';
   };

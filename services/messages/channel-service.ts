@@ -7,17 +7,24 @@ import { AgentError } from '@/utils/errors';
 
 export const needsPhone = (channel: TextChannel) => channel === 'WhatsApp' || channel === 'SMS';
 
+/** A copied text, or an email with no address, may never reach anybody. */
+export const isAddressed = (channel: TextChannel, { email }: Outgoing) =>
+  channel !== 'Copy' && (channel !== 'Email' || email !== null);
+
+export function checkSendable(channel: TextChannel, { text, phone }: Outgoing) {
+  if (text.trim() === '') throw new AgentError('The message is empty.');
+  if (needsPhone(channel) && !phone) throw new AgentError('This client has no phone number.');
+}
+
 function mailLink({ email, subject, text }: Outgoing) {
   const to = encodeURIComponent(email ?? '').replace('%40', '@');
   const body = encodeURIComponent(text.replace(/\r?\n/g, '\r\n'));
   return `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${body}`;
 }
 
-/** Hands a message to another app. False when the agent is known to have backed out. */
+/** The last step of `sendText`. False when the agent is known to have backed out. */
 export async function handOver(channel: TextChannel, message: Outgoing): Promise<boolean> {
   const { text, sms, subject, phone } = message;
-  if (text.trim() === '') throw new AgentError('The message is empty.');
-  if (needsPhone(channel) && !phone) throw new AgentError('This policy has no phone number.');
   if (channel === 'SMS') return (await smsSender.send(phone!, sms)) !== 'Cancelled';
   if (channel === 'Other') return shareText(text, subject);
   if (channel === 'WhatsApp') await openWhatsApp(phone!, text);
