@@ -45,6 +45,8 @@ export interface Schedule {
   statedFup: Day | null;
   /** The first premium that is owed, from `statedFup`: null once settled, or where not known. */
   fup: Day | null;
+  /** The day of the month that premiums keep, where a short month has clamped it in FUP. */
+  fupDate?: number | null;
 }
 
 /** The insurer's own rates for one policy, in hundredths of a percent, where a file gave them. */
@@ -62,7 +64,7 @@ export interface PremiumTerms extends Schedule, InsurerRates {
 }
 
 /** What a file or the policy form says about a policy. */
-export interface PolicyFacts extends PremiumTerms {
+export interface PolicyFacts extends Omit<PremiumTerms, 'fupDate'> {
   policyNo: string;
   holderName: string;
   dob: Day | null;
@@ -91,7 +93,7 @@ export type GuardedField = (typeof GUARDED_FIELDS)[number];
 export type TypedFields = { [Name in GuardedField]?: PolicyFacts[Name] | null };
 
 /** Here `dob`, `phone` and `email` are what a file said. The client has the ones in use. */
-export interface StoredPolicy extends PolicyFacts {
+export interface StoredPolicy extends PolicyFacts, Pick<Schedule, 'fupDate'> {
   id: string;
   clientId: number;
   typed: TypedFields | null;
@@ -128,4 +130,6 @@ export interface CommissionRate {
   toYear: number | null;
   /** Hundredths of a percent: 750 is 7.5%. */
   basisPoints: number;
+  /** With it, the rate is for DOCs from that day on. */
+  soldFrom?: Day | null;
 }

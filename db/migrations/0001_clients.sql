@@ -66,18 +66,6 @@ CREATE TABLE `saved_filters` (
 	`sort` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `marked_payments` (
-	`id` text PRIMARY KEY NOT NULL,
-	`policy_id` text NOT NULL,
-	`marked_at` integer NOT NULL,
-	`amount` integer NOT NULL,
-	`fup_before` integer NOT NULL,
-	`stated_before` text,
-	`stamp` text NOT NULL,
-	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
-);
---> statement-breakpoint
-CREATE INDEX `marked_payments_policy` ON `marked_payments` (`policy_id`);--> statement-breakpoint
 CREATE TABLE `payments` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`policy_no` integer NOT NULL,
@@ -86,7 +74,8 @@ CREATE TABLE `payments` (
 	`source` text NOT NULL,
 	`paid_on` integer,
 	`known_on` integer NOT NULL,
-	`sync_id` integer
+	`sync_id` integer,
+	`marked` text
 );
 --> statement-breakpoint
 CREATE INDEX `payments_policy` ON `payments` (`policy_no`);--> statement-breakpoint
@@ -204,7 +193,12 @@ CREATE TABLE `sms_messages` (
 CREATE TABLE `listings` (
 	`policy_no` integer NOT NULL,
 	`statement_id` integer NOT NULL,
-	`fup` integer NOT NULL,
+	`fup` integer,
+	`mode` text,
+	`premium` integer,
+	`due_count` integer,
+	`commission` integer,
+	`ppt` integer,
 	PRIMARY KEY(`policy_no`, `statement_id`)
 );
 --> statement-breakpoint
@@ -224,8 +218,8 @@ CREATE TABLE `receipts` (
 	`sync_id` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `receipts_policy` ON `receipts` (`policy_no`,`due_date`);--> statement-breakpoint
-CREATE INDEX `receipts_month` ON `receipts` (`month`);--> statement-breakpoint
+CREATE INDEX `receipts_policy` ON `receipts` (`policy_no`,`due_date`,`paid_on`,`premium`,`commission`);--> statement-breakpoint
+CREATE INDEX `receipts_month` ON `receipts` (`month`,`paid_on`,`commission`);--> statement-breakpoint
 CREATE TABLE `statements` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
@@ -239,6 +233,7 @@ CREATE TABLE `statements` (
 	`commission` integer NOT NULL,
 	`tax` integer,
 	`net` integer,
+	`digest` integer DEFAULT 0 NOT NULL,
 	`sync_id` integer NOT NULL
 );
 --> statement-breakpoint

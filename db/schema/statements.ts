@@ -1,4 +1,5 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { MODES } from '@/types/policy-types';
 import { STATEMENT_KINDS } from '@/types/statement-types';
 import { policyNumber } from './policies';
 
@@ -20,16 +21,25 @@ export const statements = sqliteTable('statements', {
   commission: integer('commission').notNull(),
   tax: integer('tax'),
   net: integer('net'),
+  /** Equal for two copies of one statement, whatever their format. */
+  digest: integer('digest').notNull().default(0),
   syncId: integer('sync_id').notNull(),
 });
 
-/** The FUP with which each due list held each policy. */
+/** What each due list said of each policy that it held. A rejected row leaves only its number. */
 export const listings = sqliteTable(
   'listings',
   {
     policyNo: policyNumber('policy_no').notNull(),
     statementId: integer('statement_id').notNull(),
-    fup: integer('fup').notNull(),
+    fup: integer('fup'),
+    mode: text('mode', { enum: MODES }),
+    premium: integer('premium'),
+    dueCount: integer('due_count'),
+    /** On all the installments listed. */
+    commission: integer('commission'),
+    /** Known when the last installment listed is the policy's last. */
+    ppt: integer('ppt'),
   },
   (table) => [primaryKey({ columns: [table.policyNo, table.statementId] })]
 );
@@ -54,7 +64,13 @@ export const receipts = sqliteTable(
     syncId: integer('sync_id').notNull(),
   },
   (table) => [
-    index('receipts_policy').on(table.policyNo, table.dueDate),
-    index('receipts_month').on(table.month),
+    index('receipts_policy').on(
+      table.policyNo,
+      table.dueDate,
+      table.paidOn,
+      table.premium,
+      table.commission
+    ),
+    index('receipts_month').on(table.month, table.paidOn, table.commission),
   ]
 );

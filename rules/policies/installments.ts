@@ -15,7 +15,7 @@ type Paying = Pick<Schedule, 'mode' | 'ppt' | 'doc'>;
 type Visit = (date: Day, policyYear: number) => void;
 
 /** The first month in which no premium falls any more. */
-const closingMonth = ({ mode, doc, ppt }: Paying): Month =>
+export const closingMonth = ({ mode, doc, ppt }: Paying): Month =>
   monthOf(doc) + (mode === 'SGL' ? 1 : ppt) * 12;
 
 /** The FUP that a fully paid policy would have. */
@@ -41,9 +41,9 @@ export const isFupUnknown = ({ mode, statedFup }: Pick<Schedule, 'mode' | 'state
 
 export const policyYearOn = (doc: Day, day: Day) => Math.floor(wholeMonths(doc, day) / 12) + 1;
 
-/** A FUP clamped to a short month goes back to DOC's date in the months that follow. */
-const unpaidDate = (doc: Day, fup: Day) =>
-  dateOf(doc) > dateOf(fup) && isMonthEnd(fup) ? dateOf(doc) : dateOf(fup);
+/** A FUP clamped to a short month goes back to its own date, or DOC's, in the months that follow. */
+export const unpaidDate = ({ doc, fupDate }: Pick<Schedule, 'doc' | 'fupDate'>, fup: Day) =>
+  isMonthEnd(fup) ? Math.max(dateOf(fup), fupDate ?? dateOf(doc)) : dateOf(fup);
 
 function walk(
   policy: Paying,
@@ -79,9 +79,9 @@ export function eachPaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
 
 /** Visits the unpaid installments dated `from` to `to`, oldest first, without building a list. */
 export function eachUnpaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
-  const { doc, fup } = policy;
+  const { fup } = policy;
   if (fup !== null)
-    walk(policy, monthOf(fup), unpaidDate(doc, fup), closingMonth(policy), from, to, visit);
+    walk(policy, monthOf(fup), unpaidDate(policy, fup), closingMonth(policy), from, to, visit);
 }
 
 const listed =
@@ -98,3 +98,11 @@ export const unpaidInstallments = listed(eachUnpaid);
 /** The FUP once `count` more installments are paid: null when that settles the policy. */
 export const fupAfterPaying = (policy: Schedule, count: number): Day | null =>
   unpaidInstallments(policy)[count]?.date ?? null;
+
+/** FUP moved to another month on the same schedule. It goes no further than "fully paid". */
+export function movedFup(policy: Schedule, month: Month) {
+  const date = policy.fup === null ? dateOf(policy.doc) : unpaidDate(policy, policy.fup);
+  const statedFup = month < closingMonth(policy) ? dayIn(month, date) : closingDay(policy);
+  const isLost = date !== unpaidDate({ doc: policy.doc }, statedFup) && isMonthEnd(statedFup);
+  return { statedFup, fup: fupOrSettled(policy, statedFup), fupDate: isLost ? date : null };
+}

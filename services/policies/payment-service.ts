@@ -1,14 +1,14 @@
-import { and, desc, eq } from 'drizzle-orm';
-import { randomUUID } from 'expo-crypto';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { editPolicy, readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
-import { markedPayments } from '@/db/schema/payments';
+import { payments } from '@/db/schema/payments';
 import { policies } from '@/db/schema/policies';
 import { takesPremiums } from '@/rules/due/dues';
-import { closingDay, fupAfterPaying, unpaidInstallments } from '@/rules/policies/installments';
+import { movedFup, STEP_MONTHS, unpaidInstallments } from '@/rules/policies/installments';
 import { statedAfterPayment } from '@/rules/policies/status';
 import type { Day } from '@/types/policy-types';
+import { monthOf } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
 
 /** Changes with a policy's schedule or status, and with any sync, which may have confirmed it. */
@@ -36,40 +36,49 @@ export const markPaid = (policyId: string, seenFup: Day, count: number, today: D
     if (!Number.isInteger(count) || count < 1 || count > left) {
       throw new AgentError(`Choose from 1 to ${left} installments.`);
     }
-    const fup = fupAfterPaying(policy, count);
+    const moved = movedFup(policy, monthOf(seenFup) + count * STEP_MONTHS[policy.mode]);
     await editPolicy(db, policyId, {
-      fup,
-      statedFup: fup ?? closingDay(policy),
+      ...moved,
       statedStatus: statedAfterPayment(policy.statedStatus),
     });
-    const payment = {
-      id: randomUUID(),
-      policyId,
+    const marked = {
       markedAt: Date.now(),
       amount: count * policy.installmentPremium,
-      fupBefore: seenFup,
       statedBefore: policy.statedStatus,
+      fupDateBefore: policy.fupDate,
       stamp: await readStamp(db, policyId),
     };
-    await db.insert(markedPayments).values(payment);
-    return { ...payment, fup };
+    const [added] = await db
+      .insert(payments)
+      .values({
+        policyNo: policy.policyNo,
+        fromDue: seenFup,
+        untilDue: moved.statedFup,
+        source: 'agent',
+        knownOn: today,
+        marked,
+      })
+      .returning({ id: payments.id });
+    return { ...marked, id: added!.id, policyId, fupBefore: seenFup, fup: moved.fup };
   });
 
 async function readUndoable(db: Db, policyId: string) {
   const stamp = await readStamp(db, policyId);
-  return db
-    .select()
-    .from(markedPayments)
-    .where(and(eq(markedPayments.policyId, policyId), eq(markedPayments.stamp, stamp)))
-    .orderBy(desc(markedPayments.markedAt))
+  const found = await db
+    .select({ id: payments.id, fupBefore: payments.fromDue, marked: payments.marked })
+    .from(payments)
+    .innerJoin(policies, eq(policies.policyNo, payments.policyNo))
+    .where(and(eq(policies.id, policyId), sql`${payments.marked} ->> 'stamp' = ${stamp}`))
+    .orderBy(desc(payments.id))
     .get();
+  return found ? { ...found.marked!, id: found.id, policyId, fupBefore: found.fupBefore } : null;
 }
 
 /** The payment that left the policy as it now is, or null. */
-export const loadUndoablePayment = async (policyId: string) =>
-  (await readBook((db) => readUndoable(db, policyId))) ?? null;
+export const loadUndoablePayment = (policyId: string) =>
+  readBook((db) => readUndoable(db, policyId));
 
-export const undoPayment = ({ id, policyId }: { id: string; policyId: string }) =>
+export const undoPayment = ({ id, policyId }: { id: number; policyId: string }) =>
   changeBook(async (db) => {
     const payment = await readUndoable(db, policyId);
     if (payment?.id !== id) {
@@ -80,7 +89,8 @@ export const undoPayment = ({ id, policyId }: { id: string; policyId: string }) 
     await editPolicy(db, policyId, {
       fup: payment.fupBefore,
       statedFup: payment.fupBefore,
+      fupDate: payment.fupDateBefore ?? null,
       statedStatus: payment.statedBefore,
     });
-    await db.delete(markedPayments).where(eq(markedPayments.id, id));
+    await db.delete(payments).where(eq(payments.id, id));
   });
