@@ -17,6 +17,8 @@ export const FIELD_LABELS: Record<Field, string> = {
   fup: 'FUP',
   maturityDate: 'Maturity date',
   statedStatus: 'Status',
+  paidBy: 'Paid by',
+  familyCode: 'Family code',
 };
 
 export const FIELDS = Object.keys(FIELD_LABELS) as Field[];
@@ -29,7 +31,7 @@ export const FIELD_HEADINGS: Record<Field, string> = {
   policyNo:
     'policyno policynumber policynum policynos polno polnum polnumber plcyno policyid policy',
   holderName:
-    'holdername policyholdername nameofpolicyholder nameofthepolicyholder policyholdersname policyholder nameofassured nameoftheassured nameoflifeassured nameofthelifeassured lifeassuredname lifeassured assuredname laname nameofla nameofinsured insuredname phname clientname customername proposername holder assured insured client customer fullname name',
+    'holdername policyholdername nameofpolicyholder nameofthepolicyholder policyholdersname policyholder nameofassured nameoftheassured nameoflifeassured nameofthelifeassured lifeassuredname lifeassured assuredname laname nameofla nameofinsured insuredname phname clientname customername nameofpolicyholders nameofclient proposername holder assured insured client customer fullname name',
   dob: 'dob dateofbirth birthdate birthday dtofbirth birthdt',
   phone:
     'mobileno mobilenumber mobile mobilephone mobno mob cellno cell cellphone whatsapp whatsappno whatsappnumber phone phoneno phonenumber phno contactno contactnumber contact telephone tel',
@@ -46,8 +48,26 @@ export const FIELD_HEADINGS: Record<Field, string> = {
   fup: 'fup fupdate fupmonth firstunpaidpremium firstunpaidpremiumdate firstunpaid nextduedate nextdue nextpremiumdue nextpremiumdate nextpremiumduedate premiumduedate duedate',
   maturityDate: 'maturitydate dateofmaturity matdate maturitydt matdt dom maturity',
   statedStatus: 'status policystatus polstatus',
+  paidBy: 'paidby paidthrough paymentmethod paymethod',
+  familyCode: 'familycode groupcode familyno groupno familyid groupid grpcode famcode',
 };
 
 /** Headings that are known to hold none of the fields, so the agent is not asked about them. */
-export const OTHER_HEADINGS =
-  'sno srno slno serialno flg flag due gst totprem totalpremium estcom commission statustoday file row reason originalrow';
+export const OTHER_HEADINGS = 'gst premiumtax planname file row reason cbo';
+
+/** The columns of the insurer's due list and commission bill that are no field of a policy. */
+export const STATEMENT_HEADINGS = {
+  serial: 'sno sn srno slno serialno sr sl',
+  flag: 'flg flag',
+  dueCount: 'due dues noofdues duecount noofinst noofinstallments noofinstalments',
+  totalPremium: 'totprem totalprem totpremium totalpremium',
+  estimatedCommission:
+    'estcom estcomn estcomm estcommn estcommission estimatedcomn estimatedcommission',
+  dueDate: 'duedt duedate premiumduedate premduedate',
+  riskDate: 'riskdate riskdt dateofrisk',
+  paidOn: 'adjdate adjdt adjustmentdate dateofadjustment adjustedon',
+  commission: 'commn comn comm commission commissionamount commamt',
+};
+
+/** The last of the app's own columns in each file that it writes. Those after it are details. */
+export const CLOSING_HEADINGS = { book: 'Status today', rejects: 'Original row' };

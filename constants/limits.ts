@@ -5,5 +5,10 @@ export const IMPORT_LIMITS = {
   rows: 200_000,
   /** More than a spreadsheet can hold, so that a file of blank lines is not read for minutes. */
   lines: 1_100_000,
+  /** What a spreadsheet's cell can hold. */
+  cellLength: 32_767,
+  columns: 500,
+  pages: 1_000,
+  sheets: 500,
   zip: { entries: 200, unpackedBytes: 100 * MB },
 };

@@ -3,27 +3,29 @@ import type { InsurerRates, PolicyFacts } from './policy-types';
 /** The facts that have a column of their own in a file. */
 export type Field = Exclude<
   keyof PolicyFacts,
-  keyof InsurerRates | 'statedFup' | 'pptSource' | 'details' | 'paidBy' | 'familyCode'
+  keyof InsurerRates | 'statedFup' | 'pptSource' | 'details'
 >;
 
 /** A policy as text, from a row of a file or from the form. An absent value is ''. */
 export type PolicyCells = Record<Field, string>;
 
-/** The agent's own choice of field by column index; null ignores the column. */
-export type ColumnChoices = Record<number, Field | null>;
+/** What a column is read as: a field, a detail of the policy under its own heading, or nothing. */
+export type ColumnUse = Field | 'detail' | null;
+
+/** The agent's own choices, by column index. */
+export type ColumnChoices = Record<number, ColumnUse>;
 
 export interface TableLayout {
   /** The same for every file with these headings. */
   key: string;
   headings: string[];
-  /** What each column is read as. */
-  fields: (Field | null)[];
+  fields: ColumnUse[];
   /** A value from each column, to recognise it by. */
   examples: string[];
 }
 
 export interface RowPlace {
-  /** The CSV's name, when the row came from a zip. */
+  /** Its table's name, where a sync has several. */
   file: string | null;
   /** The row number that a spreadsheet shows. */
   row: number;
@@ -38,6 +40,7 @@ export interface RowNote extends RowPlace {
 export interface RejectedRow extends RowNote {
   /** Ready to be mended and imported again. */
   cells: PolicyCells;
+  details?: Record<string, string> | null;
   original: string;
 }
 

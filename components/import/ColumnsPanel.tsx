@@ -3,21 +3,24 @@ import { Pressable, View } from 'react-native';
 import { FIELD_LABELS, FIELDS } from '@/constants/fields';
 import { isUnknownHeading } from '@/rules/import/headings';
 import { assignColumns } from '@/stores/import-store';
-import type { Field, TableLayout } from '@/types/import-types';
+import type { ColumnUse, TableLayout } from '@/types/import-types';
 import { ChipChoice, Glyph, Panel, SlideSheet, Txt } from '../kit';
 
 const NOT_READ = 'Not read';
+const LABELS = { ...FIELD_LABELS, detail: 'Kept as a detail', [NOT_READ]: NOT_READ };
 
 /** Which column was read as which field. Any of them can be changed. */
 export function ColumnsPanel({ layout }: { layout: TableLayout }) {
   const { key, headings, examples, fields } = layout;
   const [open, setOpen] = useState<number | null>(null);
   const nameOf = (column: number) => headings[column] || `Column ${column + 1}`;
-  const assign = (field: Field | null) => {
+  const assign = (field: ColumnUse) => {
     setOpen(null);
     void assignColumns(
       key,
-      fields.map((other, column) => (column === open ? field : other === field ? null : other))
+      fields.map((other, column) =>
+        column === open ? field : other === field && field !== 'detail' ? null : other
+      ) as Parameters<typeof assignColumns>[1]
     );
   };
   return (
@@ -29,7 +32,7 @@ export function ColumnsPanel({ layout }: { layout: TableLayout }) {
         {fields.map((field, column) => {
           if (!headings[column] && !examples[column]) return null;
           const isUnknown = !field && isUnknownHeading(nameOf(column));
-          const readAs = field ? FIELD_LABELS[field] : isUnknown ? 'Not recognised' : NOT_READ;
+          const readAs = field ? LABELS[field] : isUnknown ? 'Not recognised' : NOT_READ;
           return (
             <Pressable
               key={column}
@@ -55,8 +58,8 @@ export function ColumnsPanel({ layout }: { layout: TableLayout }) {
         <SlideSheet title={nameOf(open)} onClose={() => setOpen(null)}>
           <ChipChoice
             label="Read this column as"
-            options={[...FIELDS, NOT_READ] as const}
-            labelOf={(option) => (option === NOT_READ ? option : FIELD_LABELS[option])}
+            options={['detail', ...FIELDS, NOT_READ] as const}
+            labelOf={(option) => LABELS[option]}
             chosen={fields[open] ?? NOT_READ}
             onPick={(option) => assign(option === NOT_READ ? null : option)}
           />

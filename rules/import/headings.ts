@@ -1,5 +1,11 @@
-import { FIELD_HEADINGS, FIELDS, OTHER_HEADINGS } from '@/constants/fields';
-import type { ColumnChoices, Field } from '@/types/import-types';
+import {
+  CLOSING_HEADINGS,
+  FIELD_HEADINGS,
+  FIELDS,
+  OTHER_HEADINGS,
+  STATEMENT_HEADINGS,
+} from '@/constants/fields';
+import type { ColumnChoices, ColumnUse, Field } from '@/types/import-types';
 import { wordKey } from './cells/text';
 
 const KNOWN = new Map(
@@ -7,12 +13,18 @@ const KNOWN = new Map(
     FIELD_HEADINGS[field].split(' ').map((key, rank) => [key, { field, rank }] as const)
   )
 );
-const OTHERS = new Set(['', ...OTHER_HEADINGS.split(' ')]);
+const CLOSING = Object.values(CLOSING_HEADINGS);
+const OTHERS = new Set([
+  '',
+  ...[OTHER_HEADINGS, ...Object.values(STATEMENT_HEADINGS)].join(' ').split(' '),
+  ...CLOSING.map(wordKey),
+]);
 
 /** A closing hint at the unit or format. "(in lakhs)" and "(mm/dd/yyyy)" change the value, and stay. */
 const HINT = /(?:in)?(?:rs|inr|rupees|years|yrs|ddmmyyyy|ddmmyy|mmyyyy)$/;
 
 function lookUp(heading: string) {
+  if (heading === '' || heading.length > 80) return undefined;
   const key = wordKey(heading);
   const whole = KNOWN.get(key) ?? KNOWN.get(key.replace(HINT, ''));
   // "First Unpaid Premium (FUP)" says the same thing twice.
@@ -25,21 +37,34 @@ function lookUp(heading: string) {
 export const isUnknownHeading = (heading: string) =>
   !lookUp(heading) && !OTHERS.has(wordKey(heading));
 
-export const layoutKey = (headings: string[]) =>
-  headings.map(wordKey).join('|').replace(/\|+$/, '');
+export function layoutKey(headings: string[]) {
+  const keys = headings.map(wordKey);
+  while (keys.at(-1) === '') keys.pop();
+  return keys.join('|');
+}
+
+export type StatementColumn = keyof typeof STATEMENT_HEADINGS;
+
+/** Where a due list or bill has one of its own columns, or -1. */
+export function findColumn(headings: string[], column: StatementColumn) {
+  const keys = STATEMENT_HEADINGS[column].split(' ');
+  return headings.findIndex((heading) => keys.includes(wordKey(heading).replace(HINT, '')));
+}
 
 export interface HeadingMatch {
-  fields: (Field | null)[];
+  fields: ColumnUse[];
   /** A field that two columns claim equally. Neither is read until the agent chooses. */
   contested: Field | undefined;
 }
 
 export function matchHeadings(headings: string[], choices: ColumnChoices = {}): HeadingMatch {
+  const closing = headings.findIndex((heading) => CLOSING.includes(heading));
   const claims = headings.map((heading, column) => {
     const chosen = choices[column];
-    return chosen === undefined ? lookUp(heading) : chosen && { field: chosen, rank: -1 };
+    if (chosen !== undefined) return chosen && { field: chosen, rank: -1 };
+    return closing >= 0 && column > closing ? { field: 'detail', rank: 0 } : lookUp(heading);
   });
-  const fields: (Field | null)[] = headings.map(() => null);
+  const fields = claims.map((claim): ColumnUse => (claim?.field === 'detail' ? 'detail' : null));
   let contested: Field | undefined;
   for (const field of FIELDS) {
     const [best, next] = claims

@@ -1,9 +1,18 @@
 import type { Day } from '@/types/policy-types';
+import type { Spelling } from '@/types/table-types';
 import { dateOf, dayIn, daysIn, makeDay, makeMonth, monthOf, yearOf } from '@/utils/days';
-import { NO_SUCH_DAY, type WrittenDate } from './cells/dates';
+import { NO_SUCH_DAY, readWrittenDate, swapped, type WrittenDate } from './cells/dates';
 import { Problem } from './cells/problem';
 
 const NEEDS_DAY = new Problem('has no day: write it as day/month/year');
+
+const INSURER_FOUNDED = 1956;
+
+/** A date as its table writes them. */
+export function readDate(cell: string, { dateOrder }: Spelling) {
+  const written = readWrittenDate(cell);
+  return dateOrder === 'monthFirst' && !(written instanceof Problem) ? swapped(written) : written;
+}
 
 function inYear({ month, date }: WrittenDate, year: number): Day | Problem {
   if (date === 0) return NEEDS_DAY;
@@ -18,6 +27,25 @@ export function pastDay(written: WrittenDate | Problem, today: Day): Day | Probl
   if (written.year >= 100) return inYear(written, written.year);
   const year = sameCentury(written.year, today);
   return inYear(written, makeDay(year, written.month, written.date) > today ? year - 100 : year);
+}
+
+/** As `pastDay`, but tomorrow written 07/01/27 is not a policy of 1927. */
+export function docDay(written: WrittenDate | Problem, today: Day): Day | Problem {
+  const day = pastDay(written, today);
+  if (day instanceof Problem || yearOf(day) >= INSURER_FOUNDED) return day;
+  return new Problem(
+    (written as WrittenDate).year < 100
+      ? `is either in the future or in ${yearOf(day)}: write the year in full`
+      : `is before ${INSURER_FOUNDED}`
+  );
+}
+
+/** 1 January 1900 is a spreadsheet's day one, which registers hold where nobody knew the date. */
+export function birthDay(written: WrittenDate | Problem, today: Day): Day | Problem {
+  const day = pastDay(written, today);
+  if (day instanceof Problem) return day;
+  if (day > today) return new Problem('is in the future');
+  return yearOf(day) <= 1904 ? new Problem('is a stand-in, not a real birth date') : day;
 }
 
 /**

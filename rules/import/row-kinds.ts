@@ -1,7 +1,7 @@
 import { FIELDS } from '@/constants/fields';
-import type { Field, PolicyCells } from '@/types/import-types';
+import type { ColumnUse, Field, PolicyCells } from '@/types/import-types';
 import { readAmount } from './cells/amounts';
-import { readMode, readPlan } from './cells/codes';
+import { readPaying, readPlan, readPolicyNo } from './cells/codes';
 import { readEmail, readPhone } from './cells/contact';
 import { readWrittenDate } from './cells/dates';
 import { Problem } from './cells/problem';
@@ -21,13 +21,31 @@ const EVIDENCE: Partial<Record<Field, (cell: string) => unknown>> = {
   installmentPremium: readAmount,
 };
 
+const isEvidence = (cells: PolicyCells, field: Field) =>
+  EVIDENCE[field] !== undefined && !(EVIDENCE[field](cells[field]) instanceof Problem);
+
+/** "Page Smith", but neither "Page 2", "Page Total" nor "Printed on". */
+const isNameLike = (cell: string) =>
+  /^[^\d:]+ [^\d:]+$/.test(cell) && !/ (?:totals?|no|on|by|of|code|name|date)\b/i.test(cell);
+
+export const hasPolicyNo = (row: string[]) =>
+  row.some((cell) => cell.length < 20 && !(readPolicyNo(cell) instanceof Problem));
+
 /**
  * For a row without a good policy number: is it a policy to reject, rather than a title, footer or
  * total to skip?
  */
 export function looksLikePolicy(row: string[], cells: PolicyCells): boolean {
-  if (!(readMode(cells.mode) instanceof Problem)) return true;
-  if (REPORT_WORDS.test(row.find((cell) => cell !== '') ?? '')) return false;
+  if (!(readPaying(cells.mode) instanceof Problem)) return true;
+  // A footer has words and totals. A name beside a date, a phone or a plan is a person's.
+  const evidence = FIELDS.filter(
+    (field) => field !== 'installmentPremium' && isEvidence(cells, field)
+  );
+  if (REPORT_WORDS.test(row.find((cell) => cell !== '') ?? ''))
+    return (
+      isNameLike(cells.holderName) &&
+      (evidence.length > 1 || (evidence.length > 0 && row.find(Boolean) === cells.holderName))
+    );
   if (/^\S*\d{6}|^\d[\d .,-]*(?:\d{3}|e\+?\d+)$/i.test(cells.policyNo)) return true;
   const filled = FIELDS.filter((field) => !isBlank(cells[field]));
   if (
@@ -35,18 +53,42 @@ export function looksLikePolicy(row: string[], cells: PolicyCells): boolean {
     filled.every((field) => field === 'installmentPremium' || field === 'sumAssured')
   )
     return false;
-  return (
-    filled.length > 5 ||
-    filled.some((field) => EVIDENCE[field] && !(EVIDENCE[field](cells[field]) instanceof Problem))
-  );
+  return filled.length > 5 || filled.some((field) => isEvidence(cells, field));
+}
+
+const isAmount = (use: ColumnUse | undefined) =>
+  use === 'installmentPremium' || use === 'sumAssured';
+
+/** Whether 9,500 was written without quotation marks, and so became 9 and a next cell of 500. */
+export function isSplitAmount(row: string[], fields: ColumnUse[], column: number): boolean {
+  const [cell = '', next = ''] = [row[column], row[column + 1]];
+  if (cell.length > 8 || next.length > 9 || next.length < 2) return false;
+  const start = /^\D*([1-9]\d{0,2})$/.exec(cell);
+  const rest = /^\d\d$/.test(next) ? row[column + 2] : next;
+  if (!start || !/^\d{3}(?:\.\d+)?(?:\/-)? *$/.test(rest ?? '')) return false;
+  if (row.length > fields.length || next.startsWith('0') || fields[column] === 'sumAssured')
+    return true;
+  // ₹950 can well stand before plan 814, a term, or a column that is not read.
+  const use = fields[column + 1];
+  if (use === 'planNo' || (rest !== next && (use === 'term' || use === 'ppt'))) return false;
+  return Number(start[1]) < 100 || (use !== null && use !== 'detail' && use !== 'familyCode');
 }
 
 /** Whether an unquoted comma has pushed the row's values into the wrong columns. */
-export function isShifted(row: string[], fields: (Field | null)[]): boolean {
-  if (row.length <= fields.length) return false;
-  const splitsAmount = (field: Field | null, column: number) =>
-    (field === 'installmentPremium' || field === 'sumAssured') &&
-    /^\D*\d{1,3}$/.test(row[column]!) &&
-    /^\d{2,3}(?:\.\d+)?\D*$/.test(row[column + 1]!);
-  return row.slice(fields.length).some((cell) => cell !== '') || fields.some(splitsAmount);
+export const isShifted = (row: string[], fields: ColumnUse[]) =>
+  row.slice(fields.length).some((cell) => cell !== '') ||
+  fields.some((use, column) => isAmount(use) && isSplitAmount(row, fields, column));
+
+/**
+ * For a last row with no line end, in a file that writes out its empty cells: was it cut, or does it
+ * only omit some? It was cut if it lacks what every row above has, or ends in a shorter value.
+ */
+export function isCutShort(row: string[], above: string[][], width: number) {
+  if (row.length >= width || above.length < 2 || above.some(({ length }) => length < width))
+    return false;
+  const last = row.length - 1;
+  const lengths = above.map((other) => other[last]!.length).filter(Boolean);
+  const isShorter =
+    row[last] !== '' && lengths.length > 0 && row[last]!.length < Math.min(...lengths);
+  return isShorter || above.every((other) => other.slice(row.length).some(Boolean));
 }

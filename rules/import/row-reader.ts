@@ -9,6 +9,8 @@ export interface FieldProblem {
 }
 
 const SHOWN_LENGTH = 30;
+const LONGEST_VALUE = 300;
+const TOO_LONG = new Problem('is far too long');
 
 /** Reads one row's cells, and gathers what is wrong with them. */
 export class RowReader {
@@ -16,13 +18,16 @@ export class RowReader {
   /** Values that were left out without rejecting the row. */
   readonly warnings: FieldProblem[] = [];
 
-  constructor(readonly cells: PolicyCells) {}
+  constructor(
+    readonly cells: PolicyCells,
+    readonly details: Record<string, string> | null = null
+  ) {}
 
   /** The cell's value, or undefined when it is blank or unreadable. */
   read<Value>(field: Field, reader: (cell: string) => Value | Problem, into = this.problems) {
     const cell = this.cells[field];
     if (cell === '') return undefined;
-    const value = reader(cell);
+    const value = cell.length > LONGEST_VALUE ? TOO_LONG : reader(cell);
     if (!(value instanceof Problem)) return value;
     if (!isBlank(cell)) this.fault(field, value.why, into);
     return undefined;

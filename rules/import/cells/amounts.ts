@@ -1,4 +1,5 @@
 import type { Paise } from '@/types/policy-types';
+import type { AmountStyle } from '@/types/table-types';
 import { Problem } from './problem';
 
 /** ₹100 crore, which keeps every product and sum of amounts an exact integer. */
@@ -11,26 +12,19 @@ const DECIMAL_COMMA = /^(?:\d+|\d{1,3}(?:[. ]\d{2,3})+),\d\d?$/;
 const DOT_GROUPED = /^[1-9]\d{0,2}(?:\.\d{2,3})*\.\d{3}$/;
 const UNIT = / ?(?:(l|lacs?|lakhs?)|cr|crores?)\.?$/i;
 
-export interface AmountStyle {
-  /** A semicolon file may write 1234,50. */
-  allowsDecimalComma: boolean;
-  /** Whether it does, which makes 200.000 two lakh. */
-  usesDecimalComma(): boolean;
-}
-
 const withoutCurrency = (text: string) =>
   text.replace(/^(?:₹|rs\.?|inr|रु\.?) ?| ?(?:₹|rs\.?|inr|\/[-=])$/gi, '');
 
 export const hasDecimalComma = (text: string) => DECIMAL_COMMA.test(withoutCurrency(text));
 
-function plainDigits(text: string, style?: AmountStyle): string | Problem {
+function plainDigits(text: string, style: AmountStyle): string | Problem {
   if (GROUPED.test(text)) return text.replace(/[^\d.]/g, '');
   if (DECIMAL_COMMA.test(text)) {
-    if (style?.allowsDecimalComma) return text.replace(/[. ]/g, '').replace(',', '.');
+    if (style !== 'decimalPoint') return text.replace(/[. ]/g, '').replace(',', '.');
     return new Problem('has a comma in an odd place: write paise after a full stop');
   }
   if (DOT_GROUPED.test(text)) {
-    if (style?.usesDecimalComma()) return text.replaceAll('.', '');
+    if (style === 'decimalComma') return text.replaceAll('.', '');
     return new Problem(
       'could be thousands or a decimal: write it without the full stop, or with two decimals'
     );
@@ -42,7 +36,13 @@ function plainDigits(text: string, style?: AmountStyle): string | Problem {
 }
 
 /** Rupees, however they are written, as paise. Zero is an amount. */
-export function readAmount(cell: string, style?: AmountStyle): Paise | Problem {
+export function readAmount(
+  cell: string,
+  written:
+    AmountStyle | { allowsDecimalComma: boolean; usesDecimalComma(): boolean } = 'decimalPoint'
+): Paise | Problem {
+  const style =
+    typeof written === 'string' ? written : written.allowsDecimalComma ? 'either' : 'decimalPoint';
   if (PLAIN.test(cell)) return Math.round(Number(cell) * 100);
   const text = withoutCurrency(cell);
   const unit = UNIT.exec(text);
@@ -54,4 +54,14 @@ export function readAmount(cell: string, style?: AmountStyle): Paise | Problem {
   return Math.abs(exact - Math.round(exact)) < 0.001
     ? Math.round(exact)
     : new Problem('has more than two decimals');
+}
+
+const NEGATIVE = /^(?:(?:₹|rs\.?|inr) ?)?(?:[-−–]|\(-\)) ?(.+)$|^\((.+)\)$|^(.*\d) ?(?:-|dr\.?)$/i;
+
+/** As `readAmount`, but it may be below zero: -172.50, (172.50) or 172.50-. */
+export function readSignedAmount(cell: string, style?: AmountStyle): Paise | Problem {
+  const negative = NEGATIVE.exec(cell);
+  if (!negative) return readAmount(cell, style);
+  const size = readAmount(negative[1] ?? negative[2] ?? negative[3]!, style);
+  return size instanceof Problem ? size : 0 - size;
 }

@@ -9,8 +9,8 @@ export interface WrittenDate {
   month: number;
   /** 0 when only the month was written. */
   date: number;
-  /** Digits that make sense only with the day first, such as 31/01/2027. */
-  provesDayFirst: boolean;
+  /** Digits alone with the year last, where day and month can be taken for each other. */
+  isYearLast: boolean;
 }
 
 export const MONTH_FIRST = new Problem('has the month before the day: write it as day/month/year');
@@ -28,20 +28,18 @@ const DIGITS = /^(\d{1,4}) ?[-/. ] ?(\d{1,4})(?: ?[-/. ] ?(\d{1,4}))?$/;
 const NAMED =
   /^(?:(\d{1,4})(?:st|nd|rd|th)?[-/., ]*)?([a-z]{3,9})[-/.,' ]*(?:(\d{1,2})(?:st|nd|rd|th)?[-/., ]+)?(\d{1,4})$/i;
 
-function written(yearText: string, month: number, dateText?: string, provesDayFirst = false) {
+function written(yearText: string, month: number, dateText?: string, isYearLast = false) {
   const [year, date] = [Number(yearText), Number(dateText ?? 0)];
   const isYear = yearText.length === 2 || (year >= 1900 && year < 2200);
   if (!isYear || month < 1 || month > 12 || (dateText !== undefined && date === 0))
     return NOT_A_DATE;
-  return date > daysIn(makeMonth(year, month))
-    ? NO_SUCH_DAY
-    : { year, month, date, provesDayFirst };
+  return date > daysIn(makeMonth(year, month)) ? NO_SUCH_DAY : { year, month, date, isYearLast };
 }
 
 function fromDigits(first: string, second: string, third?: string) {
   if (first.length === 4) return written(first, Number(second), third);
   if (third === undefined) return written(second, Number(first));
-  const dayFirst = written(third, Number(second), first, Number(first) > 12);
+  const dayFirst = written(third, Number(second), first, true);
   const isMonthFirst =
     dayFirst instanceof Problem && !(written(third, Number(first), second) instanceof Problem);
   return isMonthFirst ? MONTH_FIRST : dayFirst;
@@ -71,7 +69,7 @@ function readUsualDate(cell: string): WrittenDate | undefined {
   const month = pairAt(cell, 3);
   const date = pairAt(cell, 0);
   return date <= daysIn(makeMonth(year, month))
-    ? { year, month, date, provesDayFirst: date > 12 }
+    ? { year, month, date, isYearLast: true }
     : undefined;
 }
 
@@ -89,11 +87,17 @@ export function readWrittenDate(cell: string): WrittenDate | Problem {
   digits =
     /^(\d\d)(\d\d)((?:19|20)\d\d)$/.exec(text) ??
     /^(\d{4})(\d\d)(\d\d)$/.exec(text) ??
+    /^((?:19|20)\d\d)(0[1-9]|1[0-2])$/.exec(text) ??
+    /^(0[1-9]|1[0-2])(20\d\d)$/.exec(text) ??
     DIGITS.exec(text);
   if (digits) return fromDigits(digits[1]!, digits[2]!, digits[3]);
   const named = NAMED.exec(text);
   return named ? fromNamed(named[1], named[2]!, named[3], named[4]!) : NOT_A_DATE;
 }
+
+/** The same digits with the month first. */
+export const swapped = (read: WrittenDate): WrittenDate =>
+  read.isYearLast && read.date <= 12 ? { ...read, month: read.date, date: read.month } : read;
 
 /** What to say when `readFullDay` gives null. */
 export const NOT_A_DAY = 'Enter a date as dd/mm/yyyy.';

@@ -1,0 +1,14 @@
+const MOST_REMEMBERED = 2000;
+
+/** For a column that repeats a few values down thousands of rows: reads each of them once. */
+export function remembering<Value extends string | number | object>(read: (cell: string) => Value) {
+  const values = new Map<string, Value>();
+  return (cell: string): Value => {
+    let value = values.get(cell);
+    if (value === undefined) {
+      if (values.size >= MOST_REMEMBERED) values.clear();
+      values.set(cell, (value = read(cell)));
+    }
+    return value;
+  };
+}

@@ -1,0 +1,41 @@
+import type { RejectedRow } from '@/types/import-types';
+import type { SourceRow, Spelling } from '@/types/table-types';
+import { formatDecimal } from '@/utils/format';
+import { readAmount } from './cells/amounts';
+import { swapped, readWrittenDate } from './cells/dates';
+import { Problem } from './cells/problem';
+import { SAVE_AS_UTF8 } from './cells/text';
+import { BLANK_CELLS } from './policy-cells';
+
+export const DAMAGE = {
+  undecodable: `The row has characters that cannot be read: ${SAVE_AS_UTF8}.`,
+  shifted: 'The row has more cells than its values need. Look for a comma in a name or an amount.',
+  cutShort: 'The file ends in the middle of this row. Download it again.',
+};
+
+/** Its cells are rewritten in the plain spelling, because that is how the saved rejects are read. */
+export function rejectOf(source: SourceRow, reason: string, spelling: Spelling): RejectedRow {
+  const { file, row, raw, cells, details, damage } = source;
+  const { policyNo, holderName } = cells;
+  const reject = { file, row, policyNo, holderName, reason, original: raw.join(' | ') };
+  // Values from the wrong columns must not come back looking right.
+  if (damage && damage !== DAMAGE.undecodable)
+    return { ...reject, cells: { ...BLANK_CELLS, policyNo }, details: null };
+
+  const plain = { ...cells };
+  if (spelling.amounts !== 'decimalPoint') {
+    for (const field of ['sumAssured', 'installmentPremium'] as const) {
+      const amount = readAmount(cells[field], spelling.amounts);
+      if (typeof amount === 'number') plain[field] = formatDecimal(amount);
+    }
+  }
+  if (spelling.dateOrder === 'monthFirst') {
+    for (const field of ['dob', 'doc', 'fup', 'maturityDate'] as const) {
+      const written = readWrittenDate(cells[field]);
+      if (written instanceof Problem || !written.isYearLast) continue;
+      const { date, month, year } = swapped(written);
+      plain[field] = `${date}/${month}/${String(year).padStart(2, '0')}`;
+    }
+  }
+  return { ...reject, cells: plain, details };
+}

@@ -1,0 +1,89 @@
+import type { TableLayout } from '@/types/import-types';
+import type { Day } from '@/types/policy-types';
+import type { StatementKind } from '@/types/statement-types';
+import type { AmountStyle, SkippedRow, SourceRow } from '@/types/table-types';
+import type { Columns } from '../columns';
+import type { RowVisitor } from '../row-scan';
+import { statementColumns, type StatementColumns } from './rows';
+import { Statement } from './statement';
+import {
+  amountsIn,
+  differ,
+  isFooter,
+  isGrandTotal,
+  kindOf,
+  lineOf,
+  readTitle,
+  type Titles,
+} from './titles';
+
+const NOTHING: Titles = {};
+
+/**
+ * Gathers a document's rows into statements. There is usually one, but a year of them may have been
+ * merged or pasted together: each ends at its Grand Total, or where another's title begins.
+ */
+export class StatementSplitter implements RowVisitor {
+  readonly statements: Statement[] = [];
+  /** What has been said since the last row, which may be of the next statement. */
+  private pending = NOTHING;
+  private layout: TableLayout | undefined;
+  private at!: StatementColumns;
+
+  constructor(
+    private kind: StatementKind,
+    private readonly style: AmountStyle,
+    private readonly today: Day
+  ) {}
+
+  private open() {
+    let current = this.statements.at(-1);
+    if (
+      !current ||
+      current.grandTotal ||
+      current.kind !== this.kind ||
+      differ(current.titles, this.pending)
+    )
+      this.statements.push((current = new Statement(this.kind, {}, this.style, this.today)));
+    current.titles = { ...this.pending, ...current.titles };
+    this.pending = NOTHING;
+    return current;
+  }
+
+  /** Takes the kind of the rows to come from their headings. */
+  follow(layout: TableLayout) {
+    if (layout === this.layout) return;
+    const kind = kindOf(layout.headings, []);
+    if (kind !== 'policies') this.kind = kind;
+    this.layout = layout;
+    this.at = statementColumns(layout.headings);
+  }
+
+  policy(source: SourceRow, tidy: string[], { layout }: Columns) {
+    this.follow(layout);
+    const current = this.statements.at(-1);
+    const goesOn =
+      current && this.pending === NOTHING && !current.grandTotal && current.kind === this.kind;
+    (goesOn ? current : this.open()).add(source, tidy, this.at);
+  }
+
+  note(note: SkippedRow, tidy: string[], columns?: Columns) {
+    if (columns) this.follow(columns.layout);
+    const line = lineOf(tidy);
+    const titles = readTitle(line, this.style);
+    const current = this.statements.at(-1);
+    if (isGrandTotal(line)) this.open().grandTotal = amountsIn(line, this.style);
+    else if (current && isFooter(line) && !differ(current.titles, titles))
+      current.titles = { ...titles, ...current.titles };
+    else this.pending = { ...this.pending, ...titles };
+    this.statements.at(-1)?.skipped.push(note);
+  }
+
+  /** A bill's summary may follow its rows. */
+  finish() {
+    const last = this.statements.at(-1);
+    if (last && !differ(last.titles, this.pending))
+      last.titles = { ...this.pending, ...last.titles };
+    return this.statements;
+  }
+}

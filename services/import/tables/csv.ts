@@ -1,0 +1,144 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { Parser, type ParseResult } from 'papaparse';
+import { IMPORT_LIMITS } from '@/constants/limits';
+import { findStart } from '@/rules/import/row-scan';
+import type { RowBatch, Table } from '@/types/table-types';
+import { AgentError } from '@/utils/errors';
+import { formatCount } from '@/utils/format';
+import { pastLimit } from './refusals';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+/** No longer than a cell may be, so that only a row which outgrows its slice needs measuring. */
+const SLICE_LENGTH = IMPORT_LIMITS.cellLength;
+const LONGEST_ROW = 8 * SLICE_LENGTH;
+const OPENING = { length: 64 * 1024, rows: 200 };
+
+const SAVE_AS =
+  'Open it in your spreadsheet app, save it as an Excel workbook or CSV UTF-8, and import that.';
+const NOT_CSV: [start: RegExp, message: string][] = [
+  [/^\s*<(?:[!?]|html|table)/i, `This is a web page, whatever its name says. ${SAVE_AS}`],
+  [
+    /^(?:\uFFFD{3}|\uFFFDPNG)/,
+    'This is a photo or picture, which has no text to read. Download the PDF from the portal.',
+  ],
+  [/\0/, `This file is damaged, or is not CSV text, a workbook or a PDF. ${SAVE_AS}`],
+];
+
+// papaparse's own guesses are slow on Hermes and go wrong under a title row.
+const parse = (
+  text: string,
+  delimiter: string,
+  hasMore: boolean,
+  preview = 0
+): ParseResult<string[]> =>
+  new Parser({ delimiter, newline: '\n', preview }).parse(text, 0, hasMore);
+
+/**
+ * Quotes each cell whose quotation marks were typed as part of it: "Raju" Kumar, or a ditto. Left as
+ * they are, they would swallow the rows below.
+ */
+function quoteStrays(text: string, delimiter: string) {
+  const end = `[${delimiter}\\n]`;
+  const dittos = `"${end}(?:[^"]*${end})?"`;
+  const cell = new RegExp(
+    `(?<=^|${end})(?:(?!${dittos})"[^"]*(?:""[^"]*)*" *(?=${end}|$)|("[^${delimiter}\\n]*))`,
+    'g'
+  );
+  return text.replace(cell, (whole, stray?: string) =>
+    stray ? `"${stray.replaceAll('"', '""')}"` : whole
+  );
+}
+
+/** Two dittos read as one quoted cell, which then begins and ends with a delimiter or line end. */
+function hasJoinedDittos(slice: string, rows: string[][], delimiter: string) {
+  if (!slice.includes(`${delimiter}"${delimiter}`) && !slice.includes(`${delimiter}"\n`))
+    return false;
+  const width = Math.max(...rows.slice(0, OPENING.rows).map((row) => row.length));
+  const isEnd = (mark?: string) => mark === delimiter || mark === '\n';
+  return rows.some((row) =>
+    row.some(
+      (cell) =>
+        isEnd(cell[0]) &&
+        isEnd(cell.at(-1)) &&
+        cell.includes(delimiter) &&
+        (row.length < width || cell.includes('\n'))
+    )
+  );
+}
+
+const cellTooLong = (row: number) =>
+  new AgentError(
+    `Row ${row} has a cell of more than ${formatCount(IMPORT_LIMITS.cellLength)} characters, which is the limit. Shorten it and save the file again.`
+  );
+
+/** Parses a slice at a time, so that memory stays bounded and the screen can draw in between. */
+function* rowBatches(text: string, delimiter: string): Generator<RowBatch> {
+  let hasQuotedStrays = false;
+  for (let start = 0, firstRow = 1, length = SLICE_LENGTH; start < text.length;) {
+    const hasMore = start + length < text.length;
+    const slice = text.slice(start, start + length);
+    const { data: rows, errors, meta } = parse(slice, delimiter, hasMore);
+    const isStuck = rows.length === 0;
+    if (isStuck && length < LONGEST_ROW) {
+      length = LONGEST_ROW;
+      continue;
+    }
+    const hasStray =
+      isStuck ||
+      errors.some(({ row = 0 }) => row < rows.length) ||
+      hasJoinedDittos(slice, rows, delimiter);
+    if (hasStray && !hasQuotedStrays) {
+      [text, start, hasQuotedStrays] = [quoteStrays(text.slice(start), delimiter), 0, true];
+      continue;
+    }
+    if (isStuck) throw cellTooLong(firstRow);
+    if (length > SLICE_LENGTH) {
+      const long = rows.findIndex((row) =>
+        row.some((cell) => cell.length > IMPORT_LIMITS.cellLength)
+      );
+      if (long >= 0) throw cellTooLong(firstRow + long);
+    }
+    start = hasMore ? start + meta.cursor : text.length;
+    yield { firstRow, rows };
+    firstRow += rows.length;
+    length = SLICE_LENGTH;
+  }
+}
+
+/** The one under which a row of known headings shows, or else the one that parts the most rows. */
+function findDelimiter(text: string) {
+  const opening = text.slice(0, OPENING.length);
+  const scored = DELIMITERS.filter((delimiter) => opening.includes(delimiter)).map((delimiter) => {
+    const rows = parse(opening, delimiter, false, OPENING.rows).data;
+    return {
+      delimiter,
+      score: findStart(rows).score,
+      parted: rows.filter((row) => row.length > 1).length,
+    };
+  });
+  return scored.sort((a, b) => b.score - a.score || b.parted - a.parted)[0]?.delimiter ?? ',';
+}
+
+function countLines(text: string) {
+  let lines = 1;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1))
+    if (++lines > IMPORT_LIMITS.lines) throw pastLimit(IMPORT_LIMITS.lines, 'lines');
+  return lines;
+}
+
+export function csvTable(file: string, bytes: Uint8Array): Table {
+  const decoded = legacyHookDecode(bytes, 'utf-8');
+  const refusal = NOT_CSV.find(([start]) => start.test(decoded.slice(0, 1000)));
+  if (refusal) throw new AgentError(refusal[1]);
+  const text = decoded.includes('\r') ? decoded.replace(/\r\n?/g, '\n') : decoded;
+  const delimiter = findDelimiter(text);
+  return {
+    file,
+    sheet: null,
+    rowCount: countLines(text),
+    delimiter,
+    endsMidLine: !text.endsWith('\n'),
+    isPrinted: false,
+    batches: () => rowBatches(text, delimiter),
+  };
+}
