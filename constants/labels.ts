@@ -36,3 +36,4 @@ export const SORT_LABELS: Record<Sort, string> = {
 };
 
 export const FULLY_PAID = 'Fully paid';
+export const NOT_KNOWN = 'Not known';

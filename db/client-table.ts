@@ -1,72 +1,92 @@
-import { eq, sql } from 'drizzle-orm';
-import { personKey } from '@/rules/clients/person';
-import { placeHolders } from '@/rules/clients/placing';
-import type { ClientDetails } from '@/types/client-types';
+import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
+import { TYPED_FLAGS } from '@/rules/clients/details';
+import { DETAILS, type Client, type ClientDetails } from '@/types/client-types';
 import type { PolicyFacts } from '@/types/policy-types';
-import { insertRows, readTuples, valueList } from './bulk';
+import { AgentError } from '@/utils/errors';
+import { valueList } from './bulk';
+import { regroupClients, writeWithClients } from './client-placing';
+import { pinPolicies } from './client-rows';
 import type { Db } from './connection';
 import { clients } from './schema/clients';
 import { policies } from './schema/policies';
 
-const c = clients;
+export { settleClients } from './client-placing';
 
-/** The client of each of these policies, before they are written. New clients are added. */
-export async function clientsFor(db: Db, facts: readonly PolicyFacts[]): Promise<number[]> {
-  const placed = new Map(
-    await readTuples<[number, number]>(
-      db,
-      [policies.policyNo, policies.clientId],
-      sql`from ${policies} where ${policies.policyNo} in ${valueList(facts.map(({ policyNo }) => Number(policyNo)))}`
-    )
-  );
-  const fresh = facts.filter(({ policyNo }) => !placed.has(Number(policyNo)));
-  const known = await db
-    .select()
-    .from(c)
-    .where(
-      sql`${c.personKey} in ${valueList(fresh.map(({ holderName }) => personKey(holderName)))}`
-    );
-  const [last] = await db.values<[number]>(
-    sql`select seq from sqlite_sequence where name = 'clients'`
-  );
-  const { ids, added } = placeHolders(fresh, known, (last?.[0] ?? 0) + 1);
-  await insertRows(db, {
-    table: c,
-    columns: [c.id, c.personKey, c.name, c.dob, c.phone, c.email],
-    items: added,
-    valuesOf: ({ id, personKey, name, dob, phone, email }) => [
-      id,
-      personKey,
-      name,
-      dob,
-      phone,
-      email,
-    ],
-    onConflict: sql``,
-  });
-  let next = 0;
-  return facts.map(({ policyNo }) => placed.get(Number(policyNo)) ?? ids[next++]!);
+export async function clientsFor(db: Db, facts: readonly PolicyFacts[]) {
+  let found: number[] = [];
+  await writeWithClients(db, facts, async (ids) => (found = ids));
+  return found;
 }
 
-/** Brings the clients of these policies in line with what their files say. Call it after a write. */
-export async function settleClients(db: Db, numbers: readonly number[]) {
-  const said = (column: 'dob' | 'phone' | 'email') =>
-    sql.raw(
-      `${column} = iif(is_${column}_typed, ${column}, (select p.${column} from policies p where p.client_id = clients.id and p.${column} is not null order by p.updated_at desc limit 1))`
-    );
-  await db.run(
-    sql`update ${c} set ${said('dob')}, ${said('phone')}, ${said('email')}
-      where ${c.id} in (select ${policies.clientId} from ${policies} where ${policies.policyNo} in ${valueList(numbers)})`
-  );
+const c = clients;
+
+/** The columns of a `Client`. */
+export const clientColumns = {
+  id: c.id,
+  name: c.name,
+  policyCount: c.policyCount,
+  dob: c.dob,
+  phone: c.phone,
+  email: c.email,
+  language: c.language,
+  familyId: c.familyId,
+  getsFamilyMessage: c.getsFamilyMessage,
+  contactId: c.contactId,
+  contactName: c.contactName,
+};
+
+export const isInBookSql = gt(c.policyCount, 0);
+
+export const readClient = (db: Db, id: number): Promise<Client | undefined> =>
+  db
+    .select(clientColumns)
+    .from(c)
+    .where(and(eq(c.id, id), isInBookSql))
+    .get();
+
+export async function needClient(db: Db, id: number) {
+  const client = await readClient(db, id);
+  if (!client) throw new AgentError('That client is no longer in your book.');
+  return client;
+}
+
+/** A condition on `clients`: this client, and the rest of their family. */
+export const isOfFamilySql = (id: number) =>
+  or(
+    eq(c.id, id),
+    eq(c.familyId, sql`(select own.family_id from clients own where own.id = ${id})`)
+  )!;
+
+/** A client, then the rest of their family from the eldest down. */
+export const readFamily = (db: Db, id: number): Promise<Client[]> =>
+  db
+    .select(clientColumns)
+    .from(c)
+    .where(and(isOfFamilySql(id), isInBookSql))
+    .orderBy(desc(eq(c.id, id)), sql`${c.dob} nulls last`, c.personKey, c.id);
+
+/** Saves the agent's word about clients, who from then on keep the policies that they have. */
+export async function sayOfClients(
+  db: Db,
+  ids: readonly number[],
+  said: Partial<typeof c.$inferInsert>
+) {
+  await pinPolicies(db, sql`${policies.clientId} in ${valueList(ids)}`);
+  await db
+    .update(c)
+    .set(said)
+    .where(sql`${c.id} in ${valueList(ids)}`);
 }
 
 /** Saves what the agent typed about a client. No file replaces it afterwards. */
 export async function typeClientDetails(db: Db, id: number, typed: Partial<ClientDetails>) {
-  const { dob, phone, email } = typed;
-  const change = {
-    ...(dob !== undefined && { dob, isDobTyped: true }),
-    ...(phone !== undefined && { phone, isPhoneTyped: true }),
-    ...(email !== undefined && { email, isEmailTyped: true }),
-  };
-  if (Object.keys(change).length > 0) await db.update(c).set(change).where(eq(c.id, id));
+  const details = DETAILS.filter((detail) => typed[detail] !== undefined);
+  if (details.length === 0) return;
+  const { phone } = await needClient(db, id);
+  const said = details.flatMap((name) => [
+    [name, typed[name]],
+    [TYPED_FLAGS[name], true],
+  ]);
+  await sayOfClients(db, [id], Object.fromEntries(said));
+  await regroupClients(db, [id], { keep: id, formerPhones: phone ? [phone] : [] });
 }

@@ -52,6 +52,11 @@ export const policyColumns = (today: Day) => ({
   commission: commissionSql(today),
 });
 
+/** The policies of a client and the rest of their family. */
+export const inFamilySql = (clientId: number) =>
+  sql`${policies.clientId} in (select ${clientId} union select kin.id from clients own
+    join clients kin on kin.family_id = own.family_id where own.id = ${clientId})`;
+
 /** In force, with FUP no later than `horizon`, which is today plus the lead days. */
 export const isDueSql = (today: Day, horizon: Day) =>
   and(lte(policies.fup, horizon), eq(statusSql(today), 'InForce'))!;

@@ -8,9 +8,13 @@ export interface ClientDetails {
   email: string | null;
 }
 
+export const DETAILS = ['dob', 'phone', 'email'] as const;
+export type Detail = (typeof DETAILS)[number];
+
 export interface Client extends ClientDetails {
   id: number;
   name: string;
+  policyCount: number;
   /** Null follows the agent's setting. */
   language: Language | null;
   /** Equal for all of one family. Null for a client who stands alone. */
@@ -19,4 +23,15 @@ export interface Client extends ClientDetails {
   getsFamilyMessage: boolean;
   contactId: string | null;
   contactName: string | null;
+}
+
+/** A file says something else than the agent typed. It is plain JSON. */
+export interface DetailDisagreement {
+  /** One of the client's policies. A client's id can change before an undo. */
+  policyNo: string;
+  clientName: string;
+  field: Detail;
+  /** Null where the agent removed the value. */
+  typed: string | Day | null;
+  inFile: string | Day;
 }

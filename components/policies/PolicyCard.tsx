@@ -46,7 +46,7 @@ export const PolicyCard = memo(function PolicyCard({
         <Tag label={STATUS_LABELS[policy.status]} tone={tone} />
       </View>
       <Txt kind="small" colour="muted" isFigure>
-        {`${policy.policyNo} · Plan ${formatPlan(policy)} · ${MODE_LABELS[policy.mode]}`}
+        {`${policy.policyNo} · ${formatPlan(policy)} · ${MODE_LABELS[policy.mode]}`}
       </Txt>
       <CardLine>
         <Txt colour="muted" className="shrink">

@@ -40,12 +40,21 @@ CREATE TABLE `attachments` (
 );
 --> statement-breakpoint
 CREATE INDEX `attachments_policy` ON `attachments` (`policy_id`);--> statement-breakpoint
+CREATE TABLE `client_pins` (
+	`policy_no` integer PRIMARY KEY NOT NULL,
+	`client_id` integer NOT NULL,
+	`holder_name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `client_pins_client` ON `client_pins` (`client_id`);--> statement-breakpoint
 CREATE TABLE `clients` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`policy_count` integer DEFAULT 0 NOT NULL,
 	`dob` integer,
 	`phone` text,
 	`family_id` integer,
 	`person_key` text NOT NULL,
+	`other_keys` text,
 	`name` text NOT NULL,
 	`email` text,
 	`language` text,
@@ -53,12 +62,16 @@ CREATE TABLE `clients` (
 	`is_phone_typed` integer DEFAULT false NOT NULL,
 	`is_email_typed` integer DEFAULT false NOT NULL,
 	`chosen_family` integer,
+	`stands_apart` integer DEFAULT false NOT NULL,
 	`gets_family_message` integer DEFAULT false NOT NULL,
 	`contact_id` text,
-	`contact_name` text
+	`contact_name` text,
+	`partings` text,
+	`raised` text
 );
 --> statement-breakpoint
 CREATE INDEX `clients_person` ON `clients` (`person_key`);--> statement-breakpoint
+CREATE INDEX `clients_family` ON `clients` (`family_id`) WHERE "clients"."family_id" is not null;--> statement-breakpoint
 CREATE TABLE `saved_filters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

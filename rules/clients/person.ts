@@ -1,19 +1,28 @@
-import type { ClientDetails } from '@/types/client-types';
 import { foldLowerCase } from '../policies/search';
 
-const TITLES = /^(?:(?:mr|mrs|ms|miss|dr|shri|sri|smt|prof|late) )+/;
-const PUNCTUATION = /[ -/:-@[-`{-~]+/g;
+const TITLES =
+  /^(?:(?:mr|mrs|ms|miss|master|dr|shri|shree|sri|smt|shrimati|kum|prof|adv|capt|col|late|श्री|श्रीमती|डॉ) )+/;
+const APOSTROPHES = /['`]/g;
+const PUNCTUATION = /[ -/:-@[-`{-~\u0964\u2010-\u2027]+/g;
 
-/** A name without its case, punctuation and titles. */
-export const personKey = (name: string) =>
+/** A name in lower case, without the insurer's marks, punctuation and titles. */
+const plainName = (name: string) =>
   foldLowerCase(name.toLowerCase())
+    .replace(APOSTROPHES, '')
     .replace(PUNCTUATION, ' ')
     .trim()
-    .replace(TITLES, '')
-    .replaceAll(' ', '');
+    .replace(TITLES, '');
 
-type Person = Pick<ClientDetails, 'dob' | 'phone'>;
+/** Equal for names that match. Spaces are left out too, so `R.K. Rao` is `RK Rao`. */
+export const personKey = (name: string) => plainName(name).replaceAll(' ', '');
 
-/** Whether two holders with one `personKey` are one client. A name alone joins nobody. */
-export const isSamePerson = (a: Person, b: Person) =>
-  a.dob !== null && b.dob !== null ? a.dob === b.dob : a.phone !== null && a.phone === b.phone;
+export const nameWords = (name: string): string[] => plainName(name).match(/\S+/g) ?? [];
+
+/** Whether two names have a whole word in common, as one person's do after a marriage or a typo. */
+export function sharesAWord(name: string, other: string) {
+  const words = nameWords(other);
+  return (
+    personKey(name) === personKey(other) ||
+    nameWords(name).some((word) => word.length > 1 && words.includes(word))
+  );
+}

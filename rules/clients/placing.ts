@@ -1,43 +1,127 @@
-import type { ClientDetails } from '@/types/client-types';
-import { isSamePerson, personKey } from './person';
+import { DETAILS, type ClientDetails, type Detail } from '@/types/client-types';
+import { groupHolders, type HeldClient, type Holder, type Person } from './grouping';
+import { addTo } from './linking';
 
-export interface Holder extends ClientDetails {
-  holderName: string;
+export interface PlacedHolder extends Holder {
+  /** Null for a policy that is only now arriving. */
+  clientId: number | null;
+  /** The client that it must stay with. */
+  pin: number | null;
+  /** What its file said before the write that is under way, if it was in the book. */
+  before: ClientDetails | null;
 }
 
+/** What is worked out about a client from their policies. */
 export interface PlacedClient extends ClientDetails {
   id: number;
-  personKey: string;
   name: string;
+  key: string;
+  otherKeys: string[] | null;
+  policyCount: number;
 }
 
-/** The client of each holder: one of `known`, or one of `added`, whose ids start at `firstId`. */
-export function placeHolders(
-  holders: readonly Holder[],
-  known: readonly PlacedClient[],
-  firstId: number
-) {
-  const namesakes = new Map<string, PlacedClient[]>();
-  const enter = (client: PlacedClient) => {
-    const others = namesakes.get(client.personKey);
-    if (others) others.push(client);
-    else namesakes.set(client.personKey, [client]);
+export interface KnownClient extends PlacedClient {
+  typed: Partial<ClientDetails>;
+  partings: readonly string[];
+  isHeld: boolean;
+}
+
+export interface Placing {
+  ownNumbers: readonly string[];
+  newId(): number;
+  /** The client whose id survives a join, where there is a choice. */
+  keep?: number;
+}
+
+export interface Placed {
+  client: PlacedClient;
+  holders: PlacedHolder[];
+  /** Held clients who turned out to be this one. */
+  absorbed: number[];
+}
+
+const newestFirst = (a: Holder, b: Holder) => b.doc - a.doc || b.number - a.number;
+
+/**
+ * The value in use, where a client's policies differ: one that a file has just changed, or else the
+ * one that was in use, unless a newer policy has arrived. `holders` are newest first.
+ */
+function saidValue(holders: readonly PlacedHolder[], name: Detail, inUse: unknown) {
+  if (holders.length === 1) return holders[0]![name];
+  const saying = holders.filter((holder) => holder[name] !== null);
+  const chosen =
+    saying.find((holder) => holder.before && holder.before[name] !== holder[name]) ??
+    (saying[0]?.clientId === null ? null : saying.find((holder) => holder[name] === inUse)) ??
+    saying[0];
+  return chosen?.[name] ?? null;
+}
+
+function describe(id: number, holders: PlacedHolder[], was?: KnownClient, typed = was?.typed) {
+  const { name, key } = holders[0]!;
+  const others = holders.filter((holder) => holder.key !== key).map((holder) => holder.key);
+  const client: PlacedClient = {
+    id,
+    name,
+    key,
+    otherKeys: others.length > 0 ? [...new Set(others)].sort() : null,
+    policyCount: holders.length,
+    dob: null,
+    phone: null,
+    email: null,
   };
-  known.forEach(enter);
-  const added: PlacedClient[] = [];
-  const ids = holders.map((holder) => {
-    const { holderName: name, dob, phone, email } = holder;
-    const key = personKey(name);
-    let client = namesakes.get(key)?.find((other) => isSamePerson(holder, other));
-    if (!client) {
-      client = { id: firstId + added.length, personKey: key, name, dob, phone, email };
-      added.push(client);
-      if (dob !== null || phone !== null) enter(client);
-    }
-    client.dob ??= dob;
-    client.phone ??= phone;
-    client.email ??= email;
-    return client.id;
+  for (const detail of DETAILS) {
+    const value =
+      typed && detail in typed ? typed[detail] : saidValue(holders, detail, was?.[detail]);
+    client[detail] = value as never;
+  }
+  return client;
+}
+
+function heldClients(holders: readonly PlacedHolder[], known: readonly KnownClient[]) {
+  const pinned = new Map<number, Holder[]>();
+  for (const holder of holders) if (holder.pin !== null) addTo(pinned, holder.pin, holder);
+  return known
+    .filter((client) => client.isHeld)
+    .map((client): HeldClient => {
+      const { id, key, typed, partings } = client;
+      const own = pinned.get(id) ?? [];
+      // With no pinned policy left, only the client's own row remembers what the files said.
+      const { dob = null, phone = null } = own.length > 0 ? typed : client;
+      return { id, key, typed, partings, pinned: own, known: { dob, phone } };
+    });
+}
+
+/**
+ * Gives each of a set of namesakes a client, keeping the ids of `known` where it can. A known client
+ * who is left out of the result has no policy.
+ */
+export function placeHolders(
+  holders: readonly PlacedHolder[],
+  known: readonly KnownClient[],
+  { ownNumbers, newId, keep }: Placing
+): Placed[] {
+  const byId = new Map(known.map((client) => [client.id, client]));
+  const held = known.length > 0 ? heldClients(holders, known) : [];
+  const taken = new Set(held.map(({ id }) => id));
+  const loose = holders.filter(({ pin }) => pin === null);
+  const people: Person[] = groupHolders(loose, held, ownNumbers).filter((p) => p.holders[0]);
+  // The larger part of a client who is split keeps the id.
+  if (known.length > 0) people.sort((a, b) => b.holders.length - a.holders.length);
+
+  return people.map((person) => {
+    const own = (person.holders as PlacedHolder[]).sort(newestFirst);
+    if (known.length === 0) return { client: describe(newId(), own), holders: own, absorbed: [] };
+    const heldIds = person.held.map(({ id }) => id);
+    const ids = heldIds[0]
+      ? heldIds
+      : own.flatMap(({ clientId }) => (clientId === null || taken.has(clientId) ? [] : clientId));
+    const id = ids.find((one) => one === keep) ?? ids.sort((a, b) => a - b)[0] ?? newId();
+    taken.add(id);
+    const typed = Object.assign({}, ...person.held.map((client) => client.typed));
+    return {
+      client: describe(id, own, byId.get(id), typed),
+      holders: own,
+      absorbed: heldIds.filter((other) => other !== id),
+    };
   });
-  return { ids, added };
 }

@@ -2,6 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { clientsFor } from '@/db/client-table';
 import { changeBook, readBook } from '@/db/connection';
+import { removePolicies } from '@/db/policy-removal';
 import { derivedColumns, editPolicy, readPolicy, readRateCard } from '@/db/policy-table';
 import { clients } from '@/db/schema/clients';
 import { policies } from '@/db/schema/policies';
@@ -79,6 +80,6 @@ export function linkContact(policy: Policy, contact: PhoneContact | null) {
 
 /** Whatever belongs to the policy goes with it. */
 export async function deletePolicy(id: string) {
-  await changeBook((db) => db.delete(policies).where(eq(policies.id, id)));
+  await changeBook((db) => removePolicies(db, eq(policies.id, id)));
   await sweepAttachmentFiles();
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { changeBook } from '@/db/connection';
+import { removePolicies } from '@/db/policy-removal';
 import { policies } from '@/db/schema/policies';
 import { writeFacts } from '@/db/sync-table';
 import { sampleBook } from '@/rules/policies/sample-book';
@@ -14,6 +15,6 @@ export const addSampleBook = (today: Day) =>
   });
 
 export async function removeSampleBook() {
-  await changeBook((db) => db.delete(policies).where(eq(policies.isSample, true)));
+  await changeBook((db) => removePolicies(db, eq(policies.isSample, true)));
   await sweepAttachmentFiles();
 }

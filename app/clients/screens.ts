@@ -1,0 +1,11 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Client: { id: number };
+      Clients: undefined;
+      FindPhones: undefined;
+    }
+  }
+}
+
+export const clientScreens = {};
