@@ -1,16 +1,55 @@
-import type { Day } from './policy-types';
-import type { AgentProfile, Language } from './profile-types';
+import type { Language } from './language-types';
+import type { Day, PolicyFacts } from './policy-types';
+import type { AgentProfile } from './profile-types';
 
 export const MESSAGE_KINDS = ['Due', 'Maturity', 'Birthday'] as const;
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
-export type Templates = Record<Language, Record<MessageKind, string>>;
+/** Collected is the due message of a premium that a bank or an employer hands over. */
+export const TEMPLATE_KINDS = [
+  'Due',
+  'Collected',
+  'Family',
+  'Revival',
+  'Thanks',
+  'Maturity',
+  'Benefit',
+  'Birthday',
+  'EarlyBirthday',
+] as const;
+export type TemplateKind = (typeof TEMPLATE_KINDS)[number];
+
+/** What the agent has written in place of the bundled wording, by language and phrase. */
+export type Templates = Partial<Record<Language, Partial<Record<string, string>>>>;
 
 export interface MessageContext {
-  profile: Pick<AgentProfile, 'name' | 'signature' | 'language'>;
+  profile: Pick<AgentProfile, 'name' | 'signature' | 'language' | 'acceptedLanguages' | 'howToPay'>;
   templates: Templates;
   today: Day;
 }
+
+export type Addressee = PolicyFacts & { isSample?: boolean; language?: Language | null };
+
+/** What a message is about. */
+export type Occasion = { policy: Addressee } & (
+  | {
+      kind: 'Due';
+      /** The other policies that the same message covers. */
+      family?: readonly Addressee[];
+    }
+  | {
+      kind: 'Thanks';
+      /** The due dates of the installments that were paid. `policy` is as it stands after them. */
+      paid: readonly Day[];
+    }
+  | { kind: 'Maturity' | 'Benefit' | 'Birthday'; eventDate: Day }
+  | {
+      /** An SMS that the insurer answers only from the client's own phone. */
+      kind: 'Enquiry';
+      number: string;
+      enquiry: string;
+    }
+);
 
 export const TEXT_CHANNELS = ['WhatsApp', 'SMS', 'Email', 'Other', 'Copy'] as const;
 export type TextChannel = (typeof TEXT_CHANNELS)[number];

@@ -1,5 +1,6 @@
-export const LANGUAGES = ['en', 'hi'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import type { Language } from './language-types';
+
+export { LANGUAGES, type Language } from './language-types';
 
 export const UTILITY_JOBS = ['Statement', 'Status', 'Revival', 'Loan'] as const;
 export type UtilityJob = (typeof UTILITY_JOBS)[number];

@@ -1,70 +1,68 @@
 import { useState } from 'react';
-import { ChipChoice, Loaded, MenuGroup, MenuRow, Page, Panel, Txt } from '@/components/kit';
-import { TemplateSheet } from '@/components/messages/TemplateSheet';
-import { useAction } from '@/hooks/useAction';
+import { ChipChoice, Loaded, MenuRow, Notice, Page, Panel, PromptSheet, Txt } from '@/components/kit';
+import { modelWrittenNote } from '@/components/messages/AcceptLanguageSheet';
+import { LanguageChooser } from '@/components/messages/LanguageChooser';
+import { WordingList } from '@/components/messages/WordingList';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { BUNDLED_TEMPLATES, LANGUAGE_LABELS } from '@/rules/messages/wording';
-import { loadTemplates } from '@/services/messages/template-service';
+import { isAccepted, languageFor, languageLabel } from '@/rules/messages/languages';
+import { loadTemplates, saveHowToPay } from '@/services/messages/template-service';
 import { saveProfile } from '@/services/settings/profile-service';
 import { useProfile } from '@/stores/book-store';
-import { MESSAGE_KINDS, type MessageKind } from '@/types/message-types';
-import { LANGUAGES, type Language } from '@/types/profile-types';
-
-const ICONS = {
-  Due: 'cash-outline',
-  Maturity: 'ribbon-outline',
-  Birthday: 'gift-outline',
-} as const;
+import { LANGUAGES, type Language } from '@/types/language-types';
 
 export function TemplatesScreen() {
   const query = useBookQuery(loadTemplates);
   const profile = useProfile();
-  const [editing, setEditing] = useState<{ kind: MessageKind; language: Language } | null>(null);
-  const setLanguage = useAction((language: Language) => saveProfile({ language }), 'toast');
+  const [picked, setPicked] = useState<Language | null>(null);
+  const [isEditingHow, setEditingHow] = useState(false);
+  const shown = languageFor({ language: picked }, profile);
+  const accepted = LANGUAGES.filter((language) => isAccepted(language, profile));
   return (
     <Page title="Message templates">
       <Panel>
-        <ChipChoice
+        <LanguageChooser
           label="Write to clients in"
-          options={LANGUAGES}
-          labelOf={(language) => LANGUAGE_LABELS[language]}
           chosen={profile.language}
-          onPick={setLanguage.run}
+          onPick={(language) => saveProfile({ language }).then(() => setPicked(null))}
         />
         <Txt kind="small" colour="muted">
-          Reminders and auto-SMS use this language. On a due quote you can switch for one client.
+          For every client who has no language of their own.
         </Txt>
+        <MenuRow
+          icon="card-outline"
+          label="How to pay"
+          hint={profile.howToPay || 'Left out of messages'}
+          onPress={() => setEditingHow(true)}
+        />
       </Panel>
-      <Loaded query={query}>
-        {(templates) => (
-          <>
-            {LANGUAGES.map((language) => (
-              <MenuGroup key={language} title={LANGUAGE_LABELS[language]}>
-                {MESSAGE_KINDS.map((kind) => (
-                  <MenuRow
-                    key={kind}
-                    icon={ICONS[kind]}
-                    label={`${kind} message, ${LANGUAGE_LABELS[language]}`}
-                    hint={
-                      templates[language][kind] === BUNDLED_TEMPLATES[language][kind]
-                        ? 'The standard wording'
-                        : 'Your own wording'
-                    }
-                    onPress={() => setEditing({ kind, language })}
-                  />
-                ))}
-              </MenuGroup>
-            ))}
-            {editing && (
-              <TemplateSheet
-                {...editing}
-                saved={templates[editing.language][editing.kind]}
-                onClose={() => setEditing(null)}
-              />
-            )}
-          </>
+      <Panel title="Wording">
+        {accepted.length > 1 && (
+          <ChipChoice
+            label="Language"
+            options={accepted}
+            labelOf={languageLabel}
+            chosen={shown}
+            onPick={setPicked}
+          />
         )}
-      </Loaded>
+        <Notice message={shown !== 'en' && modelWrittenNote(shown)} />
+        <Loaded query={query}>
+          {(templates) => <WordingList language={shown} templates={templates} />}
+        </Loaded>
+      </Panel>
+      {isEditingHow && (
+        <PromptSheet
+          title="How to pay"
+          label="Link or instructions"
+          hint="Goes in every due message, PDF and card, except to bank and salary payers. Empty leaves it out. The standard link comes from public sources, so try it once."
+          multiline
+          autoCapitalize="none"
+          autoCorrect={false}
+          initial={profile.howToPay}
+          onSave={saveHowToPay}
+          onClose={() => setEditingHow(false)}
+        />
+      )}
     </Page>
   );
 }

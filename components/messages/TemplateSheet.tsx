@@ -2,15 +2,22 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { SEGMENT_LABELS } from '@/rules/due/due-text';
-import { asSms } from '@/rules/messages/sms';
+import { LANGUAGE_NAMES } from '@/rules/messages/languages';
+import { TEMPLATE_HINTS, TEMPLATE_LABELS } from '@/rules/messages/template-labels';
 import { previewTemplate } from '@/rules/messages/template-preview';
-import { PLACEHOLDERS, templateProblem } from '@/rules/messages/templates';
-import { BUNDLED_TEMPLATES, LANGUAGE_LABELS } from '@/rules/messages/wording';
+import {
+  isTemplate,
+  placeholdersOf,
+  templateProblem,
+  templateWarning,
+} from '@/rules/messages/templates';
+import { voiceOf } from '@/rules/messages/voice';
+import { en, type Phrase } from '@/rules/messages/wordings/en';
 import { saveTemplate } from '@/services/messages/template-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { DUE_STAGES, type DueStage } from '@/types/due-types';
-import type { MessageKind } from '@/types/message-types';
-import type { Language } from '@/types/profile-types';
+import type { Language } from '@/types/language-types';
+import type { TemplateKind, Templates } from '@/types/message-types';
 import {
   ActionButton,
   Chip,
@@ -25,46 +32,76 @@ import { MessageField, smsNote } from './MessageField';
 
 const STAGE_TABS = DUE_STAGES.map((key) => ({ key, label: SEGMENT_LABELS[key] }));
 
-interface Props {
-  kind: MessageKind;
+interface Wordings {
   language: Language;
-  saved: string;
+  templates: Templates;
+}
+
+function Preview({ kind, language, templates }: Wordings & { kind: TemplateKind }) {
+  const [profile, today] = [useProfile(), useToday()];
+  const [stage, setStage] = useState<DueStage>('Upcoming');
+  const { text, sms } = previewTemplate(kind, language, { profile, templates, today }, stage);
+  return (
+    <>
+      <Txt kind="strong">Preview, for an invented client</Txt>
+      {(kind === 'Due' || kind === 'Collected') && (
+        <CountTabs tabs={STAGE_TABS} chosen={stage} onPick={setStage} />
+      )}
+      <View className="rounded-xl bg-brand-tint p-3">
+        <Txt testID="template-preview">{text}</Txt>
+      </View>
+      <Txt kind="small" colour="muted">
+        {smsNote(sms)}
+      </Txt>
+    </>
+  );
+}
+
+interface Props extends Wordings {
+  phrase: Phrase;
   onClose(): void;
 }
 
-export function TemplateSheet({ kind, language, saved, onClose }: Props) {
-  const [profile, today] = [useProfile(), useToday()];
+/** Edits one template, or any other phrase of a language. */
+export function TemplateSheet({ phrase, language, templates, onClose }: Props) {
+  const voice = voiceOf(language, templates);
+  const [saved, bundled] = [voice.text(phrase), voice.bundled[phrase]];
   const [body, setBody] = useState(saved);
-  const [stage, setStage] = useState<DueStage>('Upcoming');
   const [isLeaving, setLeaving] = useState(false);
-  const selection = useRef({ start: saved.length, end: saved.length });
-  const save = useAction(() => saveTemplate(kind, language, body).then(onClose));
-  const problem = templateProblem(kind, body);
-  const preview = previewTemplate(kind, body, stage, { ...profile, language }, today);
-  const bundled = BUNDLED_TEMPLATES[language][kind];
+  // Null until the agent places the cursor: a placeholder then goes at the end.
+  const selection = useRef<{ start: number; end: number } | null>(null);
+  const save = useAction(() => saveTemplate(phrase, language, body).then(onClose));
+  const kind = isTemplate(phrase) ? phrase : null;
+  const [problem, warning] = [templateProblem(phrase, body), templateWarning(phrase, body)];
+  const edited = { ...templates[language], [phrase]: body === bundled ? undefined : body };
   const insert = (placeholder: string) => {
-    const { start, end } = selection.current;
+    const { start, end } = selection.current ?? { start: body.length, end: body.length };
     setBody(body.slice(0, start) + placeholder + body.slice(end));
     selection.current = { start: start + placeholder.length, end: start + placeholder.length };
   };
+  const reset = () => {
+    setBody(bundled);
+    selection.current = null;
+  };
   return (
     <SlideSheet
-      title={`${kind} message, ${LANGUAGE_LABELS[language]}`}
+      title={`${kind ? TEMPLATE_LABELS[kind] : 'Wording'}, ${LANGUAGE_NAMES[language].english}`}
       onClose={body === saved ? onClose : () => setLeaving(true)}
       footer={
         <>
           <Notice tone="bad" message={save.error} />
+          <Notice tone="warn" message={!problem && warning} />
           <View className="flex-row gap-2">
             <ActionButton
               className="flex-1"
               look="plain"
               label="Reset"
               disabled={body === bundled}
-              onPress={() => setBody(bundled)}
+              onPress={reset}
             />
             <ActionButton
               className="flex-1"
-              label="Save"
+              label={warning && !problem ? 'Save anyway' : 'Save'}
               disabled={problem !== null}
               isBusy={save.isBusy}
               onPress={save.run}
@@ -73,20 +110,16 @@ export function TemplateSheet({ kind, language, saved, onClose }: Props) {
         </>
       }>
       <MessageField
-        label="Template"
+        label={kind ? 'Template' : 'Wording'}
         value={body}
         onChangeText={setBody}
         onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
         autoCorrect={false}
         error={problem}
-        hint={
-          kind === 'Due'
-            ? '{details} is the plan, the mode and each installment. {status} is the sentence about grace.'
-            : undefined
-        }
+        hint={kind ? TEMPLATE_HINTS[kind] : `Standard English: ${en[phrase]}`}
       />
       <ChipWrap>
-        {PLACEHOLDERS[kind].map((name) => (
+        {placeholdersOf(phrase).map((name) => (
           <Chip
             key={name}
             label={`{${name}}`}
@@ -95,14 +128,7 @@ export function TemplateSheet({ kind, language, saved, onClose }: Props) {
           />
         ))}
       </ChipWrap>
-      <Txt kind="strong">Preview, for an invented client</Txt>
-      {kind === 'Due' && <CountTabs tabs={STAGE_TABS} chosen={stage} onPick={setStage} />}
-      <View className="rounded-xl bg-brand-tint p-3">
-        <Txt testID="template-preview">{preview}</Txt>
-      </View>
-      <Txt kind="small" colour="muted">
-        {smsNote(asSms(preview, language))}
-      </Txt>
+      {kind && <Preview kind={kind} language={language} templates={{ [language]: edited }} />}
       {isLeaving && <DiscardSheet onDiscard={onClose} onClose={() => setLeaving(false)} />}
     </SlideSheet>
   );

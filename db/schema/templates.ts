@@ -1,12 +1,12 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { MESSAGE_KINDS } from '@/types/message-types';
-import { LANGUAGES } from '@/types/profile-types';
+import { LANGUAGES } from '@/types/language-types';
 
-/** The agent's own wording. Without a row, the bundled template applies. */
+/** The agent's own wording. Without a row, the bundled one applies. */
 export const messageTemplates = sqliteTable(
   'message_templates',
   {
-    kind: text('kind', { enum: MESSAGE_KINDS }).notNull(),
+    /** The name of a template, or of any other phrase of a wording file. */
+    kind: text('kind').notNull(),
     language: text('language', { enum: LANGUAGES }).notNull(),
     body: text('body').notNull(),
   },

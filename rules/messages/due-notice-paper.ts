@@ -1,36 +1,25 @@
 import { formatMoney } from '@/utils/format';
-import { dueOf } from '../due/dues';
 import { signatureOf } from '../settings/profile';
+import { dueItem, greeting, isCollected, splitByPayer } from './due-lines';
 import type { WordedNotice } from './due-notice';
-import { clientDay, planLine, stageSentence } from './messages';
-import { fillTemplate } from './templates';
-import { WORDING } from './wording';
+import { voiceOf } from './voice';
 
-/** What the PDF and the image card of a quote with an amount say, in the client's language. */
-export function noticePaper({ policies, total, profile, today }: WordedNotice) {
-  const { language } = profile;
-  const words = WORDING[language];
+/** What the PDF and the image card of a notice with an amount say, in the client's language. */
+export function noticePaper({ policies, total, language, profile, templates, today }: WordedNotice) {
+  const voice = voiceOf(language, templates);
+  const { counted, apart } = splitByPayer(policies);
   return {
     language,
-    words,
-    sample: policies.some(({ isSample }) => isSample) ? words.sample : null,
-    holderName: policies[0]!.holderName,
-    asOf: fillTemplate(words.asOf, { date: clientDay(today, language) }),
+    say: voice.say,
+    sample: policies.some(({ isSample }) => isSample) ? voice.say('sample') : null,
+    name: greeting(policies, voice, today),
+    asOf: voice.say('asOf', { date: voice.day(today) }),
     total: formatMoney(total!),
+    howToPay: isCollected(counted[0]!) ? '' : profile.howToPay,
     signature: signatureOf(profile),
-    items: policies.map((policy) => {
-      const due = dueOf(policy, today);
-      return {
-        policyNo: policy.policyNo,
-        holderName: policy.holderName,
-        plan: planLine(policy, language),
-        dates: due.dates.map((date) => clientDay(date, language)),
-        premium: formatMoney(policy.installmentPremium),
-        total: formatMoney(due.total),
-        graceEnds: clientDay(due.graceEnds, language),
-        sentence: stageSentence(due, language),
-      };
-    }),
+    items: counted.map((policy) => dueItem(policy, voice, today)),
+    /** Collected by a bank or an employer, and left out of the total. */
+    apart: apart.map((policy) => dueItem(policy, voice, today)),
   };
 }
 

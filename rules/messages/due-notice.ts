@@ -1,26 +1,27 @@
-import type { DueNotice, DueNoticeChoice } from '@/types/due-types';
-import type { Outgoing } from '@/types/message-types';
-import { composeFamilyMessage, composeMessage, composeSubject, totalDue } from './messages';
-import { asSms } from './sms';
+import type { DueNotice } from '@/types/due-types';
+import type { Language } from '@/types/language-types';
+import { noticeTotal } from './due-lines';
+import { wordMessage } from './messages';
 
-/** The policies that a quote covers, its total and its message, for what the agent has chosen. */
-export function wordNotice(quote: DueNotice, { language, familyIds }: DueNoticeChoice) {
-  const { policy, today } = quote;
-  const context = { ...quote, profile: { ...quote.profile, language } };
-  const policies = [policy, ...quote.family.filter(({ id }) => familyIds.includes(id))];
-  const text =
-    policies.length > 1
-      ? composeFamilyMessage(policies, context)
-      : composeMessage('Due', policy, context, 'text');
-  const message: Outgoing = {
-    text,
-    sms: asSms(text, language),
-    subject: composeSubject('Due', policies, context),
-    phone: policy.phone,
-    email: policy.email,
-  };
-  const total = policy.status === 'Lapsed' ? null : totalDue(policies, today);
-  return { policies, total, message, profile: context.profile, today };
+interface Choice {
+  /** Without one, the client's. */
+  language?: Language | null;
+  familyIds: readonly string[];
+}
+
+/** The policies that a notice covers, its total and its message, for what the agent has chosen. */
+export function wordNotice(notice: DueNotice, choice: Choice) {
+  const { policy, profile, templates, today } = notice;
+  const isLapsed = policy.status === 'Lapsed';
+  const family = isLapsed ? [] : notice.family.filter(({ id }) => choice.familyIds.includes(id));
+  const policies = [policy, ...family];
+  const { language, ...message } = wordMessage(
+    { kind: 'Due', policy, family },
+    notice,
+    choice.language
+  );
+  const total = isLapsed ? null : noticeTotal(policies, today);
+  return { policies, total, message, language, profile, templates, today };
 }
 
 export type WordedNotice = ReturnType<typeof wordNotice>;

@@ -1,133 +1,152 @@
-import type { Due } from '@/types/due-types';
-import type { MessageContext, MessageKind } from '@/types/message-types';
+import type { Language } from '@/types/language-types';
+import type {
+  Addressee,
+  MessageContext,
+  MessageKind,
+  Occasion,
+  Outgoing,
+  TemplateKind,
+} from '@/types/message-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
-import type { Language } from '@/types/profile-types';
-import { monthOf } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
-import { formatDay, formatMoney } from '@/utils/format';
-import { dueOf, takesPremiums } from '../due/dues';
-import { formatPlan } from '../policies/policy-text';
+import { formatMoney } from '@/utils/format';
+import { isFupUnknown } from '../policies/installments';
 import { statusOn } from '../policies/status';
+import { nextBirthday } from '../reminders/birthdays';
 import { signatureOf } from '../settings/profile';
+import { dueDraft, type Draft } from './due-draft';
+import { greeting, isCollected } from './due-lines';
+import { languageFor } from './languages';
+import { cleanName } from './names';
 import { asSms } from './sms';
-import { fillTemplate } from './templates';
-import { HINDI_MONTHS, WORDING } from './wording';
+import { asksToPay, fillMessage, withLine } from './templates';
+import { voiceOf, type Voice } from './voice';
+import type { Phrase } from './wordings/en';
 
-export type Addressee = PolicyFacts & { isSample?: boolean };
-
-export const clientDay = (day: Day, language: Language) =>
-  language === 'hi'
-    ? formatDay(day).replace(/[a-z]+/i, HINDI_MONTHS[monthOf(day) % 12]!)
-    : formatDay(day);
-
-/** The sentence that fits the case: coming, due today, in grace or past grace. */
-export const stageSentence = ({ stage, graceEnds }: Due, language: Language) =>
-  fillTemplate(WORDING[language].stages[stage], { date: clientDay(graceEnds, language) });
-
-export const planLine = (policy: PolicyFacts, language: Language) =>
-  `${WORDING[language].plan} ${formatPlan(policy)}, ${WORDING[language].modes[policy.mode]}`;
-
-export const totalDue = (policies: readonly PolicyFacts[], today: Day) =>
-  policies.reduce((sum, policy) => sum + dueOf(policy, today).total, 0);
-
-function detailLines(policy: PolicyFacts, { dates }: Due, language: Language) {
-  const premium = formatMoney(policy.installmentPremium);
-  const lines = dates.map((date) => `${clientDay(date, language)}: ${premium}`);
-  return [planLine(policy, language), ...lines].join('\n');
-}
-
-/** Past grace, the client is warned even when the agent's template leaves {status} out. */
-function withStatus(template: string) {
-  if (template.includes('{status}')) return template;
-  const signed = template.search(/^.*\{signature\}\s*$(?![^])/m);
-  return signed > 0
-    ? `${template.slice(0, signed)}{status}\n${template.slice(signed)}`
-    : `${template}\n{status}`;
-}
-
-type Draft = [template: string, values: Record<string, string>];
-
-function dueDraft(policy: PolicyFacts, { profile, templates, today }: MessageContext): Draft {
-  const { language } = profile;
+/** Whether there is anything of this kind to tell the policy's client. */
+export function canMessage(kind: Occasion['kind'], policy: PolicyFacts, today: Day) {
   const status = statusOn(policy, today);
-  if (!takesPremiums({ fup: policy.fup, status })) {
-    throw new AgentError('This policy has no premium to quote.');
+  if (kind === 'Due') return status === 'Lapsed' || (status === 'InForce' && policy.fup !== null);
+  if (kind === 'Maturity' && policy.maturityDate === null) return false;
+  if ((kind === 'Maturity' || kind === 'Benefit') && status === 'Surrendered') return false;
+  return status !== 'Closed';
+}
+
+/** Whether premiums had stopped before the policy matured, or have by today if it has not. */
+function hadLapsed(policy: PolicyFacts, today: Day) {
+  const statedStatus = policy.statedStatus === 'Matured' ? null : policy.statedStatus;
+  const day = Math.min(today, policy.maturityDate ?? today);
+  return statusOn({ ...policy, statedStatus }, day) === 'Lapsed';
+}
+
+/** A policy can be stated as Lapsed with a FUP that is not known, or still to come. */
+const unpaidSince = ({ fup }: PolicyFacts, voice: Voice, today: Day) =>
+  fup !== null && fup < today ? voice.say('unpaidSince', { date: voice.day(fup) }) : '';
+
+function afterPayment(policy: PolicyFacts, voice: Voice, today: Day) {
+  if (policy.fup === null) return isFupUnknown(policy) ? '' : voice.say('lastPremium');
+  return (
+    unpaidSince(policy, voice, today) || voice.say('nextPremium', { date: voice.day(policy.fup) })
+  );
+}
+
+function draftOf(occasion: Occasion, voice: Voice, context: MessageContext): [Phrase, Draft] {
+  const { policy } = occasion;
+  const { today } = context;
+  const draft = (kind: TemplateKind | Phrase, values: Draft['values']): Draft => {
+    const isUnfit = isCollected(policy) && asksToPay(voice.text(kind));
+    return { template: isUnfit ? voice.bundled[kind] : voice.text(kind), values };
+  };
+  switch (occasion.kind) {
+    case 'Due':
+      return statusOn(policy, today) === 'Lapsed'
+        ? ['revivalTitle', draft('Revival', { status: unpaidSince(policy, voice, today) })]
+        : ['dueTitle', dueDraft([policy, ...(occasion.family ?? [])], voice, context)];
+    case 'Thanks':
+      return [
+        'thanksTitle',
+        draft('Thanks', {
+          amount: formatMoney(occasion.paid.length * policy.installmentPremium),
+          date: occasion.paid.map(voice.day).join(', '),
+          status: afterPayment(policy, voice, today),
+        }),
+      ];
+    case 'Maturity': {
+      const kind = hadLapsed(policy, today) ? 'lapsedMaturity' : 'Maturity';
+      return ['maturityTitle', draft(kind, { date: voice.day(occasion.eventDate) })];
+    }
+    case 'Benefit':
+      return ['benefitTitle', draft('Benefit', { date: voice.day(occasion.eventDate) })];
+    case 'Birthday': {
+      const kind = occasion.eventDate > today ? 'EarlyBirthday' : 'Birthday';
+      const date = voice.dayOfYear(occasion.eventDate);
+      return ['birthdayTitle', draft(kind, { date, name: cleanName(policy.holderName) })];
+    }
+    case 'Enquiry':
+      return ['policy', draft('enquiry', { number: occasion.number, enquiry: occasion.enquiry })];
   }
-  const date = clientDay(policy.fup!, language);
-  if (status === 'Lapsed') return [WORDING[language].revival, { date }];
-  const due = dueOf(policy, today);
-  const template = templates[language].Due;
-  return [
-    due.stage === 'PastGrace' ? withStatus(template) : template,
-    {
-      date,
-      amount: formatMoney(due.total),
-      details: detailLines(policy, due, language),
-      status: stageSentence(due, language),
-    },
-  ];
-}
-
-function draftOf(kind: MessageKind, policy: PolicyFacts, context: MessageContext): Draft {
-  if (kind === 'Due') return dueDraft(policy, context);
-  const { language } = context.profile;
-  const date =
-    kind === 'Maturity'
-      ? clientDay(policy.maturityDate!, language)
-      : clientDay(policy.dob ?? context.today, language).replace(/ \d+$/, '');
-  return [context.templates[language][kind], { date }];
-}
-
-function address([template, values]: Draft, policy: Addressee, { profile }: MessageContext) {
-  const text = fillTemplate(template, {
-    ...values,
-    name: policy.holderName,
-    policyNo: policy.policyNo,
-    signature: signatureOf(profile),
-  });
-  return policy.isSample ? `${WORDING[profile.language].sample}\n${text}` : text;
 }
 
 /**
- * Words a message to a client, in the profile's language. A lapsed policy's due message invites a
- * revival and has no amount. It throws for the due message of a policy that takes no premiums.
+ * Words a message in the client's language, or in the one given. The due message of a lapsed policy
+ * invites a revival and has no amount. It throws where `canMessage` is false.
  */
-export function composeMessage(
+export function wordMessage(
+  occasion: Occasion,
+  context: MessageContext,
+  chosen?: Language | null
+): Outgoing & { language: Language } {
+  const { kind, policy } = occasion;
+  const { profile, templates, today } = context;
+  if (!canMessage(kind, policy, today)) {
+    throw new AgentError(
+      kind === 'Due' ? 'This policy has no premium to quote.' : 'This policy has no such message.'
+    );
+  }
+  const language = languageFor({ language: chosen ?? policy.language }, profile);
+  const voice = voiceOf(language, templates);
+  const policies = [policy, ...(occasion.kind === 'Due' ? (occasion.family ?? []) : [])];
+  const [title, { template, values }] = draftOf(occasion, voice, context);
+  const assured = cleanName(policy.holderName);
+  const name = values.name ?? greeting(policies, voice, today);
+  const namesAssured = policies.length === 1 && !name.includes(assured);
+  const body = fillMessage(namesAssured ? withLine(template, 'assured') : template, {
+    name,
+    assured: `${voice.say('holder')}: ${assured}`,
+    policyNo: policy.policyNo,
+    plan: voice.plan(policy),
+    signature: signatureOf(profile),
+    ...values,
+  });
+  const text = policies.some(({ isSample }) => isSample) ? `${voice.say('sample')}\n${body}` : body;
+  const numbers = policies.map(({ policyNo }) => policyNo).join(', ');
+  return {
+    language,
+    text,
+    sms: asSms(text, language),
+    subject: kind === 'Birthday' ? voice.say(title) : `${voice.say(title)}: ${numbers}`,
+    phone: policy.phone,
+    email: policy.email,
+  };
+}
+
+const occasionOf = (kind: MessageKind, policy: Addressee, today: Day): Occasion => ({
+  kind,
+  policy,
+  eventDate: kind === 'Maturity' ? policy.maturityDate! : nextBirthday(policy.dob ?? today, today),
+});
+
+/** @deprecated Use `wordMessage`. */
+export const composeMessage = (
   kind: MessageKind,
   policy: Addressee,
   context: MessageContext,
   channel: 'sms' | 'text'
-): string {
-  const text = address(draftOf(kind, policy, context), policy, context);
-  return channel === 'sms' ? asSms(text, context.profile.language) : text;
-}
+) => wordMessage(occasionOf(kind, policy, context.today), context)[channel];
 
-/** One message with one total for policies in force, addressed to the holder of the first. */
-export function composeFamilyMessage(policies: readonly Addressee[], context: MessageContext) {
-  const { language } = context.profile;
-  const words = WORDING[language];
-  const blocks = policies.map((policy) => {
-    const due = dueOf(policy, context.today);
-    return [
-      `${policy.holderName}, ${words.policy} ${policy.policyNo}`,
-      detailLines(policy, due, language),
-      stageSentence(due, language),
-    ].join('\n');
-  });
-  const amount = formatMoney(totalDue(policies, context.today));
-  const first = { ...policies[0]!, isSample: policies.some(({ isSample }) => isSample) };
-  return address([words.family, { details: blocks.join('\n\n'), amount }], first, context);
-}
-
-/** The subject of an email about these policies. */
-export function composeSubject(
+/** @deprecated Use `wordMessage`. */
+export const composeSubject = (
   kind: MessageKind,
-  policies: readonly PolicyFacts[],
-  { profile, today }: Omit<MessageContext, 'templates'>
-) {
-  const words = WORDING[profile.language];
-  if (kind === 'Birthday') return words.birthdayTitle;
-  const dueTitle = statusOn(policies[0]!, today) === 'Lapsed' ? words.revivalTitle : words.dueTitle;
-  const numbers = policies.map(({ policyNo }) => policyNo).join(', ');
-  return `${kind === 'Due' ? dueTitle : words.maturityTitle}: ${numbers}`;
-}
+  policies: readonly Addressee[],
+  context: MessageContext
+) => wordMessage(occasionOf(kind, policies[0]!, context.today), context).subject;

@@ -1,33 +1,102 @@
-import type { MessageKind } from '@/types/message-types';
+import { TEMPLATE_KINDS, type TemplateKind } from '@/types/message-types';
+import { en, type Phrase } from './wordings/en';
 
 export const LONGEST_TEMPLATE = 1000;
 
-/** Only a due message may state an amount: a maturity's is the insurer's to work out. */
-export const PLACEHOLDERS: Record<MessageKind, string[]> = {
-  Due: ['name', 'policyNo', 'amount', 'date', 'details', 'status', 'signature'],
-  Maturity: ['name', 'policyNo', 'date', 'signature'],
-  Birthday: ['name', 'policyNo', 'date', 'signature'],
+const ABOUT_POLICY = ['name', 'policyNo', 'plan'];
+const ABOUT_DUE = [...ABOUT_POLICY, 'amount', 'date', 'details', 'status'];
+const ABOUT_EVENT = [...ABOUT_POLICY, 'date', 'signature'];
+
+/** Only a premium has an amount: what a policy pays out is the insurer's to work out. */
+const PLACEHOLDERS: Record<TemplateKind, string[]> = {
+  Due: [...ABOUT_DUE, 'howToPay', 'signature'],
+  Collected: [...ABOUT_DUE, 'signature'],
+  Family: [...ABOUT_POLICY, 'amount', 'details', 'howToPay', 'signature'],
+  Revival: [...ABOUT_POLICY, 'status', 'signature'],
+  Thanks: [...ABOUT_POLICY, 'amount', 'date', 'status', 'signature'],
+  Maturity: ABOUT_EVENT,
+  Benefit: ABOUT_EVENT,
+  Birthday: ABOUT_EVENT,
+  EarlyBirthday: ABOUT_EVENT,
 };
 
 const PLACEHOLDER = /\{([^{}]*)\}/g;
 
+const namesIn = (text: string) => [...text.matchAll(PLACEHOLDER)].map(([, name]) => name!);
+
+export const isTemplate = (phrase: Phrase): phrase is TemplateKind =>
+  TEMPLATE_KINDS.some((kind) => kind === phrase);
+
+/** A template may use any of its placeholders. Any other phrase must use all of them. */
+export const placeholdersOf = (phrase: Phrase) =>
+  isTemplate(phrase) ? PLACEHOLDERS[phrase] : namesIn(en[phrase]);
+
 /** Fills in one pass, so a value that looks like a placeholder stays as it was typed. */
-export function fillTemplate(template: string, values: Record<string, string>): string {
+export function fillTemplate(template: string, values: Record<string, string | number>): string {
   const known = new Map(Object.entries(values));
-  return template.replace(PLACEHOLDER, (whole, name: string) => known.get(name) ?? whole);
+  return template.replace(PLACEHOLDER, (whole, name: string) => String(known.get(name) ?? whole));
 }
 
-/** Why a template cannot be used, or null. */
-export function templateProblem(kind: MessageKind, body: string): string | null {
-  if (body.trim() === '') return 'Write the message, or reset it.';
+/** The same, without the lines that held only a placeholder with nothing to say. */
+export const fillMessage = (template: string, values: Record<string, string>) =>
+  fillTemplate(
+    template.replace(/^ *\{(\w+)\} *(?:\n|$)/gm, (line, name) => (values[name] === '' ? '' : line)),
+    values
+  ).trim();
+
+const FACT = /^[^]*\{(?:policyNo|plan|amount|date|details|status|howToPay|assured|apart)\}/;
+const SENTENCE_END = /(?:^|[^\s.]{4})[.!?।](?=\s+[^\d\s]|\s*$)/;
+
+/**
+ * A template with a placeholder that it left out, on a line of its own after the last fact, so that
+ * it comes before "Thank you" and the signature however those are written.
+ */
+export function withLine(template: string, name: string) {
+  if (template.includes(`{${name}}`)) return template;
+  const signed = template.lastIndexOf('{signature}');
+  const body = signed > 0 ? template.slice(0, signed) : template;
+  const start = FACT.exec(body)?.[0].length ?? body.trimEnd().lastIndexOf('\n');
+  const rest = body.slice(Math.max(start, 0));
+  const sentence = SENTENCE_END.exec(rest);
+  const at = rest.includes('\n')
+    ? Math.max(start, 0) + rest.indexOf('\n')
+    : sentence && start > 0
+      ? start + sentence.index + sentence[0].length
+      : body.length;
+  const after = template.slice(at).replace(/^ *\n?/, '');
+  return `${template.slice(0, at).trimEnd()}\n{${name}}${after && `\n${after}`}`;
+}
+
+export const asksToPay = (text: string) =>
+  /\b(?:please|kindly|pl[sz]\.?|request you to) +(?:pay|remit|deposit)\b/i.test(text);
+
+/** Why the agent's wording of a phrase cannot be used, or null. */
+export function templateProblem(phrase: Phrase, body: string): string | null {
+  if (body.trim() === '') return 'Write the wording, or reset it.';
   if (body.length > LONGEST_TEMPLATE) return `Use at most ${LONGEST_TEMPLATE} characters.`;
-  const allowed = PLACEHOLDERS[kind];
-  const unknown = [...body.matchAll(PLACEHOLDER)].find(([, name]) => !allowed.includes(name!));
-  if (unknown) {
+  const [allowed, used] = [placeholdersOf(phrase), namesIn(body)];
+  const unknown = used.find((name) => !allowed.includes(name));
+  if (unknown !== undefined) {
     const choices = allowed.map((name) => `{${name}}`).join(', ');
-    return `${unknown[0]} is not a placeholder of a ${kind.toLowerCase()} message. Use ${choices}.`;
+    return `{${unknown}} is not a placeholder here.${choices && ` Use ${choices}.`}`;
   }
-  return /[{}]/.test(body.replace(PLACEHOLDER, ''))
-    ? 'A { or } has no partner. Write a placeholder like {name}.'
+  if (/[{}]/.test(body.replace(PLACEHOLDER, ''))) {
+    return 'A { or } has no partner. Write a placeholder like {name}.';
+  }
+  const missing = !isTemplate(phrase) && allowed.find((name) => !used.includes(name));
+  if (missing) return `Keep {${missing}} in it.`;
+  if (phrase === 'months' && body.trim().split(/\s+/).length !== 12) {
+    return 'Write the twelve months from January, with a space between them.';
+  }
+  return /^(?:Collected$|bank|salary)/.test(phrase) && asksToPay(body)
+    ? 'This goes to clients whose bank or employer pays. Asked to pay, they may pay twice.'
+    : null;
+}
+
+/** What the agent should know before saving a template that can be used. */
+export function templateWarning(phrase: Phrase, body: string): string | null {
+  const statesAmount = body.includes('{amount}') || body.includes('{details}');
+  return (phrase === 'Due' || phrase === 'Collected') && !statesAmount
+    ? 'This message does not say how much is due. Add {amount} or {details}.'
     : null;
 }

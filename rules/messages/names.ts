@@ -1,0 +1,109 @@
+import type { Day, PolicyFacts } from '@/types/policy-types';
+import { wholeMonths } from '@/utils/days';
+
+// The insurer's lists mark a name as the life assured's (LA) or the proposer's (PR), and add whose
+// son, daughter or wife the holder is.
+
+const ROLE = String.raw`L[./]? ?A\.?|LIFE ASSURED|MINOR|P\.?R\.?|PROP\.?|PROPOSER|P/?H`;
+const ROLE_MARK = new RegExp(
+  String.raw`[([] ?(${ROLE}) ?[)\]]|[-/] ?(${ROLE})(?=$|[ ,/(-])|^(LA|PR) ?[-:] ?`,
+  'gi'
+);
+const KIN_MARK =
+  /(?:[ ,(-]|^)(?:([SDWHCFM]) ?[/\\] ?O\b|([SDWC])O(?= ?[-:])|([SDW])\.O\.?(?= ?[-:])|(SON|DAUGHTER|WIFE) OF\b|U ?\/ ?G\b)[-:. ]*/i;
+const MAY_BE_MARKED = /[-([/\\:]| of /i;
+const ADULT_MONTHS = 18 * 12;
+
+const tidy = (text: string) =>
+  text
+    .replace(/\s+/g, ' ')
+    .replace(/^[ ,/&:-]+/, '')
+    .replace(/[ ,/&(:-]+$/, '');
+
+interface NameParts {
+  /** The life assured, or the only name that there is. */
+  own: string;
+  proposer?: string;
+  parent?: string;
+  /** The name is marked as the life assured's, so someone else proposed the policy. */
+  hasOtherProposer?: boolean;
+}
+
+function splitKin(text: string) {
+  const mark = KIN_MARK.exec(text);
+  if (!mark || mark.index === 0) return { own: tidy(text) };
+  const kin = (mark[1] ?? mark[2] ?? mark[3] ?? mark[4] ?? 'S')[0]!.toUpperCase();
+  const relative = tidy(text.slice(mark.index + mark[0].length).replace(/\)\s*$/, ''));
+  return { own: tidy(text.slice(0, mark.index)), parent: 'SD'.includes(kin) ? relative : undefined };
+}
+
+function readName(holderName: string): NameParts {
+  if (!MAY_BE_MARKED.test(holderName)) return { own: holderName };
+  const marks = [...holderName.matchAll(ROLE_MARK)];
+  const isProposer = marks.map((mark) => /^p/i.test(mark[1] ?? mark[2] ?? mark[3]!));
+  const pieces = holderName.replace(ROLE_MARK, '\0').split('\0').map(tidy);
+  // A mark follows its name, unless the cell starts with one.
+  const names = marks.length > 0 && pieces[0] === '' ? pieces.slice(1) : pieces;
+  const [assuredAt, proposerAt] = [isProposer.indexOf(false), isProposer.indexOf(true)];
+  if (assuredAt >= 0 && proposerAt >= 0 && names[assuredAt] && names[proposerAt]) {
+    return { ...splitKin(names[assuredAt]), proposer: splitKin(names[proposerAt]).own };
+  }
+  const { own, parent } = splitKin(names.join(' '));
+  return { own: own || holderName, parent, hasOtherProposer: assuredAt >= 0 };
+}
+
+/** The holder's own name, without (LA), (PR), SO-… and their kin. */
+export const stripMarks = (holderName: string) => readName(holderName).own;
+
+const TITLE = /^(?:mr|mrs|ms|dr|smt|md|sk)$/;
+const SHORT_NAME = /^(?:om|ed|jo|al|el|ul|ud|ur|de|da|di|du|la|le|li|lu|wu|ng|ji|bi|ma)$/;
+
+function caseWord(word: string) {
+  const lower = word.toLowerCase();
+  const isInitials =
+    !TITLE.test(lower) &&
+    !SHORT_NAME.test(lower) &&
+    /^(?:[a-z]{2}|[^aeiouy]{3,4}|iii)$/.test(lower) &&
+    /^[a-z]+$/.test(lower);
+  return isInitials ? word.toUpperCase() : lower[0]!.toUpperCase() + lower.slice(1);
+}
+
+/** A name all in capitals or all in small letters, in ordinary case. Any other stays as typed. */
+export function ordinaryCase(name: string) {
+  const isMixed = name !== name.toUpperCase() && name !== name.toLowerCase();
+  return name.replace(/[a-zÀ-ÖØ-öø-ž]+/gi, (word) =>
+    !isMixed || (word.length > 3 && word === word.toUpperCase()) ? caseWord(word) : word
+  );
+}
+
+export const cleanName = (holderName: string) => ordinaryCase(stripMarks(holderName));
+
+const PAYER_HEADING =
+  /^(?:nameof(?:the)?)?(?:proposer|(?:premium)?pay[eo]r|policyowner)s?(?:name)?$/;
+const PARENT_HEADING =
+  /^(?:nameof(?:the)?)?(?:guardian|parent|father|mother|fatherhusband|parentguardian)s?(?:name)?$/;
+const NOBODY = /^(?:self|same(?: as .*)?|own|n\W?a\W?|nil|none|no|yes|father|mother|parent|husband|wife|spouse|bank|nach|ecs|sss|salary|employer|\W*do\W*|[ -@]*)$/i;
+
+function namedIn({ details }: Pick<PolicyFacts, 'details'>, heading: RegExp) {
+  const found = Object.entries(details ?? {}).find(
+    ([title, value]) =>
+      heading.test(title.toLowerCase().replace(/[^a-z]/g, '')) && !NOBODY.test(value.trim())
+  );
+  return found && stripMarks(found[1].trim());
+}
+
+/**
+ * Who pays for a policy: a proposer that is named, else a child's parent, else the holder. The name
+ * is null for a child whose parent nothing names.
+ */
+export function payerOf(policy: Pick<PolicyFacts, 'holderName' | 'dob' | 'details'>, today: Day) {
+  const { own, proposer, parent, hasOtherProposer } = readName(policy.holderName);
+  const isChild = policy.dob !== null && wholeMonths(policy.dob, today) < ADULT_MONTHS;
+  const needsParent = isChild || (hasOtherProposer && policy.dob === null);
+  const payer =
+    namedIn(policy, PAYER_HEADING) ||
+    proposer ||
+    (needsParent && (parent || (isChild && namedIn(policy, PARENT_HEADING))));
+  const assured = ordinaryCase(own);
+  return { assured, name: payer ? ordinaryCase(payer) : isChild ? null : assured };
+}

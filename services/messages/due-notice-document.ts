@@ -1,0 +1,67 @@
+import type { DueItem } from '@/rules/messages/due-lines';
+import type { DueNoticePaper } from '@/rules/messages/due-notice-paper';
+import { html } from '@/utils/html';
+import { renderReport, reportTable, reportText, type Report } from '../documents/report';
+
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
+const familyTable = ({ say }: DueNoticePaper, items: DueItem[], total?: string) =>
+  reportTable({
+    columns: [
+      { title: say('policy') },
+      { title: say('dueDate') },
+      { title: say('premium'), isFigure: true },
+      { title: say('total'), isFigure: true },
+    ],
+    rows: items.map((item) => [
+      html`<b>${item.assured}</b><br>${item.policyNo}<br>${item.plan}`,
+      html`<b>${item.dates.map(unbroken).join(', ')}</b><br>${item.sentence}`,
+      `${item.dates.length} × ${item.premium}`,
+      item.total,
+    ]),
+    totals: total ? [say('total'), '', '', total] : undefined,
+  });
+
+const policySections = ({ say, name, total }: DueNoticePaper, item: DueItem) => [
+  {
+    heading: `${say('policy')} ${item.policyNo} · ${item.plan}`,
+    body: [
+      name !== item.assured && reportText(`${say('holder')}: ${item.assured}`),
+      reportTable({
+        columns: [{ title: say('dueDate') }, { title: say('premium'), isFigure: true }],
+        rows: item.dates.map((date) => [date, item.premium]),
+        totals: [say('total'), total],
+      }),
+    ],
+  },
+  { body: reportText(item.sentence) },
+];
+
+/** The client's due notice as a PDF. */
+export function dueNoticeReport(paper: DueNoticePaper) {
+  const { say, items, apart, sample, howToPay } = paper;
+  const only = items.length + apart.length === 1 ? items[0]! : null;
+  const tiles = [{ label: say('totalPremium'), value: paper.total }];
+  const sections: Report['sections'] = only
+    ? policySections(paper, only)
+    : [{ body: familyTable(paper, items, paper.total) }];
+  if (only) {
+    tiles.push(
+      { label: say('dueDate'), value: only.dates[0]! },
+      { label: say('graceEnds'), value: only.graceEnds }
+    );
+  }
+  if (howToPay) sections.push({ heading: say('howToPay'), body: reportText(howToPay) });
+  if (apart.length > 0) {
+    sections.push({ heading: say('collectedApart'), body: familyTable(paper, apart) });
+  }
+  return renderReport({
+    language: paper.language,
+    kicker: sample ? `${say('dueTitle')} · ${sample}` : say('dueTitle'),
+    title: paper.name,
+    subtitle: paper.asOf,
+    tiles,
+    sections: [...sections, { heading: say('agent'), body: reportText(paper.signature) }],
+    footnote: say('footnote'),
+  });
+}
