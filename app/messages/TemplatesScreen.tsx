@@ -42,7 +42,7 @@ export function TemplatesScreen() {
             options={accepted}
             labelOf={languageLabel}
             chosen={shown}
-            onPick={setPicked}
+            onPick={(language) => setPicked(language)}
           />
         )}
         <Notice message={shown !== 'en' && modelWrittenNote(shown)} />

@@ -28,7 +28,7 @@ export function WordingList({ language, templates }: { language: Language; templ
         options={GROUPS}
         labelOf={(key) => GROUP_LABELS[key]}
         chosen={group}
-        onPick={setGroup}
+        onPick={(key) => setGroup(key)}
       />
       {(Object.keys(PHRASE_GROUPS[group]) as Phrase[]).map((phrase) => {
         const kind = isTemplate(phrase) ? phrase : null;
