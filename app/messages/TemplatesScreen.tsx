@@ -1,17 +1,14 @@
 import { useState } from 'react';
-import { ChipChoice, Loaded, MenuRow, Notice, Page, Panel, PromptSheet, Txt } from '@/components/kit';
-import { modelWrittenNote } from '@/components/messages/AcceptLanguageSheet';
+import { ChipChoice, MenuRow, Notice, Page, Panel, PromptSheet, Txt } from '@/components/kit';
 import { LanguageChooser } from '@/components/messages/LanguageChooser';
 import { WordingList } from '@/components/messages/WordingList';
-import { useBookQuery } from '@/hooks/useBookQuery';
-import { isAccepted, languageFor, languageLabel } from '@/rules/messages/languages';
-import { loadTemplates, saveHowToPay } from '@/services/messages/template-service';
+import { isAccepted, languageFor, languageLabel, modelWrittenNote } from '@/rules/messages/languages';
+import { saveHowToPay } from '@/services/messages/template-service';
 import { saveProfile } from '@/services/settings/profile-service';
 import { useProfile } from '@/stores/book-store';
 import { LANGUAGES, type Language } from '@/types/language-types';
 
 export function TemplatesScreen() {
-  const query = useBookQuery(loadTemplates);
   const profile = useProfile();
   const [picked, setPicked] = useState<Language | null>(null);
   const [isEditingHow, setEditingHow] = useState(false);
@@ -46,9 +43,7 @@ export function TemplatesScreen() {
           />
         )}
         <Notice message={shown !== 'en' && modelWrittenNote(shown)} />
-        <Loaded query={query}>
-          {(templates) => <WordingList language={shown} templates={templates} />}
-        </Loaded>
+        <WordingList language={shown} />
       </Panel>
       {isEditingHow && (
         <PromptSheet

@@ -1,63 +1,23 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
-import { useAction } from '@/hooks/useAction';
-import { isAccepted, LANGUAGE_NAMES, languageFor, languageLabel } from '@/rules/messages/languages';
+import { View } from 'react-native';
+import { LANGUAGE_NAMES, languageFor, languageLabel } from '@/rules/messages/languages';
 import { useProfile } from '@/stores/book-store';
-import { LANGUAGES, type Language } from '@/types/language-types';
-import { Chip, Glyph, Notice, SlideSheet, Txt } from '../kit';
-import { AcceptLanguageSheet } from './AcceptLanguageSheet';
-
-interface RowProps {
-  label: string;
-  note?: string;
-  isOn: boolean;
-  onPress(): void;
-}
-
-function LanguageRow({ label, note, isOn, onPress }: RowProps) {
-  return (
-    <Pressable
-      role="radio"
-      aria-label={label}
-      aria-checked={isOn}
-      onPress={onPress}
-      className="min-h-12 flex-row items-center gap-3 active:opacity-60">
-      <Glyph name={isOn ? 'radio-button-on' : 'radio-button-off'} colour={isOn ? 'brand' : 'muted'} />
-      <Txt kind="strong" className="flex-1">
-        {label}
-      </Txt>
-      {note ? (
-        <Txt kind="small" colour="muted">
-          {note}
-        </Txt>
-      ) : null}
-    </Pressable>
-  );
-}
+import type { Language } from '@/types/language-types';
+import { Chip, Txt } from '../kit';
+import { LanguageSheet } from './LanguageSheet';
 
 type Props = { label?: string; chosen: Language | null } & (
   | { allowsUsual: true; onPick(language: Language | null): unknown }
   | { allowsUsual?: false; onPick(language: Language): unknown }
 );
 
-/**
- * Shows a language, and lets the agent pick another. One that is new is read and accepted first.
- * With `allowsUsual`, null stands for the agent's own setting.
- */
+/** Shows the language in use, and changes it. With `allowsUsual`, null is the agent's setting. */
 export function LanguageChooser({ label = 'Language', chosen, allowsUsual, onPick }: Props) {
   const profile = useProfile();
-  const [step, setStep] = useState<'list' | Language | null>(null);
-  const finish = async (language: Language | null) => {
-    await onPick(language as Language);
-    setStep(null);
-  };
-  const pick = useAction(async (language: Language | null) =>
-    language && !isAccepted(language, profile) ? setStep(language) : finish(language)
-  );
-  const inUse = languageFor({ language: chosen }, profile);
-  const isUsual = allowsUsual === true && chosen === null;
+  const [isOpen, setOpen] = useState(false);
+  const inUse = allowsUsual && chosen === null ? null : languageFor({ language: chosen }, profile);
   const usual = `My setting (${LANGUAGE_NAMES[languageFor({}, profile)].english})`;
-  const shown = isUsual ? usual : languageLabel(inUse);
+  const shown = inUse ? languageLabel(inUse) : usual;
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-2">
       <Txt kind="strong">{label}</Txt>
@@ -66,33 +26,16 @@ export function LanguageChooser({ label = 'Language', chosen, allowsUsual, onPic
         endIcon="chevron-down"
         label={shown}
         spoken={`${label}: ${shown}`}
-        onPress={() => setStep('list')}
+        onPress={() => setOpen(true)}
       />
-      {step && (
-        <SlideSheet title={label} onClose={() => setStep(null)}>
-          <Notice tone="bad" message={pick.error} />
-          <View role="radiogroup" aria-label={label}>
-            {allowsUsual && (
-              <LanguageRow label={usual} isOn={isUsual} onPress={() => pick.run(null)} />
-            )}
-            {LANGUAGES.map((language) => (
-              <LanguageRow
-                key={language}
-                label={languageLabel(language)}
-                note={isAccepted(language, profile) ? undefined : 'Read first'}
-                isOn={!isUsual && language === inUse}
-                onPress={() => pick.run(language)}
-              />
-            ))}
-          </View>
-          {step !== 'list' && (
-            <AcceptLanguageSheet
-              language={step}
-              onAccepted={() => finish(step)}
-              onClose={() => setStep('list')}
-            />
-          )}
-        </SlideSheet>
+      {isOpen && (
+        <LanguageSheet
+          title={label}
+          chosen={inUse}
+          usual={allowsUsual ? usual : undefined}
+          onPick={onPick}
+          onClose={() => setOpen(false)}
+        />
       )}
     </View>
   );

@@ -1,22 +1,23 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { useBookQuery } from '@/hooks/useBookQuery';
 import { GROUP_LABELS, TEMPLATE_LABELS } from '@/rules/messages/template-labels';
 import { previewTemplate } from '@/rules/messages/template-preview';
 import { isTemplate } from '@/rules/messages/templates';
 import { voiceOf } from '@/rules/messages/voice';
 import { en, PHRASE_GROUPS, type Phrase } from '@/rules/messages/wordings/en';
+import { loadTemplates } from '@/services/messages/template-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { Language } from '@/types/language-types';
 import type { Templates } from '@/types/message-types';
-import { ChipChoice, Glyph, Tag, Txt } from '../kit';
+import { ChipChoice, Glyph, Loaded, Tag, Tap, Txt } from '../kit';
 import { TemplateSheet } from './TemplateSheet';
 
 type Group = keyof typeof PHRASE_GROUPS;
 
 const GROUPS = Object.keys(PHRASE_GROUPS) as Group[];
 
-/** All that clients are told in one language, to read and to edit. */
-export function WordingList({ language, templates }: { language: Language; templates: Templates }) {
+function Phrases({ language, templates }: { language: Language; templates: Templates }) {
   const context = { profile: useProfile(), today: useToday(), templates };
   const [group, setGroup] = useState<Group>('templates');
   const [editing, setEditing] = useState<Phrase | null>(null);
@@ -35,7 +36,7 @@ export function WordingList({ language, templates }: { language: Language; templ
         const text = kind ? previewTemplate(kind, language, context).text : voice.text(phrase);
         const title = kind ? TEMPLATE_LABELS[kind] : en[phrase];
         return (
-          <Pressable
+          <Tap
             key={phrase}
             role="button"
             aria-label={`Edit ${title}`}
@@ -52,7 +53,7 @@ export function WordingList({ language, templates }: { language: Language; templ
               <Txt className="max-w-full">{text}</Txt>
             </View>
             <Glyph name="create-outline" colour="brand" />
-          </Pressable>
+          </Tap>
         );
       })}
       {editing && (
@@ -64,5 +65,15 @@ export function WordingList({ language, templates }: { language: Language; templ
         />
       )}
     </>
+  );
+}
+
+/** All that clients are told in one language, to read and to edit. */
+export function WordingList({ language }: { language: Language }) {
+  const query = useBookQuery(loadTemplates);
+  return (
+    <Loaded query={query}>
+      {(templates) => <Phrases language={language} templates={templates} />}
+    </Loaded>
   );
 }

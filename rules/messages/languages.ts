@@ -28,3 +28,6 @@ export const isAccepted = (language: Language, { acceptedLanguages }: Speaker) =
 export const languageFor = (client: { language?: Language | null }, profile: Speaker): Language =>
   [client.language, profile.language].find((language) => language && isAccepted(language, profile)) ??
   'en';
+
+export const modelWrittenNote = (language: Language) =>
+  `This ${LANGUAGE_NAMES[language].english} was written by an AI model, and no native speaker has checked it.`;
