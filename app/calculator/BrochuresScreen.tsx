@@ -4,7 +4,7 @@ import { printDocument, sharePdf } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { planTitle } from '@/rules/calculator/quote-wording';
-import { signatureOf } from '@/rules/settings/profile';
+import { signatureOf } from '@/rules/messages/signature';
 import { brochureDocument } from '@/services/calculator/documents';
 import { listPlans } from '@/services/calculator/plan-service';
 import { useProfile } from '@/stores/book-store';

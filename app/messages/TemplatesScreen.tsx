@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { ChipChoice, MenuRow, Notice, Page, Panel, PromptSheet, Txt } from '@/components/kit';
 import { LanguageChooser } from '@/components/messages/LanguageChooser';
 import { WordingList } from '@/components/messages/WordingList';
-import { isAccepted, languageFor, languageLabel, modelWrittenNote } from '@/rules/messages/languages';
+import {
+  isAccepted,
+  languageFor,
+  languageLabel,
+  modelWrittenNote,
+} from '@/rules/messages/languages';
 import { saveHowToPay } from '@/services/messages/template-service';
 import { saveProfile } from '@/services/settings/profile-service';
 import { useProfile } from '@/stores/book-store';

@@ -5,7 +5,7 @@ import { copyText, shareText } from '@/device/text-sharing';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { quoteMessage } from '@/rules/calculator/quote-wording';
-import { signatureOf } from '@/rules/settings/profile';
+import { signatureOf } from '@/rules/messages/signature';
 import { quoteDocument } from '@/services/calculator/documents';
 import { isQuoteSaved, saveQuote } from '@/services/calculator/quote-service';
 import { useProfile } from '@/stores/book-store';

@@ -4,7 +4,7 @@ import { shareFile } from '@/device/file-sharing';
 import { capturePng } from '@/device/view-capture';
 import { useAction } from '@/hooks/useAction';
 import { coverLabel, premiumLabel, quoteTitle } from '@/rules/calculator/quote-wording';
-import { signatureOf } from '@/rules/settings/profile';
+import { signatureOf } from '@/rules/messages/signature';
 import { useProfile } from '@/stores/book-store';
 import type { QuoteFigures } from '@/types/quote-types';
 import { formatMoney } from '@/utils/format';

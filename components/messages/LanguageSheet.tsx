@@ -28,7 +28,10 @@ function LanguageRow({ label, note, isOn, onPress }: RowProps) {
       aria-checked={isOn}
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 active:opacity-60">
-      <Glyph name={isOn ? 'radio-button-on' : 'radio-button-off'} colour={isOn ? 'brand' : 'muted'} />
+      <Glyph
+        name={isOn ? 'radio-button-on' : 'radio-button-off'}
+        colour={isOn ? 'brand' : 'muted'}
+      />
       <Txt kind="strong" className="flex-1">
         {label}
       </Txt>
@@ -89,7 +92,9 @@ export function LanguageSheet({ title, chosen, usual, onPick, onClose }: Props) 
     <SlideSheet title={title} onClose={onClose}>
       {failure}
       <View role="radiogroup" aria-label={title}>
-        {usual && <LanguageRow label={usual} isOn={chosen === null} onPress={() => pick.run(null)} />}
+        {usual && (
+          <LanguageRow label={usual} isOn={chosen === null} onPress={() => pick.run(null)} />
+        )}
         {LANGUAGES.map((language) => (
           <LanguageRow
             key={language}

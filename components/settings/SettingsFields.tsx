@@ -1,11 +1,10 @@
 import { Controller, type Control } from 'react-hook-form';
 import type { Settings, TypedSettings } from '@/rules/settings/profile';
-import { LANGUAGES, UTILITY_JOBS, type Language } from '@/types/profile-types';
-import { ChipChoice, FormField, Panel, Txt } from '../kit';
+import { UTILITY_JOBS } from '@/types/profile-types';
+import { FormField, Panel, Txt } from '../kit';
+import { LanguageChooser } from '../messages/LanguageChooser';
 import { ProfileFields } from './ProfileFields';
 import { TimeField } from './TimeField';
-
-const LANGUAGE_LABELS: Record<Language, string> = { en: 'English', hi: 'Hindi' };
 
 export function SettingsFields({
   control,
@@ -34,10 +33,8 @@ export function SettingsFields({
           control={control}
           name="language"
           render={({ field }) => (
-            <ChipChoice<Language>
+            <LanguageChooser
               label="Message language"
-              options={LANGUAGES}
-              labelOf={(language) => LANGUAGE_LABELS[language]}
               chosen={field.value}
               onPick={field.onChange}
             />

@@ -1,16 +1,25 @@
 import { formatMoney } from '@/utils/format';
-import { signatureOf } from '../settings/profile';
+import { signatureOf } from './signature';
 import { dueItem, greeting, isCollected, splitByPayer } from './due-lines';
 import type { WordedNotice } from './due-notice';
 import { voiceOf } from './voice';
 
 /** What the PDF and the image card of a notice with an amount say, in the client's language. */
-export function noticePaper({ policies, total, language, profile, templates, today }: WordedNotice) {
+export function noticePaper({
+  policies,
+  total,
+  language,
+  profile,
+  templates,
+  today,
+}: WordedNotice) {
   const voice = voiceOf(language, templates);
   const { counted, apart } = splitByPayer(policies);
   return {
     language,
     say: voice.say,
+    words: { ...voice.bundled, totalToPay: voice.say('totalPremium') },
+    holderName: greeting(policies, voice, today),
     sample: policies.some(({ isSample }) => isSample) ? voice.say('sample') : null,
     name: greeting(policies, voice, today),
     asOf: voice.say('asOf', { date: voice.day(today) }),

@@ -26,8 +26,9 @@ export const isAccepted = (language: Language, { acceptedLanguages }: Speaker) =
 
 /** The client's language, else the agent's, and never one that the agent has not accepted. */
 export const languageFor = (client: { language?: Language | null }, profile: Speaker): Language =>
-  [client.language, profile.language].find((language) => language && isAccepted(language, profile)) ??
-  'en';
+  [client.language, profile.language].find(
+    (language) => language && isAccepted(language, profile)
+  ) ?? 'en';
 
 export const modelWrittenNote = (language: Language) =>
   `This ${LANGUAGE_NAMES[language].english} was written by an AI model, and no native speaker has checked it.`;

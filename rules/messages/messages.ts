@@ -13,7 +13,7 @@ import { formatMoney } from '@/utils/format';
 import { isFupUnknown } from '../policies/installments';
 import { statusOn } from '../policies/status';
 import { nextBirthday } from '../reminders/birthdays';
-import { signatureOf } from '../settings/profile';
+import { signatureOf } from './signature';
 import { dueDraft, type Draft } from './due-draft';
 import { greeting, isCollected } from './due-lines';
 import { languageFor } from './languages';

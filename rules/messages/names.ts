@@ -34,7 +34,10 @@ function splitKin(text: string) {
   if (!mark || mark.index === 0) return { own: tidy(text) };
   const kin = (mark[1] ?? mark[2] ?? mark[3] ?? mark[4] ?? 'S')[0]!.toUpperCase();
   const relative = tidy(text.slice(mark.index + mark[0].length).replace(/\)\s*$/, ''));
-  return { own: tidy(text.slice(0, mark.index)), parent: 'SD'.includes(kin) ? relative : undefined };
+  return {
+    own: tidy(text.slice(0, mark.index)),
+    parent: 'SD'.includes(kin) ? relative : undefined,
+  };
 }
 
 function readName(holderName: string): NameParts {
@@ -82,7 +85,8 @@ const PAYER_HEADING =
   /^(?:nameof(?:the)?)?(?:proposer|(?:premium)?pay[eo]r|policyowner)s?(?:name)?$/;
 const PARENT_HEADING =
   /^(?:nameof(?:the)?)?(?:guardian|parent|father|mother|fatherhusband|parentguardian)s?(?:name)?$/;
-const NOBODY = /^(?:self|same(?: as .*)?|own|n\W?a\W?|nil|none|no|yes|father|mother|parent|husband|wife|spouse|bank|nach|ecs|sss|salary|employer|\W*do\W*|[ -@]*)$/i;
+const NOBODY =
+  /^(?:self|same(?: as .*)?|own|n\W?a\W?|nil|none|no|yes|father|mother|parent|husband|wife|spouse|bank|nach|ecs|sss|salary|employer|\W*do\W*|[ -@]*)$/i;
 
 function namedIn({ details }: Pick<PolicyFacts, 'details'>, heading: RegExp) {
   const found = Object.entries(details ?? {}).find(

@@ -156,7 +156,8 @@ const brochure = {
   samplePremiums: '{premium} for a sum assured of {amount}',
   brochureNote:
     "This is your agent's summary, not the insurer's brochure. Bonuses are not guaranteed.",
-  savesToDate: 'Save a fixed amount towards a date that you choose, with life cover all the way there.',
+  savesToDate:
+    'Save a fixed amount towards a date that you choose, with life cover all the way there.',
   coversForLife:
     'Receive a lump sum at the end of the term, and stay insured for the rest of your life.',
   finishesEarly:

@@ -5,8 +5,8 @@ import { en, type Wording } from './en';
 const LOADERS: Record<Language, () => Wording> = {
   en: () => en,
   hi: () => require('./hi').hi,
-  mr: () => en,
-  gu: () => en,
+  mr: () => require('./mr').mr,
+  gu: () => require('./gu').gu,
   bn: () => en,
   ta: () => en,
   te: () => en,
