@@ -1,5 +1,5 @@
 import type { Mode, Payer, Status } from '@/types/policy-types';
-import type { Sort } from '@/types/query-types';
+import type { Period, Sort } from '@/types/query-types';
 
 export const MODE_LABELS: Record<Mode, string> = {
   YLY: 'Yearly',
@@ -33,6 +33,15 @@ export const SORT_LABELS: Record<Sort, string> = {
   premium: 'Premium high to low',
   sumAssured: 'Sum assured high to low',
   maturity: 'Maturity old to new',
+};
+
+export const PERIOD_LABELS: Record<Period, string> = {
+  lastMonth: 'Last month',
+  thisMonth: 'This month',
+  nextMonth: 'Next month',
+  lastYear: 'Last financial year',
+  thisYear: 'This financial year',
+  nextYear: 'Next financial year',
 };
 
 export const FULLY_PAID = 'Fully paid';

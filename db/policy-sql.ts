@@ -13,7 +13,9 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { searchWords } from '@/rules/policies/search';
+import { withDates } from '@/rules/policies/filter';
+import { STEP_MONTHS } from '@/rules/policies/installments';
+import { readSearch } from '@/rules/policies/search-terms';
 import type { Day, Paise, Status } from '@/types/policy-types';
 import type { PolicyFilter, Sort } from '@/types/query-types';
 import { clients } from './schema/clients';
@@ -61,8 +63,22 @@ export const inFamilySql = (clientId: number) =>
 export const isDueSql = (today: Day, horizon: Day) =>
   and(lte(policies.fup, horizon), eq(statusSql(today), 'InForce'))!;
 
-export const searchSql = (typed: string) =>
-  and(...searchWords(typed).map((word) => sql`instr(${policies.searchText}, ${word})`));
+const monthsSql = sql.raw(
+  `case mode ${Object.entries(STEP_MONTHS)
+    .map(([mode, months]) => `when '${mode}' then ${months}`)
+    .join(' ')} end`
+);
+
+/** A year's premiums of a policy that is in force and still paying, and otherwise zero. */
+export const yearlyPremiumSql = (today: Day) =>
+  sql<Paise>`iif(${policies.fup} is not null and ${statusSql(today)} = 'InForce', ${policies.installmentPremium} * 12 / ${monthsSql}, 0)`;
+
+export function searchSql(typed: string) {
+  const { words, phone } = readSearch(typed);
+  const hasWords = and(...words.map((word) => sql`instr(${policies.searchText}, ${word})`));
+  if (phone === null) return hasWords;
+  return or(hasWords, sql`${policies.clientId} in (select id from clients where phone = ${phone})`);
+}
 
 function modesSql(modes: NonNullable<PolicyFilter['modes']>) {
   const paysForLess = and(ne(policies.mode, 'SGL'), lt(policies.ppt, policies.term));
@@ -75,8 +91,9 @@ const within = (value: SQLWrapper, min?: number, max?: number) =>
     max === undefined ? undefined : lte(value, max)
   );
 
-export const filterSql = (filter: PolicyFilter, today: Day) =>
-  and(
+export function filterSql(saved: PolicyFilter, today: Day) {
+  const filter = withDates(saved, today);
+  return and(
     within(policies.doc, filter.docFrom, filter.docTo),
     within(policies.fup, filter.fupFrom, filter.fupTo),
     within(policies.maturityDate, filter.matFrom, filter.matTo),
@@ -85,8 +102,10 @@ export const filterSql = (filter: PolicyFilter, today: Day) =>
     within(commissionSql(today), filter.commMin, filter.commMax),
     filter.modes?.length ? modesSql(filter.modes) : undefined,
     filter.statuses?.length ? inArray(statusSql(today), filter.statuses) : undefined,
-    filter.plans?.length ? inArray(policies.planNo, filter.plans) : undefined
+    filter.plans?.length ? inArray(policies.planNo, filter.plans) : undefined,
+    filter.payers?.length ? inArray(policies.paidBy, filter.payers) : undefined
   );
+}
 
 /** Unknown values come last, and ties go by policy number. */
 export function orderSql(sort: Sort, today: Day, isWholeBook = false): SQL {

@@ -17,6 +17,7 @@ type Tuple = [
   Rate,
   Rate,
   Rate,
+  number | null,
   ...unknown[],
 ];
 
@@ -30,7 +31,7 @@ const p = policies;
 // prettier-ignore
 const COLUMNS = [
   p.policyNo, p.planNo, p.installmentPremium, p.mode, p.ppt, p.doc, p.fup, p.statedFup,
-  p.firstYearRate, p.earlyRate, p.laterRate,
+  p.firstYearRate, p.earlyRate, p.laterRate, p.fupDate,
 ];
 
 /** What decides the amounts of every policy that meets `where`, read quickly and in no order. */
@@ -57,6 +58,7 @@ export async function readTerms<More extends unknown[] = []>(
     firstYearRate: tuple[8],
     earlyRate: tuple[9],
     laterRate: tuple[10],
+    fupDate: tuple[11],
     more: tuple.slice(COLUMNS.length) as More,
   }));
 }

@@ -1,4 +1,4 @@
-import type { Day, Mode, Paise, Status } from './policy-types';
+import type { Day, Mode, Paise, Payer, Status } from './policy-types';
 
 export const SORTS = [
   'name',
@@ -11,7 +11,14 @@ export const SORTS = [
 ] as const;
 export type Sort = (typeof SORTS)[number];
 
+/** A stretch of time that moves with today. A year is the financial year. */
+export type Period = `${'last' | 'this' | 'next'}${'Month' | 'Year'}`;
+
 export interface PolicyFilter {
+  /** A period stands in place of its range's two dates. */
+  docPeriod?: Period;
+  fupPeriod?: Period;
+  matPeriod?: Period;
   docFrom?: Day;
   docTo?: Day;
   fupFrom?: Day;
@@ -27,6 +34,7 @@ export interface PolicyFilter {
   modes?: Mode[];
   statuses?: Status[];
   plans?: number[];
+  payers?: Payer[];
 }
 
 export interface PolicyView {

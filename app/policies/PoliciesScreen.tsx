@@ -1,76 +1,83 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
-import {
-  ActionButton,
-  BlankState,
-  FindBox,
-  IconAction,
-  Loaded,
-  Page,
-  PagedList,
-} from '@/components/kit';
+import { ActionButton, BlankState, IconAction, Loaded, Page } from '@/components/kit';
 import { BookMenu } from '@/components/policies/BookMenu';
 import { EmptyBook } from '@/components/policies/EmptyBook';
 import { MatchTotals } from '@/components/policies/MatchTotals';
-import { PolicyCard } from '@/components/policies/PolicyCard';
+import { PolicyRows } from '@/components/policies/PolicyRows';
+import { PolicySearch } from '@/components/policies/PolicySearch';
 import { SampleBanner } from '@/components/policies/SampleBanner';
 import { ViewChips } from '@/components/policies/ViewChips';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { useVoiceSearch } from '@/hooks/useVoiceSearch';
 import { formatLastSync, formatPolicies } from '@/rules/policies/policy-text';
 import { listPolicies, loadBookSize } from '@/services/policies/policy-list-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
-import { fromDate } from '@/utils/days';
+import { fromMoment } from '@/utils/days';
 import { formatDay } from '@/utils/format';
 
-const setSearch = (search: string) => changeView({ search });
+const EMPTY_BOOK = <EmptyBook />;
+
+const NO_MATCH = (
+  <BlankState
+    icon="search-outline"
+    title="No policy matches"
+    hint="Check the spelling, or take off a filter.">
+    <ActionButton
+      look="outlined"
+      label="Clear search and filters"
+      onPress={() => changeView({ search: '', filter: {} })}
+    />
+  </BlankState>
+);
+
+const BookActions = memo(function BookActions() {
+  const navigation = useNavigation();
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  return (
+    <>
+      <IconAction
+        icon="people-outline"
+        label="Clients"
+        colour="on-hero"
+        onPress={() => navigation.navigate('Clients')}
+      />
+      <IconAction
+        icon="add"
+        label="Add a policy"
+        colour="on-hero"
+        onPress={() => navigation.navigate('PolicyForm')}
+      />
+      <IconAction
+        icon="ellipsis-vertical"
+        label="Import and export"
+        colour="on-hero"
+        onPress={() => setMenuOpen(true)}
+      />
+      {isMenuOpen && <BookMenu onClose={() => setMenuOpen(false)} />}
+    </>
+  );
+});
 
 export function PoliciesScreen() {
-  const navigation = useNavigation();
-  const view = usePolicyView();
   const { lastSyncAt } = useProfile();
-  const matches = useBookQuery(listPolicies, view, useToday());
   const size = useBookQuery(loadBookSize).data;
-  const voice = useVoiceSearch(setSearch);
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  const matches = useBookQuery(listPolicies, usePolicyView(), useToday());
   const isEmpty = size?.policies === 0;
-  const synced = formatLastSync(lastSyncAt, (at) => formatDay(fromDate(new Date(at))));
+  const synced = formatLastSync(lastSyncAt, (at) => formatDay(fromMoment(at)));
 
   return (
     <Page
       title="Policies"
       subtitle={matches.data && `${formatPolicies(matches.data.count)} · ${synced}`}
       scrolls={false}
-      actions={
-        <>
-          <IconAction
-            icon="add"
-            label="Add a policy"
-            colour="on-hero"
-            onPress={() => navigation.navigate('PolicyForm')}
-          />
-          <IconAction
-            icon="ellipsis-vertical"
-            label="Import and export"
-            colour="on-hero"
-            onPress={() => setMenuOpen(true)}
-          />
-        </>
-      }
+      actions={<BookActions />}
       hero={
         !isEmpty && (
-          <View className="gap-2">
-            <MatchTotals sumAssured={matches.data?.sumAssured} premium={matches.data?.premium} />
-            <FindBox value={view.search} onChange={setSearch}>
-              <IconAction
-                icon={voice.isListening ? 'stop-circle' : 'mic-outline'}
-                colour={voice.isListening ? 'bad' : 'brand'}
-                label={voice.isListening ? 'Stop listening' : 'Search by voice'}
-                onPress={voice.toggle}
-              />
-            </FindBox>
+          <View className="gap-1">
+            <MatchTotals view={matches.data?.view} />
+            <PolicySearch />
           </View>
         )
       }>
@@ -81,35 +88,8 @@ export function PoliciesScreen() {
         </View>
       )}
       <Loaded query={matches}>
-        {({ listing }) => (
-          <PagedList
-            listing={listing}
-            rowHeight={92}
-            renderRow={(policy) => <PolicyCard policy={policy} sort={view.sort} />}
-            empty={
-              isEmpty ? (
-                <EmptyBook />
-              ) : (
-                size && (
-                  <BlankState
-                    icon="search-outline"
-                    title="No policy matches"
-                    hint="Check the spelling, or take off a filter.">
-                    <ActionButton
-                      look="outlined"
-                      label="Clear search and filters"
-                      onPress={() => changeView({ search: '', filter: {} })}
-                    />
-                  </BlankState>
-                )
-              )
-            }
-          />
-        )}
+        {(found) => <PolicyRows matches={found} empty={isEmpty ? EMPTY_BOOK : size && NO_MATCH} />}
       </Loaded>
-      {isMenuOpen && (
-        <BookMenu matches={matches.data?.count ?? 0} onClose={() => setMenuOpen(false)} />
-      )}
     </Page>
   );
 }

@@ -37,7 +37,7 @@ function PolicyHero({ policy }: { policy: Policy }) {
       <HeroAmount
         label={`${MODE_LABELS[policy.mode]} premium`}
         value={formatMoney(policy.installmentPremium)}
-        note={formatFupLine(policy.fup)}
+        note={formatFupLine(policy)}
       />
       <View className="flex-row justify-center gap-2">
         <Tag label={STATUS_LABELS[policy.status]} tone={STATUS_TONES[policy.status]} />

@@ -1,6 +1,7 @@
 import type { PolicyFilter, Sort } from '@/types/query-types';
 import { PolicyDetailScreen } from './PolicyDetailScreen';
 import { PolicyFormScreen } from './PolicyFormScreen';
+import { PolicyListScreen } from './PolicyListScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -14,4 +15,5 @@ declare global {
 export const policyScreens = {
   PolicyDetail: PolicyDetailScreen,
   PolicyForm: PolicyFormScreen,
+  PolicyList: PolicyListScreen,
 };

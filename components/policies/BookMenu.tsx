@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { shareFile } from '@/device/file-sharing';
 import { useAction } from '@/hooks/useAction';
+import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatPolicies } from '@/rules/policies/policy-text';
 import { viewAsCsv } from '@/services/policies/policy-export-service';
+import { countMatches } from '@/services/policies/policy-list-service';
 import { useToday } from '@/stores/book-store';
 import { usePolicyView } from '@/stores/policy-view-store';
 import { toIsoDay } from '@/utils/days';
 import { MenuRow, Notice, SlideSheet } from '../kit';
 
-export function BookMenu({ matches, onClose }: { matches: number; onClose(): void }) {
+export function BookMenu({ onClose }: { onClose(): void }) {
   const navigation = useNavigation();
   const today = useToday();
   const view = usePolicyView();
+  const matches = useBookQuery(countMatches, view, today).data ?? 0;
   const exportView = useAction(async () => {
     await shareFile(`policies-${toIsoDay(today)}.csv`, await viewAsCsv(view, today), 'text/csv');
     onClose();
@@ -25,7 +28,7 @@ export function BookMenu({ matches, onClose }: { matches: number; onClose(): voi
       <MenuRow
         icon="sync-outline"
         label="Import or sync"
-        hint="A CSV or zip from the agent portal"
+        hint="Due lists, commission bills or your own register"
         onPress={() => open('Import')}
       />
       <MenuRow

@@ -12,7 +12,7 @@ export function EmptyBook() {
     <BlankState
       icon="documents-outline"
       title="No policies yet — import your file."
-      hint="Use the CSV or zip from the agent portal. It stays on this phone.">
+      hint="Use the agent portal’s Premium Due Lists and commission bills, or your own register. They stay on this phone.">
       <ActionButton
         icon="cloud-download-outline"
         label="Import policies"

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
+import { MODE_LABELS, PAYER_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { draftOf, FILTER_RANGES, readDraft, type FilterDraft } from '@/rules/policies/filter-draft';
-import { formatPolicies } from '@/rules/policies/policy-text';
+import { FILTER_RANGES } from '@/rules/policies/filter';
+import { draftOf, readDraft, type FilterDraft } from '@/rules/policies/filter-draft';
+import { formatPlanName, formatPolicies } from '@/rules/policies/policy-text';
 import { countMatches, listPlanNumbers } from '@/services/policies/policy-list-service';
 import { useToday } from '@/stores/book-store';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
-import { MODES, STATUSES } from '@/types/policy-types';
+import { MODES, PAYERS, STATUSES } from '@/types/policy-types';
 import { toggled } from '@/utils/lists';
 import { ActionButton, ChipChoice, DiscardSheet, SlideSheet } from '../kit';
 import { RangeFields } from './RangeFields';
 
+/** Closing it applies the filter too, so that no tick is lost. */
 export function FilterSheet({ onClose }: { onClose(): void }) {
   const view = usePolicyView();
   const [draft, setDraft] = useState(() => draftOf(view.filter));
@@ -20,10 +22,6 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   const matches = useBookQuery(countMatches, { search: view.search, filter }, useToday()).data;
   const plans = useBookQuery(listPlanNumbers).data ?? [];
   const change = (part: FilterDraft) => setDraft({ ...draft, ...part });
-  const applied = draftOf(view.filter);
-  const hasTyping = FILTER_RANGES.some(({ low, high }) =>
-    [low, high].some((bound) => draft[bound] && draft[bound] !== applied[bound])
-  );
   const apply = () => {
     changeView({ filter });
     onClose();
@@ -31,7 +29,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   return (
     <SlideSheet
       title="Filter"
-      onClose={hasTyping ? () => setLeaving(true) : onClose}
+      onClose={isValid ? apply : () => setLeaving(true)}
       footer={
         <View className="flex-row gap-2">
           <ActionButton look="outlined" label="Clear all" onPress={() => setDraft({})} />
@@ -61,6 +59,13 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         chosen={draft.statuses ?? []}
         onPick={(status) => change({ statuses: toggled(draft.statuses, status) })}
       />
+      <ChipChoice
+        label="Paid by"
+        options={PAYERS}
+        labelOf={(payer) => PAYER_LABELS[payer]}
+        chosen={draft.payers ?? []}
+        onPick={(payer) => change({ payers: toggled(draft.payers, payer) })}
+      />
       {FILTER_RANGES.map((range) => (
         <RangeFields
           key={range.label}
@@ -73,6 +78,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
       <ChipChoice
         label="Plan"
         options={[...new Set([...plans, ...(view.filter.plans ?? [])])]}
+        labelOf={formatPlanName}
         chosen={draft.plans ?? []}
         onPick={(plan) => change({ plans: toggled(draft.plans, plan) })}
       />

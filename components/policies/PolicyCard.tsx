@@ -1,25 +1,18 @@
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { STATUS_TONES } from '@/constants/theme';
-import { formatField, formatFupLine, formatPlan } from '@/rules/policies/policy-text';
+import { formatFupLine, formatPlan } from '@/rules/policies/policy-text';
+import { formatShownFields, type ShownField } from '@/rules/policies/shown-fields';
 import type { Policy } from '@/types/policy-types';
-import type { Sort } from '@/types/query-types';
-import { formatDay, formatMoney } from '@/utils/format';
+import { formatMoney } from '@/utils/format';
 import { CardLine, StripeCard, Tag, Txt } from '../kit';
-
-/** The value that a list is sorted by, where the card would not show it anyway. */
-const SORTED_VALUE: Partial<Record<Sort, (policy: Policy) => string>> = {
-  newest: ({ doc }) => `DOC ${formatDay(doc)}`,
-  commission: ({ commission }) => `Commission ${formatMoney(commission)}`,
-  sumAssured: (policy) => `Sum assured ${formatField(policy, 'sumAssured') ?? 'unknown'}`,
-  maturity: (policy) => `Maturity ${formatField(policy, 'maturityDate') ?? 'unknown'}`,
-};
 
 interface Props {
   policy: Policy;
-  sort?: Sort;
+  /** What the list is sorted and filtered by. */
+  fields?: readonly ShownField[];
   showsChange?: boolean;
   /** In place of opening the policy. */
   onPress?(policy: Policy): void;
@@ -27,13 +20,12 @@ interface Props {
 
 export const PolicyCard = memo(function PolicyCard({
   policy,
-  sort = 'name',
+  fields,
   showsChange,
   onPress,
 }: Props) {
   const navigation = useNavigation();
   const tone = STATUS_TONES[policy.status];
-  const sortedValue = SORTED_VALUE[sort]?.(policy);
   const open = () => navigation.dispatch(StackActions.push('PolicyDetail', { id: policy.id }));
   return (
     <StripeCard testID="policy-card" tone={tone} onPress={onPress ? () => onPress(policy) : open}>
@@ -46,19 +38,19 @@ export const PolicyCard = memo(function PolicyCard({
         <Tag label={STATUS_LABELS[policy.status]} tone={tone} />
       </View>
       <Txt kind="small" colour="muted" isFigure>
-        {`${policy.policyNo} · ${formatPlan(policy)} · ${MODE_LABELS[policy.mode]}`}
+        {`${policy.policyNo} · ${formatPlan(policy)}`}
       </Txt>
       <CardLine>
         <Txt colour="muted" className="shrink">
-          {formatFupLine(policy.fup)}
+          {`${formatFupLine(policy)} · ${MODE_LABELS[policy.mode]}`}
         </Txt>
         <Txt kind="strong" isFigure>
           {formatMoney(policy.installmentPremium)}
         </Txt>
       </CardLine>
-      {sortedValue && (
+      {fields?.[0] && (
         <Txt kind="label" colour="brand" isFigure>
-          {sortedValue}
+          {formatShownFields(policy, fields)}
         </Txt>
       )}
     </StripeCard>

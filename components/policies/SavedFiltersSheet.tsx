@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { SORT_LABELS } from '@/constants/labels';
 import { filterParts } from '@/rules/policies/filter-draft';
 import { deleteSavedFilter, saveFilter } from '@/services/policies/saved-filter-service';
-import { usePolicyView } from '@/stores/policy-view-store';
+import { changeView, usePolicyView } from '@/stores/policy-view-store';
 import type { SavedFilter } from '@/types/query-types';
-import { ActionButton, AskSheet, IconAction, PromptSheet, SlideSheet, Txt } from '../kit';
+import { ActionButton, AskSheet, IconAction, PromptSheet, SlideSheet, Tap, Txt } from '../kit';
 
 const inWords = ({ filter, sort }: Pick<SavedFilter, 'filter' | 'sort'>) =>
   [...filterParts(filter).map(({ label }) => label), SORT_LABELS[sort]].join(' · ');
@@ -16,6 +16,10 @@ export function SavedFiltersSheet({ saved, onClose }: { saved: SavedFilter[]; on
   const { filter, sort } = usePolicyView();
   const [step, setStep] = useState<Step | null>(null);
   const back = () => setStep(null);
+  const apply = (set: SavedFilter) => {
+    changeView({ filter: set.filter, sort: set.sort });
+    onClose();
+  };
   return (
     <SlideSheet
       title="Saved filters"
@@ -30,12 +34,18 @@ export function SavedFiltersSheet({ saved, onClose }: { saved: SavedFilter[]; on
       <Txt colour="muted">{`This view: ${inWords({ filter, sort })}. A saved filter becomes a chip above the list.`}</Txt>
       {saved.map((set) => (
         <View key={set.id} className="flex-row items-center border-t border-line pt-3">
-          <View className="flex-1">
-            <Txt kind="strong">{set.name}</Txt>
+          <Tap
+            role="button"
+            aria-label={`Apply ${set.name}`}
+            onPress={() => apply(set)}
+            className="min-h-11 flex-1 justify-center active:opacity-60">
+            <Txt kind="strong" colour="brand">
+              {set.name}
+            </Txt>
             <Txt kind="small" colour="muted">
               {inWords(set)}
             </Txt>
-          </View>
+          </Tap>
           <IconAction
             icon="pencil-outline"
             label={`Rename ${set.name}`}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { SORT_LABELS } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { filterParts } from '@/rules/policies/filter-draft';
@@ -10,7 +10,7 @@ import { FilterSheet } from './FilterSheet';
 import { SavedFiltersSheet } from './SavedFiltersSheet';
 
 /** The controls for filter, sort and saved sets, and the active filter as removable chips. */
-export function ViewChips() {
+export const ViewChips = memo(function ViewChips() {
   const filter = usePolicyView((view) => view.filter);
   const sort = usePolicyView((view) => view.sort);
   const saved = useBookQuery(listSavedFilters).data ?? [];
@@ -80,4 +80,4 @@ export function ViewChips() {
       )}
     </>
   );
-}
+});

@@ -109,6 +109,7 @@ CREATE TABLE `policies` (
 	`term` integer NOT NULL,
 	`ppt` integer NOT NULL,
 	`stated_fup` integer,
+	`fup_date` integer,
 	`first_year_rate` integer,
 	`early_rate` integer,
 	`later_rate` integer,
@@ -135,6 +136,7 @@ CREATE TABLE `policies` (
 CREATE UNIQUE INDEX `policies_id_unique` ON `policies` (`id`);--> statement-breakpoint
 CREATE INDEX `policies_name` ON `policies` (`name_key`);--> statement-breakpoint
 CREATE INDEX `policies_client` ON `policies` (`client_id`);--> statement-breakpoint
+CREATE INDEX `policies_sample` ON `policies` (`is_sample`) WHERE is_sample;--> statement-breakpoint
 CREATE TABLE `profile` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`agent_code` text NOT NULL,

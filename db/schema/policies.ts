@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import {
   CHANGE_FLAGS,
@@ -36,6 +37,7 @@ export const policies = sqliteTable(
     term: integer('term').notNull(),
     ppt: integer('ppt').notNull(),
     statedFup: integer('stated_fup'),
+    fupDate: integer('fup_date'),
     firstYearRate: integer('first_year_rate'),
     earlyRate: integer('early_rate'),
     laterRate: integer('later_rate'),
@@ -59,7 +61,13 @@ export const policies = sqliteTable(
     details: text('details', { mode: 'json' }).$type<Record<string, string>>(),
     notes: text('notes'),
   },
-  (table) => [index('policies_name').on(table.nameKey), index('policies_client').on(table.clientId)]
+  (table) => [
+    index('policies_name').on(table.nameKey),
+    index('policies_client').on(table.clientId),
+    index('policies_sample')
+      .on(table.isSample)
+      .where(sql`is_sample`),
+  ]
 );
 
 /** The column of a row that belongs to a policy and is deleted with it. */

@@ -1,3 +1,4 @@
+import { stripMarks } from '../messages/names';
 import { foldLowerCase } from '../policies/search';
 
 const TITLES =
@@ -7,7 +8,7 @@ const PUNCTUATION = /[ -/:-@[-`{-~\u0964\u2010-\u2027]+/g;
 
 /** A name in lower case, without the insurer's marks, punctuation and titles. */
 const plainName = (name: string) =>
-  foldLowerCase(name.toLowerCase())
+  foldLowerCase(stripMarks(name).toLowerCase())
     .replace(APOSTROPHES, '')
     .replace(PUNCTUATION, ' ')
     .trim()

@@ -16,6 +16,7 @@ function describe({
   notes,
   statedStatus,
   statedFup,
+  fupDate,
   typed,
   clientId,
   familyId,
@@ -24,6 +25,7 @@ function describe({
   const { dob, doc, fup, maturityDate } = policy;
   return {
     ...policy,
+    ppt: policy.pptSource === 'unknown' ? null : policy.ppt,
     planName: planName(policy.planNo),
     client: clientId,
     family: familyId === null ? `client ${clientId}` : `family ${familyId}`,

@@ -1,12 +1,15 @@
-import { and, count, sql, type SQL } from 'drizzle-orm';
-import { readBook, type Db } from '@/db/connection';
-import { filterSql, orderSql, policyColumns, searchSql } from '@/db/policy-sql';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { keptRead, readBook, type Db } from '@/db/connection';
+import { filterSql, orderSql, policyColumns, searchSql, yearlyPremiumSql } from '@/db/policy-sql';
 import { policies } from '@/db/schema/policies';
+import { shownFields } from '@/rules/policies/shown-fields';
 import type { Day, Paise, Policy } from '@/types/policy-types';
-import type { PolicyView, Sort } from '@/types/query-types';
-import { openListing } from '@/utils/listing';
+import type { Listing, PolicyView, Sort } from '@/types/query-types';
+import { PAGE_SIZE } from '@/utils/listing';
 
-export const viewSql = ({ search, filter }: Omit<PolicyView, 'sort'>, today: Day) =>
+type Matching = Omit<PolicyView, 'sort'>;
+
+export const viewSql = ({ search, filter }: Matching, today: Day) =>
   and(searchSql(search), filterSql(filter, today));
 
 /** Sorts numbers only, then fetches the few whole rows that the page needs. */
@@ -32,52 +35,56 @@ export function readPolicyPage(
     .orderBy(orderSql(sort, today));
 }
 
-async function readTotals(db: Db, where: SQL | undefined) {
+/** Any set of policies, as a list that is read in pages. */
+export const listPoliciesWhere = (key: string, where: SQL | undefined, sort: Sort, today: Day) =>
+  readBook(async (db) => {
+    const firstPage = await readPolicyPage(db, where, sort, today, 0, PAGE_SIZE);
+    const count =
+      firstPage.length < PAGE_SIZE ? firstPage.length : await db.$count(policies, where);
+    const read: Listing<Policy>['read'] = (offset, limit) =>
+      readBook((later) => readPolicyPage(later, where, sort, today, offset, limit));
+    return { count, listing: { key, count, firstPage, read } };
+  });
+
+export const listPolicies = async (view: PolicyView, today: Day) => ({
+  ...(await listPoliciesWhere(JSON.stringify(view), viewSql(view, today), view.sort, today)),
+  view,
+  fields: shownFields(view.filter, view.sort),
+});
+
+export type PolicyMatches = Awaited<ReturnType<typeof listPolicies>>;
+
+const readTotals = keptRead(async (db, view: Matching, today: Day) => {
   const [totals] = await db
     .select({
-      count: count(),
       sumAssured: sql<Paise>`total(${policies.sumAssured})`,
-      premium: sql<Paise>`total(${policies.installmentPremium})`,
+      yearlyPremium: sql<Paise>`total(${yearlyPremiumSql(today)})`,
     })
     .from(policies)
-    .where(where);
+    .where(viewSql(view, today));
   return totals!;
-}
+});
 
-/** Any set of policies, with its totals, as a list that is read in pages. */
-export async function listPoliciesWhere(
-  key: string,
-  where: SQL | undefined,
-  sort: Sort,
-  today: Day
-) {
-  const totals = await readBook((db) => readTotals(db, where));
-  const listing = await openListing(key, totals.count, (offset, limit) =>
-    readBook((db) => readPolicyPage(db, where, sort, today, offset, limit))
-  );
-  return { ...totals, listing };
-}
+/** It reads every match, so a list is drawn without waiting for it. */
+export const loadMatchTotals = (view: Matching, today: Day) =>
+  readBook((db) => readTotals(db, view, today));
 
-export const listPolicies = (view: PolicyView, today: Day) =>
-  listPoliciesWhere(JSON.stringify(view), viewSql(view, today), view.sort, today);
+export const countMatches = (view: Matching, today: Day) =>
+  readBook((db) => db.$count(policies, viewSql(view, today)));
 
-export const countMatches = async (view: Omit<PolicyView, 'sort'>, today: Day) =>
-  (await readBook((db) => readTotals(db, viewSql(view, today)))).count;
+const readPlanNumbers = keptRead(async (db) => {
+  const rows = await db.selectDistinct({ planNo: policies.planNo }).from(policies);
+  return rows.map(({ planNo }) => planNo).sort((a, b) => a - b);
+});
 
 /** The plan numbers in the book. */
-export async function listPlanNumbers() {
-  const rows = await readBook((db) =>
-    db.selectDistinct({ planNo: policies.planNo }).from(policies)
-  );
-  return rows.map(({ planNo }) => planNo).sort((a, b) => a - b);
-}
+export const listPlanNumbers = () => readBook(readPlanNumbers);
 
 /** How many policies the book holds, and how many of them are samples. */
-export async function loadBookSize() {
-  const [size] = await readBook((db) =>
-    db
-      .select({ policies: count(), samples: sql<number>`total(${policies.isSample})` })
-      .from(policies)
-  );
-  return size!;
-}
+export const loadBookSize = () =>
+  readBook(async (db) => {
+    const [size] = await db.values<[number, number]>(
+      sql`select (select count(*) from ${policies}), (select count(*) from ${policies} where is_sample)`
+    );
+    return { policies: size![0], samples: size![1] };
+  });
