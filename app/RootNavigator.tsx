@@ -11,6 +11,7 @@ import { PALETTE } from '@/constants/theme';
 import { notifier } from '@/device/notifier';
 import { backupScreens } from './backup/screens';
 import { calculatorScreens } from './calculator/screens';
+import { clientScreens } from './clients/screens';
 import { dueScreens } from './due/screens';
 import { importScreens } from './import/screens';
 import { insightScreens } from './insight/screens';
@@ -26,6 +27,7 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   Tabs: TabNavigator,
   ...policyScreens,
+  ...clientScreens,
   ...importScreens,
   ...dueScreens,
   ...messageScreens,

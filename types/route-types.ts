@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DueView } from './due-types';
+import type { PolicyCells } from './import-types';
 import type { DayRange } from './policy-types';
 
 export type TabRoutes = {
@@ -17,7 +18,7 @@ declare global {
     interface RootParamList {
       Tabs: NavigatorScreenParams<TabRoutes> | undefined;
       PolicyDetail: { id: string };
-      PolicyForm: { id: string } | undefined;
+      PolicyForm: { id?: string; prefill?: Partial<PolicyCells> } | undefined;
       Import: undefined;
       Changes: undefined;
       PremiumDue: Partial<DueView> | undefined;

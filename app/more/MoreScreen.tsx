@@ -24,6 +24,8 @@ const GROUPS = [
   {
     title: 'Clients',
     rows: [
+      ['Clients', 'people-outline', 'Clients'],
+      ['FindPhones', 'call-outline', 'Find phone numbers'],
       ['Outbox', 'paper-plane-outline', 'SMS outbox'],
       ['SavedQuotes', 'bookmark-outline', 'Saved quotes'],
       ['Brochures', 'book-outline', 'Brochures'],

@@ -8,18 +8,27 @@ import { CARD_SHADOW } from './Panel';
 interface Props {
   value: string;
   onChange(text: string): void;
+  /** What a screen reader says. */
+  label?: string;
+  placeholder?: string;
   /** A control at the right end. */
   children?: ReactNode;
 }
 
-export function FindBox({ value, onChange, children }: Props) {
+export function FindBox({
+  value,
+  onChange,
+  label = 'Search by name or policy number',
+  placeholder = 'Name or policy number',
+  children,
+}: Props) {
   return (
     <View className="flex-row items-center rounded-xl bg-card pl-3" style={CARD_SHADOW}>
       <Glyph name="search-outline" size={18} />
       <TextInput
         role="searchbox"
-        aria-label="Search by name or policy number"
-        placeholder="Name or policy number"
+        aria-label={label}
+        placeholder={placeholder}
         placeholderTextColor={usePalette().muted}
         value={value}
         onChangeText={onChange}

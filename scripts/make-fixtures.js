@@ -1,7 +1,6 @@
 // Saves this schema version's database and backup, which every later version must open:
 // npm run fixtures. It runs under Jest, whose set-up stands in for the phone's attachment folder.
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { expect, test } from '@jest/globals';
 import { connect, readBook } from '@/db/connection';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { countRows, readTableShapes } from '@/db/whole-book';
@@ -28,14 +27,14 @@ const FOLDER = '__tests__/fixtures/released';
 const TODAY = 20270106;
 
 const bookCsv = (
-  ravisFup: string
+  ravisFup
 ) => `Policy No,Holder Name,DOB,Phone,Plan No,Term,Mode,Sum Assured,Premium,DOC,FUP
 000000001,Asha Rao,06/01/1985,9000000001,714,20,YLY,200000,9000,10/01/2020,10/01/2027
 200000002,रवि कुमार,29/02/1980,9000000002,715,25,QLY,500000,5432.10,28/09/2021,${ravisFup}
 200000003,Zoë D'Souza,,,736,16,MLY,300000,2250,31/01/2024,31/12/2026
 `;
 
-function fileOf(text: string) {
+function fileOf(text) {
   const bytes = Buffer.from(text);
   return { name: 'book.csv', mimeType: 'text/csv', size: bytes.length, read: async () => bytes };
 }
@@ -46,12 +45,12 @@ async function fillPolicies() {
   await commitImport({ ...sync, choices: { 'ref,client': { 0: 'policyNo', 1: 'holderName' } } });
   const { listing } = await listPolicies({ search: '', filter: {}, sort: 'name' }, TODAY);
   const [asha, zoe] = listing.firstPage;
-  await linkContact(asha!, { id: '42', name: 'Asha (office)', phones: [] });
-  await saveNotes(asha!.id, 'Call after 6.\n"Prefers" हिंदी');
-  await addAttachment(asha!.id, 'Status', Buffer.from('%PDF-1.4\n%%EOF\n'));
-  const quote = await loadDueNotice(asha!.id, TODAY);
-  await recordShare(wordNotice(quote!, { language: 'en', familyIds: [] }), 'WhatsApp');
-  await markPaid(zoe!.id, zoe!.fup!, 1, TODAY);
+  await linkContact(asha, { id: '42', name: 'Asha (office)', phones: [] });
+  await saveNotes(asha.id, 'Call after 6.\n"Prefers" हिंदी');
+  await addAttachment(asha.id, 'Status', Buffer.from('%PDF-1.4\n%%EOF\n'));
+  const quote = await loadDueNotice(asha.id, TODAY);
+  await recordShare(wordNotice(quote, { language: 'en', familyIds: [] }), 'WhatsApp');
+  await markPaid(zoe.id, zoe.fup, 1, TODAY);
 }
 
 async function fillTheRest() {
@@ -59,7 +58,7 @@ async function fillTheRest() {
   await saveFilter({ name: 'Monthly', filter: { modes: ['MLY'] }, sort: 'premium' });
   await saveTemplate('Birthday', 'hi', 'जन्मदिन मुबारक, {name}!');
   await loadPlanRates(715, fileOf('Age,Term,Rate\n30,25,50.05\n'));
-  const figures = calculateQuote(withRates(BUNDLED_PLANS[0]!), {
+  const figures = calculateQuote(withRates(BUNDLED_PLANS[0]), {
     age: 30,
     term: 25,
     mode: 'YLY',
@@ -81,7 +80,7 @@ test(`saves version ${SCHEMA_VERSION} with a row in every table`, async () => {
   await fillPolicies();
   await fillTheRest();
 
-  const empty: string[] = [];
+  const empty = [];
   for (const table of await readBook(readTableShapes)) {
     if ((await readBook((db) => countRows(db, table))) === 0) empty.push(table.name);
   }
