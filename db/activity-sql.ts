@@ -28,8 +28,11 @@ export interface EventRef {
   clientId?: number | SQLWrapper;
 }
 
-/** The premium that a row of `policies` owes next. */
-export const NEXT_DUE: EventRef = { event: 'Due', eventDate: policies.fup };
+/** The premium that a row of `policies` owes next, dated as `dueEventOf` dates it. */
+export const NEXT_DUE: EventRef = {
+  event: 'Due',
+  eventDate: sql`coalesce(${policies.statedFup}, ${policies.doc})`,
+};
 
 export const refOf = (about: ClientEvent): EventRef => ({
   ...about,
@@ -97,11 +100,19 @@ export const wasSentLatelySql = (ref: EventRef, today: Day) =>
   askSql(ref, existsSql(and(isSentSql, isLatelySql(today))!), sql`true`);
 
 /** A message about a premium also lists the later ones that had fallen due by the day it went. */
-export const coversDueSql = (fup: EventRef['eventDate']) =>
+const coversDueSql = (fup: EventRef['eventDate']) =>
   sql`(${isSameMonthSql(fup)} or ${fup} between ${a.eventDate} and ${a.day})`;
 
 export const wasEverSentSql = (ref: EventRef) =>
   askSql(ref, existsSql(isSentSql), coversDueSql(ref.eventDate));
+
+/** Whether the client has had a message or a call about the event. A call with no answer is neither. */
+export const wasReachedSql = (ref: EventRef) =>
+  askSql(
+    ref,
+    existsSql(or(isSentSql, isKindSql('Call'), isKindSql('Promise'))!),
+    coversDueSql(ref.eventDate)
+  );
 
 /** The id of the latest message about the event, or null. */
 export const lastSentIdSql = (ref: EventRef) =>

@@ -34,11 +34,6 @@ export async function forgetActivity(db: Db, ids: readonly number[]) {
   await db.delete(a).where(hasIdSql(ids));
 }
 
-/** For two clients who are joined. Parting needs nothing, because a row follows its policy. */
-export async function moveActivity(db: Db, fromClientId: number, toClientId: number) {
-  await db.update(a).set({ clientId: toClientId }).where(eq(a.clientId, fromClientId));
-}
-
 /** The latest message, call or promise of each of these clients who has one. */
 export async function readLastContacts(db: Db, clientIds: readonly number[]) {
   const client = sql<number>`wanted.value`;

@@ -1,6 +1,7 @@
+import type { Activity } from './activity-types';
 import type { MessageContext } from './message-types';
-import type { Day, Paise, Policy } from './policy-types';
-import type { AgentProfile, Language } from './profile-types';
+import { PAYERS, type Day, type Paise, type Policy } from './policy-types';
+import type { AgentProfile } from './profile-types';
 
 /** Where a date stands against today. Overdue also holds the maturities that have passed. */
 export type Bucket = 'Upcoming' | 'Today' | 'Overdue';
@@ -12,9 +13,27 @@ export type DueStage = (typeof DUE_STAGES)[number];
 export const DUE_SEGMENTS = ['All', ...DUE_STAGES] as const;
 export type DueSegment = (typeof DUE_SEGMENTS)[number];
 
+export const DUE_SORTS = ['deadline', 'amount', 'oldest'] as const;
+export type DueSort = (typeof DUE_SORTS)[number];
+
+/** A policy must pass all that are on, except that any one of the payers will do. */
+export const DUE_FILTERS = [
+  'Urgent',
+  'NotContacted',
+  'Promised',
+  'NoPhone',
+  'FirstYear',
+  ...PAYERS,
+] as const;
+export type DueFilter = (typeof DUE_FILTERS)[number];
+
+/** What Premium Due or Lapsed shows. Their exports and rounds take the same policies. */
 export interface DueView {
+  list: 'Due' | 'Lapsed';
   search: string;
   segment: DueSegment;
+  sort: DueSort;
+  filters: DueFilter[];
 }
 
 export interface DueTotals {
@@ -33,35 +52,39 @@ export interface Due {
   graceEnds: Day;
 }
 
+/**
+ * Why a round passes a policy over: a message went lately, its client has promised a later day, a
+ * bank or an employer will pay it, or the agent skipped it today.
+ */
+export const HOLDS = ['Sent', 'Promised', 'Collected', 'Skipped'] as const;
+export type Hold = (typeof HOLDS)[number];
+
+/** A policy with what the log says about its unpaid premium. */
+export interface ChasedPolicy extends Policy {
+  lastSent: Activity | null;
+  /** The client's, about anything. */
+  lastContact: Activity | null;
+  promisedFor: Day | null;
+  hold: Hold | null;
+}
+
 export interface DueRow {
-  policy: Policy;
-  due: Due;
-  /** When a quote for this FUP was last shared, in milliseconds since 1970. */
-  sharedAt: number | null;
+  policy: ChasedPolicy;
+  /** The amount due, or a lapsed policy's arrears. */
+  owed: Owed;
+}
+
+export interface Owed {
+  installments: number;
+  premium: Paise;
+  commission: Paise;
 }
 
 /** All that a quote is made from, read from the book at one moment. */
 export interface DueNotice extends MessageContext {
   profile: AgentProfile;
-  policy: Policy;
-  /** The other due policies with the same phone number, as many as fit in one quote. */
-  family: Policy[];
-  /** How many more of them there are. */
-  familyLeftOut: number;
-}
-
-export interface DueNoticeChoice {
-  language: Language;
-  familyIds: string[];
-}
-
-/** How far "Send one by one" has come. */
-export interface Round {
-  search: string;
-  /** Policies shared since then are passed over. In milliseconds since 1970. */
-  startedAt: number;
-  /** A place in the list's order, which holds while policies come and go. */
-  place: string;
-  /** Whether the policy at that place has been dealt with. */
-  isPast: boolean;
+  policy: ChasedPolicy;
+  /** The other due policies of the client and their family. */
+  family: ChasedPolicy[];
+  getsFamilyMessage: boolean;
 }

@@ -2,66 +2,105 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS } from '@/constants/labels';
-import { formatAge, formatDaysLeft, STAGE_TONES } from '@/rules/due/due-text';
-import { useToday } from '@/stores/book-store';
+import { formatChase } from '@/rules/due/activity-text';
+import { takesPremiums } from '@/rules/due/dues';
+import { isResting } from '@/rules/due/holds';
+import { formatLateness, urgencyOf } from '@/rules/due/urgency';
+import { formatPlan } from '@/rules/policies/policy-text';
 import type { DueRow } from '@/types/due-types';
-import type { Policy } from '@/types/policy-types';
-import { fromMoment } from '@/utils/days';
+import type { Day } from '@/types/policy-types';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
-import { IconAction, StripeCard, Tag, Txt } from '../kit';
+import { CardLine, StripeCard, Txt } from '../kit';
+import { CardAction, CardActions } from './CardActions';
+import { DueTags } from './DueTags';
+import type { OnDueAct } from './useDueSheets';
+
+function formatArrears({ policy: { fup, status, mode }, owed }: DueRow, today: Day) {
+  if (fup === null) return 'FUP not known, so neither are the arrears';
+  const { installments, commission } = owed;
+  return [
+    `FUP ${formatDay(fup)}`,
+    installments > 1
+      ? formatCounted(installments, '', `${MODE_LABELS[mode].toLowerCase()} installments`)
+      : MODE_LABELS[mode],
+    status === 'Lapsed' ? `${formatMoney(commission)} lost` : formatLateness(fup, today),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 interface Props {
   row: DueRow;
-  onShare(policyId: string): void;
-  onMarkPaid(policy: Policy): void;
+  today: Day;
+  onAct: OnDueAct;
 }
 
-export const DueCard = memo(function DueCard({ row, onShare, onMarkPaid }: Props) {
-  const { policy, due, sharedAt } = row;
+/** A row of Premium Due or of Lapsed. */
+export const DueCard = memo(function DueCard({ row, today, onAct }: Props) {
+  const { policy, owed } = row;
   const navigation = useNavigation();
-  const today = useToday();
-  const tone = STAGE_TONES[due.stage];
+  const isLapsed = policy.status === 'Lapsed';
   const who = `${policy.holderName}, ${policy.policyNo}`;
+  const { shared, since } = formatChase(policy, today);
   return (
     <StripeCard
-      testID="due-card"
-      tone={tone}
+      testID={isLapsed ? 'lapsed-card' : 'due-card'}
+      tone={
+        isResting(policy.promisedFor, today) ? 'muted' : (urgencyOf(policy, today)?.tone ?? 'bad')
+      }
       onPress={() => navigation.navigate('PolicyDetail', { id: policy.id })}
-      actions={
-        <>
-          <IconAction
+      footer={
+        <CardActions>
+          <CardAction
             icon="share-social"
-            label={`Share quote: ${who}`}
-            onPress={() => onShare(policy.id)}
+            label={isLapsed ? 'Invite' : 'Share'}
+            spoken={isLapsed ? `Invite ${policy.holderName} to revive` : `Share quote: ${who}`}
+            onPress={() => onAct('Share', policy)}
           />
-          <IconAction
-            icon="checkmark-circle-outline"
-            label={`Mark paid: ${who}`}
-            onPress={() => onMarkPaid(policy)}
+          <CardAction
+            icon="call"
+            label="Call"
+            spoken={`Call: ${who}`}
+            onPress={() => onAct('Call', policy)}
           />
-        </>
+          <CardAction
+            icon="calendar-outline"
+            label="Outcome"
+            spoken={`Outcome: ${who}`}
+            onPress={() => onAct('Outcome', policy)}
+          />
+          {takesPremiums(policy) && (
+            <CardAction
+              icon="checkmark-circle-outline"
+              label="Mark paid"
+              spoken={`Mark paid: ${who}`}
+              onPress={() => onAct('MarkPaid', policy)}
+            />
+          )}
+        </CardActions>
       }>
-      <View className="flex-row items-center gap-1">
+      <CardLine>
         <Txt kind="heading" numberOfLines={1} className="flex-1">
           {policy.holderName}
         </Txt>
-        {policy.isSample && <Tag label="Sample" tone="muted" />}
-      </View>
+        {policy.fup !== null && (
+          <Txt kind="heading" isFigure>
+            {formatMoney(owed.premium)}
+          </Txt>
+        )}
+      </CardLine>
       <Txt kind="small" colour="muted" isFigure>
-        {`${policy.policyNo} · ${MODE_LABELS[policy.mode]} · ${formatDay(due.fup)}`}
+        {`${policy.policyNo} · ${formatPlan(policy)}\n${formatArrears(row, today)}`}
       </Txt>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Txt kind="heading" isFigure>
-          {formatMoney(due.total)}
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <DueTags policy={policy} today={today} />
+        <Txt
+          kind={policy.lastSent ? 'label' : 'small'}
+          colour={policy.lastSent ? 'good' : 'muted'}
+          className="shrink">
+          {[shared, since, policy.phone === null && 'No phone'].filter(Boolean).join(' · ')}
         </Txt>
-        <Tag label={formatDaysLeft(due, today)} tone={tone} />
       </View>
-      <Txt kind="small" colour="muted">
-        {`${formatCounted(due.dates.length, 'installment')} · `}
-        <Txt kind={sharedAt ? 'label' : 'small'} colour={sharedAt ? 'good' : 'muted'}>
-          {sharedAt ? `Shared ${formatAge(fromMoment(sharedAt), today)}` : 'Not shared yet'}
-        </Txt>
-      </Txt>
     </StripeCard>
   );
 });

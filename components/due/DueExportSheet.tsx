@@ -16,7 +16,7 @@ interface Props {
 
 export function DueExportSheet({ view, count, onClose }: Props) {
   const today = useToday();
-  const name = `premium-due-${toIsoDay(today)}`;
+  const name = `${view.list === 'Due' ? 'premium-due' : 'lapsed'}-${toIsoDay(today)}`;
   const save = useAction(async (format: 'pdf' | 'csv') => {
     if (format === 'pdf') await sharePdf(name, await dueListReport(view, today));
     else await shareFile(`${name}.csv`, await dueListCsv(view, today), 'text/csv');

@@ -6,22 +6,21 @@ import { capturePng } from '@/device/view-capture';
 import { useAction } from '@/hooks/useAction';
 import type { DueNoticeDraft } from '@/hooks/useDueNoticeDraft';
 import { noticePaper } from '@/rules/messages/due-notice-paper';
-import { dueNoticeReport } from '@/services/due/due-document-service';
-import { ActionButton, Notice, SlideSheet, Txt } from '../kit';
+import { dueNoticeReport } from '@/services/messages/due-notice-document';
+import { ActionButton, Notice, QuestionSheet, Txt } from '../kit';
 import { DueNoticeCard } from '../messages/DueNoticeCard';
 
-const fileName = ({ quote }: DueNoticeDraft) => `premium-due-${quote.policy.policyNo}`;
+const fileName = ({ notice }: DueNoticeDraft) => `premium-due-${notice.policy.policyNo}`;
 
 function CardSheet({ draft, onClose }: { draft: DueNoticeDraft; onClose(): void }) {
   const card = useRef<View>(null);
   const share = useAction(async () => {
-    await draft.confirm();
-    await shareFile(`${fileName(draft)}.png`, await capturePng(card.current!), 'image/png');
+    const picture = await capturePng(card.current!);
+    await draft.sendFile('Image', () => shareFile(`${fileName(draft)}.png`, picture, 'image/png'));
     onClose();
-    await draft.record('Image');
   });
   return (
-    <SlideSheet
+    <QuestionSheet
       title="Image card"
       onClose={onClose}
       footer={
@@ -38,18 +37,18 @@ function CardSheet({ draft, onClose }: { draft: DueNoticeDraft; onClose(): void 
       <View className="overflow-hidden rounded-2xl border border-line">
         <DueNoticeCard ref={card} paper={noticePaper(draft.worded)} />
       </View>
-    </SlideSheet>
+    </QuestionSheet>
   );
 }
 
 /** The quote as a PDF or as an image. */
 export function DueNoticeFiles({ draft }: { draft: DueNoticeDraft }) {
   const [showsCard, setShowsCard] = useState(false);
-  const pdf = useAction(async () => {
-    await draft.confirm();
-    await sharePdf(fileName(draft), dueNoticeReport(noticePaper(draft.worded)));
-    await draft.record('PDF');
-  });
+  const pdf = useAction(() =>
+    draft.sendFile('PDF', () =>
+      sharePdf(fileName(draft), dueNoticeReport(noticePaper(draft.worded)))
+    )
+  );
   return (
     <>
       <View className="flex-row gap-2">

@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { STATUS_LABELS } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDueNoticeDraft } from '@/hooks/useDueNoticeDraft';
-import { takesPremiums } from '@/rules/due/dues';
+import { canBeChased } from '@/rules/due/dues';
 import { loadDueNotice } from '@/services/due/due-notice-service';
 import { useToday } from '@/stores/book-store';
 import type { DueNotice } from '@/types/due-types';
 import type { Policy } from '@/types/policy-types';
-import { BlankState, DiscardSheet, Loaded, SlideSheet } from '../kit';
-import { DueNoticeChannels } from './DueNoticeChannels';
+import { DraftSheet, NoDraftSheet } from '../messages/ComposeSheet';
 import { DueNoticeFields } from './DueNoticeFields';
 
 const TITLE = 'Share due quote';
@@ -19,17 +17,13 @@ function whyNothing(policy: Policy | undefined) {
   return `This policy is ${state.toLowerCase()}, so no premium is due.`;
 }
 
-function DraftSheet({ quote, onClose }: { quote: DueNotice; onClose(): void }) {
-  const draft = useDueNoticeDraft(quote);
-  const [isLeaving, setLeaving] = useState(false);
+function NoticeSheet({ notice, onClose }: { notice: DueNotice; onClose(): void }) {
+  const draft = useDueNoticeDraft(notice);
+  const title = notice.policy.status === 'Lapsed' ? 'Invite to revive' : TITLE;
   return (
-    <SlideSheet
-      title={TITLE}
-      onClose={draft.hasUnsentEdit ? () => setLeaving(true) : onClose}
-      footer={<DueNoticeChannels draft={draft} />}>
+    <DraftSheet title={title} draft={draft} onClose={onClose}>
       <DueNoticeFields draft={draft} />
-      {isLeaving && <DiscardSheet onDiscard={onClose} onClose={() => setLeaving(false)} />}
-    </SlideSheet>
+    </DraftSheet>
   );
 }
 
@@ -40,22 +34,11 @@ interface Props {
 
 function PolicyNoticeSheet({ policyId, onClose }: Props) {
   const query = useBookQuery(loadDueNotice, policyId, useToday());
-  const quote = query.data;
-  if (quote && takesPremiums(quote.policy)) return <DraftSheet quote={quote} onClose={onClose} />;
-  // iOS cannot swap one sheet for another, so none opens until the quote has been read.
-  if (quote === undefined && !query.error) return null;
-  return (
-    <SlideSheet title={TITLE} onClose={onClose}>
-      <Loaded query={query}>
-        {() => (
-          <BlankState
-            icon="checkmark-circle-outline"
-            title="Nothing to quote"
-            hint={whyNothing(quote?.policy)}
-          />
-        )}
-      </Loaded>
-    </SlideSheet>
+  const notice = query.data;
+  return notice && canBeChased(notice.policy) ? (
+    <NoticeSheet notice={notice} onClose={onClose} />
+  ) : (
+    <NoDraftSheet title={TITLE} query={query} why={whyNothing(notice?.policy)} onClose={onClose} />
   );
 }
 

@@ -1,12 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { SEGMENT_LABELS } from '@/rules/due/due-text';
 import { formatPolicies } from '@/rules/policies/policy-text';
 import type { DueSegment, DueTotals } from '@/types/due-types';
 import { formatMoney } from '@/utils/format';
-import { Glyph, HeroAmount, Txt } from '../kit';
+import { Glyph, HeroAmount, Tap, Txt } from '../kit';
 
-export function DueTotalsHero({ totals, segment }: { totals?: DueTotals; segment?: DueSegment }) {
+interface Props {
+  totals?: DueTotals;
+  segment?: DueSegment;
+}
+
+export function DueTotalsHero({ totals, segment }: Props) {
   const navigation = useNavigation();
   const scope = segment && segment !== 'All' ? `${SEGMENT_LABELS[segment]}: premium` : 'Premium';
   return (
@@ -15,7 +20,7 @@ export function DueTotalsHero({ totals, segment }: { totals?: DueTotals; segment
         label={`${scope} to collect${totals ? ` on ${formatPolicies(totals.count)}` : ''}`}
         value={totals ? formatMoney(totals.premium) : '…'}
       />
-      <Pressable
+      <Tap
         role="button"
         onPress={() => navigation.navigate('CommissionRates')}
         className="min-h-11 flex-row items-center justify-center gap-1 active:opacity-60">
@@ -27,7 +32,23 @@ export function DueTotalsHero({ totals, segment }: { totals?: DueTotals; segment
           {' at your rates'}
         </Txt>
         <Glyph name="chevron-forward" size={16} colour="on-hero-soft" />
-      </Pressable>
+      </Tap>
+    </View>
+  );
+}
+
+export function LapsedTotalsHero({ totals }: Props) {
+  return (
+    <View testID="lapsed-totals" className="pb-3">
+      <HeroAmount
+        label="Commission lost"
+        value={totals ? formatMoney(totals.commission) : '…'}
+        note={
+          totals
+            ? `On arrears of ${formatMoney(totals.premium)}, in ${formatPolicies(totals.count)}`
+            : ' '
+        }
+      />
     </View>
   );
 }

@@ -6,13 +6,21 @@ import { fupAfterPaying, unpaidInstallments } from '@/rules/policies/installment
 import { formatFup } from '@/rules/policies/policy-text';
 import { markPaid, undoPayment } from '@/services/policies/payment-service';
 import { useToday } from '@/stores/book-store';
+import { offerThanks } from '@/stores/thanks-store';
 import { showToast } from '@/stores/toast-store';
 import type { Policy } from '@/types/policy-types';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
-import { ActionButton, FactLine, IconAction, Notice, SlideSheet, Txt } from '../kit';
+import { ActionButton, FactLine, IconAction, Notice, QuestionSheet, Txt } from '../kit';
+import { PolicyHeading } from './PolicyHeading';
+
+interface Props {
+  policy: Policy;
+  onPaid?(): unknown;
+  onClose(): void;
+}
 
 /** `policy` is the policy as the agent saw it on opening this, and must still take premiums. */
-export function MarkPaidSheet({ policy, onClose }: { policy: Policy; onClose(): void }) {
+export function MarkPaidSheet({ policy, onPaid, onClose }: Props) {
   const today = useToday();
   const unpaid = unpaidInstallments(policy);
   const [count, setCount] = useState(dueInstallments(policy, today).length);
@@ -21,13 +29,15 @@ export function MarkPaidSheet({ policy, onClose }: { policy: Policy; onClose(): 
   const save = useAction(async () => {
     const payment = await markPaid(policy.id, policy.fup!, count, today);
     onClose();
-    showToast(`${policy.holderName}: ${formatMoney(payment.amount)} marked paid`, {
-      label: 'Undo',
-      run: () => undoPayment(payment),
-    });
+    showToast(
+      `${policy.holderName}: ${formatMoney(payment.amount)} marked paid`,
+      { label: 'Undo', run: () => undoPayment(payment) },
+      { label: 'Say thanks', run: async () => offerThanks(payment) }
+    );
+    await onPaid?.();
   });
   return (
-    <SlideSheet
+    <QuestionSheet
       title="Mark paid"
       onClose={onClose}
       footer={
@@ -36,7 +46,7 @@ export function MarkPaidSheet({ policy, onClose }: { policy: Policy; onClose(): 
           <ActionButton label={`Mark ${amount} paid`} isBusy={save.isBusy} onPress={save.run} />
         </>
       }>
-      <Txt kind="strong" isFigure>{`${policy.holderName} · ${policy.policyNo}`}</Txt>
+      <PolicyHeading policy={policy} />
       <View className="flex-row items-center rounded-xl bg-field p-1">
         <IconAction
           icon="remove"
@@ -60,6 +70,6 @@ export function MarkPaidSheet({ policy, onClose }: { policy: Policy; onClose(): 
       <Txt kind="small" colour="muted">
         This changes only your own book. A sync that shows the same payment does not count it again.
       </Txt>
-    </SlideSheet>
+    </QuestionSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { SEGMENT_LABELS } from '@/rules/due/due-text';
+import { narrowingsOf } from '@/rules/due/views';
 import { loadBookSize } from '@/services/policies/policy-list-service';
 import { useProfile } from '@/stores/book-store';
 import type { DueView } from '@/types/due-types';
@@ -12,22 +12,33 @@ export function NoDues({ view, onShowAll }: { view: DueView; onShowAll(): void }
   const { leadDays } = useProfile();
   if (!size) return null;
   if (size.policies === 0) return <EmptyBook />;
-  if (view.search === '' && view.segment === 'All') {
+  const narrowings = narrowingsOf(view);
+  const isLapsed = view.list === 'Lapsed';
+  if (narrowings.length > 0) {
     return (
       <BlankState
-        icon="checkmark-done-outline"
-        title="No premium is due"
-        hint={`Nothing is late, and nothing falls due ${leadDays === 0 ? 'today' : `within ${formatCounted(leadDays, 'day')}`}.`}
-      />
+        icon="search-outline"
+        title={`No ${isLapsed ? 'lapsed' : 'due'} policy matches`}
+        hint={narrowings.join(' · ')}>
+        <ActionButton
+          look="outlined"
+          label={isLapsed ? 'Show all lapsed' : 'Show all dues'}
+          onPress={onShowAll}
+        />
+      </BlankState>
     );
   }
-  return (
+  return isLapsed ? (
     <BlankState
-      icon="search-outline"
-      title={
-        view.search ? 'No due policy matches' : `Nothing under ${SEGMENT_LABELS[view.segment]}`
-      }>
-      <ActionButton look="outlined" label="Show all dues" onPress={onShowAll} />
-    </BlankState>
+      icon="shield-checkmark-outline"
+      title="No lapsed policies"
+      hint="A policy is listed here once its FUP is more than 6 months past."
+    />
+  ) : (
+    <BlankState
+      icon="checkmark-done-outline"
+      title="No premium is due"
+      hint={`Nothing is late, and nothing falls due ${leadDays === 0 ? 'today' : `within ${formatCounted(leadDays, 'day')}`}.`}
+    />
   );
 }

@@ -1,29 +1,39 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useAction } from '@/hooks/useAction';
 import { useDueNoticeDraft } from '@/hooks/useDueNoticeDraft';
-import type { RoundStep } from '@/services/due/round-service';
-import type { Round } from '@/types/due-types';
-import { formatCount } from '@/utils/format';
-import { ActionButton, DiscardGuard, DiscardSheet, IconAction, Page } from '../kit';
-import { DueNoticeChannels } from './DueNoticeChannels';
+import { skipInRound } from '@/services/due/round-service';
+import type { DueNotice } from '@/types/due-types';
+import { DiscardGuard, DiscardSheet, Page } from '../kit';
+import { LetterChannels } from '../messages/LetterChannels';
+import { CardAction } from './CardActions';
 import { DueNoticeFields } from './DueNoticeFields';
+import { useDueSheets } from './useDueSheets';
 
-/** The second half of a double tap must not send to, or skip, the next client. */
+/** A late second tap must not send to, or skip, a client whom the agent has not yet seen. */
 const SETTLING_MS = 500;
 
 interface Props {
-  step: RoundStep;
-  stop: NonNullable<RoundStep['stop']>;
-  onMove(to: Pick<Round, 'place' | 'isPast'>): void;
-  onRestart(): void;
+  notice: DueNotice;
+  progress: string;
+  /** Keeps this client on screen, whatever the log says of them next. */
+  onKeep(): void;
+  onNext(): void;
+  onPrevious?(): void;
 }
 
 /** One client of "Send one by one". Sending moves on to the next. */
-export function RoundNotice({ step, stop, onMove, onRestart }: Props) {
-  const moveOn = () => onMove({ place: stop.place, isPast: true });
-  const draft = useDueNoticeDraft(stop.quote, moveOn);
-  const [leaving, setLeaving] = useState<{ go(): void } | null>(null);
-  const leave = (go: () => void) => () => (draft.hasUnsentEdit ? setLeaving({ go }) : go());
+export function RoundNotice({ notice, progress, onKeep, onNext, onPrevious }: Props) {
+  const { policy } = notice;
+  const draft = useDueNoticeDraft(notice, { onEngage: onKeep, onSent: onNext });
+  const { act, sheet } = useDueSheets();
+  const [leaving, setLeaving] = useState<{ go(): unknown } | null>(null);
+  const leave = (go: () => unknown) => () => (draft.hasUnsentEdit ? setLeaving({ go }) : go());
+  const isDealtWith = policy.hold !== null && policy.hold !== 'Collected';
+  const skip = useAction(async () => {
+    if (!isDealtWith) await skipInRound(draft.letter.about);
+    onNext();
+  }, 'toast');
   const [isSettling, setSettling] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setSettling(false), SETTLING_MS);
@@ -32,34 +42,28 @@ export function RoundNotice({ step, stop, onMove, onRestart }: Props) {
   return (
     <Page
       title="Send one by one"
-      subtitle={`${formatCount(step.position)} of ${formatCount(step.count)} · ${formatCount(step.shared)} shared`}
-      actions={
-        step.position > 1 && (
-          <IconAction
-            icon="refresh"
-            label="Start again"
-            colour="on-hero"
-            onPress={leave(onRestart)}
-          />
-        )
-      }
+      subtitle={progress}
       footer={
         <>
-          <DueNoticeChannels draft={draft} disabled={isSettling} />
-          <View className="flex-row gap-2">
-            <ActionButton
-              className="flex-1"
-              look="plain"
+          <LetterChannels draft={draft} disabled={isSettling} />
+          <View className="-mb-2 flex-row flex-wrap">
+            <CardAction
+              icon="chevron-back"
               label="Previous"
-              disabled={step.previousPlace === null}
-              onPress={leave(() => onMove({ place: step.previousPlace!, isPast: false }))}
+              disabled={!onPrevious}
+              onPress={leave(onPrevious!)}
             />
-            <ActionButton
-              className="flex-1"
-              look="outlined"
-              label="Skip"
+            <CardAction icon="call" label="Call" onPress={() => act('Call', policy)} />
+            <CardAction
+              icon="calendar-outline"
+              label="Outcome"
+              onPress={() => act('Outcome', policy)}
+            />
+            <CardAction
+              icon="chevron-forward"
+              label={isDealtWith ? 'Next' : 'Skip'}
               disabled={isSettling}
-              onPress={leave(moveOn)}
+              onPress={leave(skip.run)}
             />
           </View>
         </>
@@ -67,6 +71,7 @@ export function RoundNotice({ step, stop, onMove, onRestart }: Props) {
       <DueNoticeFields draft={draft} />
       <DiscardGuard isDirty={draft.hasUnsentEdit} />
       {leaving && <DiscardSheet onDiscard={leaving.go} onClose={() => setLeaving(null)} />}
+      {sheet}
     </Page>
   );
 }

@@ -18,17 +18,6 @@ CREATE TABLE `activity` (
 CREATE INDEX `activity_client` ON `activity` (`client_id`,`at`);--> statement-breakpoint
 CREATE INDEX `activity_event` ON `activity` (`policy_no`,`event`,`event_date`);--> statement-breakpoint
 CREATE INDEX `activity_kind` ON `activity` (`kind`,`day`);--> statement-breakpoint
-CREATE TABLE `quote_shares` (
-	`id` integer PRIMARY KEY NOT NULL,
-	`policy_id` text NOT NULL,
-	`channel` text NOT NULL,
-	`shared_at` integer NOT NULL,
-	`fup` integer NOT NULL,
-	`amount` integer,
-	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
-);
---> statement-breakpoint
-CREATE INDEX `quote_shares_policy` ON `quote_shares` (`policy_id`);--> statement-breakpoint
 CREATE TABLE `attachments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`policy_id` text NOT NULL,

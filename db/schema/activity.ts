@@ -1,7 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { ACTIVITY_KINDS, DELIVERIES, EVENT_KINDS } from '@/types/activity-types';
 import { CHANNELS } from '@/types/message-types';
-import { policyIdColumn, policyNumber } from './policies';
+import { policyNumber } from './policies';
 
 /**
  * Every message, call, promise and note. It has no foreign keys, because what went to a client must
@@ -33,18 +33,4 @@ export const activity = sqliteTable(
     index('activity_event').on(table.policyNo, table.event, table.eventDate),
     index('activity_kind').on(table.kind, table.day),
   ]
-);
-/** Each time that a quote was handed to another app. Whether it arrived is never known. */
-export const quoteShares = sqliteTable(
-  'quote_shares',
-  {
-    id: integer('id').primaryKey(),
-    policyId: policyIdColumn(),
-    channel: text('channel', { enum: CHANNELS }).notNull(),
-    sharedAt: integer('shared_at').notNull(),
-    fup: integer('fup').notNull(),
-    /** Null for an invitation to revive. */
-    amount: integer('amount'),
-  },
-  (table) => [index('quote_shares_policy').on(table.policyId)]
 );

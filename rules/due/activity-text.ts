@@ -1,4 +1,5 @@
 import type { Activity, EventKind } from '@/types/activity-types';
+import type { ChasedPolicy } from '@/types/due-types';
 import type { Channel } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
 import { formatDay } from '@/utils/format';
@@ -71,4 +72,13 @@ export function formatLastContact(contact: Activity | null | undefined, today: D
         ? 'Spoke'
         : formatDeed(contact);
   return `${what} ${formatAge(day, today)}`;
+}
+
+/** Whether this premium's quote has gone, and anything that has passed with the client since. */
+export function formatChase({ lastSent, lastContact }: ChasedPolicy, today: Day) {
+  const isOther = lastContact !== null && lastContact.at !== lastSent?.at;
+  return {
+    shared: lastSent ? `Shared ${formatAge(lastSent.day, today)}` : 'Not shared yet',
+    since: isOther ? formatLastContact(lastContact, today) : null,
+  };
 }

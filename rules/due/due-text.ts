@@ -1,10 +1,19 @@
 import type { Tone } from '@/constants/theme';
-import type { Bucket, Due, DueSegment, DueStage } from '@/types/due-types';
+import type {
+  Bucket,
+  DueFilter,
+  DueSegment,
+  DueSort,
+  DueStage,
+  DueView,
+  Hold,
+} from '@/types/due-types';
 import type { Channel } from '@/types/message-types';
 import type { Day } from '@/types/policy-types';
 import { daysBetween, fromMoment } from '@/utils/days';
 import { formatCounted, formatDay } from '@/utils/format';
 import { formatLastSync } from '../policies/policy-text';
+import { QUIET_DAYS } from './quiet';
 
 export const SEGMENT_LABELS: Record<DueSegment, string> = {
   All: 'All',
@@ -12,6 +21,34 @@ export const SEGMENT_LABELS: Record<DueSegment, string> = {
   Today: 'Today',
   InGrace: 'In grace',
   PastGrace: 'Past grace',
+};
+
+export const LIST_TITLES: Record<DueView['list'], string> = {
+  Due: 'Premium Due',
+  Lapsed: 'Lapsed',
+};
+
+export const DUE_SORT_LABELS: Record<DueView['list'], Record<DueSort, string>> = {
+  Due: { deadline: 'Nearest deadline', amount: 'Largest amount', oldest: 'Oldest FUP' },
+  Lapsed: { deadline: 'Latest to lapse', amount: 'Largest arrears', oldest: 'Oldest FUP' },
+};
+
+export const DUE_FILTER_LABELS: Record<DueFilter, string> = {
+  Urgent: 'Urgent',
+  NotContacted: 'Not contacted',
+  Promised: 'Promised',
+  NoPhone: 'No phone',
+  FirstYear: 'First year',
+  self: 'Client pays',
+  bank: 'Bank pays',
+  salary: 'From salary',
+};
+
+export const HOLD_LABELS: Record<Hold, string> = {
+  Sent: `Sent within ${QUIET_DAYS} days`,
+  Promised: 'Promised a later day',
+  Collected: 'Left to bank or salary',
+  Skipped: 'Skipped today',
 };
 
 export const BUCKET_TONES: Record<Bucket, Tone> = {
@@ -37,12 +74,6 @@ export const SHARED_LABELS: Record<Channel, string> = {
   PDF: 'Shared as a PDF',
   Image: 'Shared as an image',
 };
-
-export function formatDaysLeft({ fup }: Pick<Due, 'fup'>, today: Day): string {
-  const days = daysBetween(today, fup);
-  if (days === 0) return 'Due today';
-  return `${formatCounted(Math.abs(days), 'day')} ${days > 0 ? 'left' : 'late'}`;
-}
 
 /** 10 Jan, for a day near enough to need no year. */
 export const formatNearDay = (day: Day) => formatDay(day).replace(/ \d+$/, '');

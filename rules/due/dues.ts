@@ -1,15 +1,10 @@
-import type { Bucket, Due, DueStage } from '@/types/due-types';
-import type { Day, Mode, Paise, Policy, PremiumTerms } from '@/types/policy-types';
+import type { ClientEvent } from '@/types/activity-types';
+import type { Bucket, Due, DueStage, Owed } from '@/types/due-types';
+import type { Day, Mode, Policy, PremiumTerms } from '@/types/policy-types';
 import { addDays } from '@/utils/days';
 import { commissionOn, type RateCard } from '../policies/commission';
 import { eachUnpaid, unpaidInstallments } from '../policies/installments';
 import { OWING_STATUSES } from '../policies/status';
-
-export interface Owed {
-  installments: number;
-  premium: Paise;
-  commission: Paise;
-}
 
 /** The unpaid installments dated `until` or earlier. On a lapsed policy, its commission is lost. */
 export function owedUntil(policy: PremiumTerms, until: Day, rates: RateCard): Owed {
@@ -65,3 +60,15 @@ export function dueOf(policy: PremiumTerms, today: Day): Due {
 /** Whether premiums can still be paid. Any other policy has nothing to quote or to mark paid. */
 export const takesPremiums = ({ fup, status }: Pick<Policy, 'fup' | 'status'>) =>
   fup !== null && OWING_STATUSES.includes(status);
+
+/** Whether there is anything to ask the client for. A lapsed policy's FUP may not be known. */
+export const canBeChased = (policy: Pick<Policy, 'fup' | 'status'>) =>
+  takesPremiums(policy) || policy.status === 'Lapsed';
+
+/** What the log calls a policy's unpaid premium. DOC stands in for a FUP that is not known. */
+export const dueEventOf = ({ clientId, policyNo, statedFup, doc }: Policy): ClientEvent => ({
+  clientId,
+  policyNo,
+  event: 'Due',
+  eventDate: statedFup ?? doc,
+});

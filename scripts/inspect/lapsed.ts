@@ -1,7 +1,7 @@
-import { listLapsed } from '@/services/due/lapsed-service';
+import { loadDueTotals } from '@/services/due/due-service';
 import type { Day } from '@/types/policy-types';
 
 export async function inspectLapsed(today: Day) {
-  const { count, lostCommission } = await listLapsed(today);
-  return { count, lostCommission };
+  const { count, commission } = await loadDueTotals(today, 0, 'Lapsed');
+  return { count, lostCommission: commission };
 }

@@ -1,85 +1,101 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
-import { changeBook, readBook, type Db } from '@/db/connection';
-import { isDueSql } from '@/db/policy-sql';
-import { editPolicy, readPolicy } from '@/db/policy-table';
+import { and, ne, sql } from 'drizzle-orm';
+import { NEXT_DUE, wasSentLatelySql } from '@/db/activity-sql';
+import { readClient } from '@/db/client-table';
+import { readBook, type Db } from '@/db/connection';
+import { inFamilySql } from '@/db/policy-sql';
+import { readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
-import { quoteShares } from '@/db/schema/activity';
 import { policies } from '@/db/schema/policies';
-import { dueOf, takesPremiums } from '@/rules/due/dues';
-import { readPhone } from '@/rules/import/cells/contact';
-import { Problem } from '@/rules/import/cells/problem';
-import { wordNotice, type WordedNotice } from '@/rules/messages/due-notice';
-import type { DueNotice, DueNoticeChoice } from '@/types/due-types';
-import type { Channel } from '@/types/message-types';
-import type { Day, Policy } from '@/types/policy-types';
-import { addDays } from '@/utils/days';
-import { AgentError } from '@/utils/errors';
+import { dueLetter } from '@/rules/due/due-letter';
+import { canBeChased } from '@/rules/due/dues';
+import { wordNotice } from '@/rules/messages/due-notice';
+import { wordMessage } from '@/rules/messages/messages';
+import { unpaidInstallments, withFup } from '@/rules/policies/installments';
+import type { Letter } from '@/types/activity-types';
+import type { ChasedPolicy, DueNotice } from '@/types/due-types';
+import type { Day } from '@/types/policy-types';
+import { LAST_DAY } from '@/utils/days';
 import { readTemplates } from '../messages/template-service';
-import { readPolicyPage } from '../policies/policy-list-service';
+import { readChased, readChasedPolicy } from './chased-policies';
+import { listSql } from './due-entries';
 
-/** Eight policies in all keep the PDF to one page. */
-const MOST_FAMILY = 7;
-const SHARES_SHOWN = 20;
+/** Of a larger family, those still to be sent are listed, so that every one has its turn. */
+const MOST_LISTED = 24;
 
-export async function readDueNotice(db: Db, policy: Policy, today: Day): Promise<DueNotice> {
-  const [profile, templates] = [await readProfile(db), await readTemplates(db)];
-  const alone = { policy, profile, templates, today, family: [], familyLeftOut: 0 };
-  if (policy.phone === null || policy.status !== 'InForce') return alone;
-  const isFamily = and(
-    eq(policies.phone, policy.phone),
-    ne(policies.id, policy.id),
-    isDueSql(today, addDays(today, profile.leadDays))
+async function readFamilyDues(db: Db, policy: ChasedPolicy, today: Day, leadDays: number) {
+  if (policy.status !== 'InForce') return [];
+  const { policyNo, clientId } = policies;
+  const rows = await db
+    .select({ policyNo })
+    .from(policies)
+    .where(
+      and(
+        inFamilySql(policy.clientId),
+        ne(policyNo, policy.policyNo),
+        listSql('Due', today, leadDays)
+      )
+    )
+    .orderBy(wasSentLatelySql(NEXT_DUE, today), sql`${clientId} <> ${policy.clientId}`, policyNo)
+    .limit(MOST_LISTED);
+  const family = await readChased(
+    db,
+    rows.map((row) => row.policyNo),
+    today
   );
-  const family = await readPolicyPage(db, isFamily, 'fup', today, 0, MOST_FAMILY);
-  const familyLeftOut =
-    family.length < MOST_FAMILY ? 0 : (await db.$count(policies, isFamily)) - MOST_FAMILY;
-  return { ...alone, family, familyLeftOut };
+  return family.sort((a, b) => a.fup! - b.fup! || Number(a.policyNo) - Number(b.policyNo));
+}
+
+export async function readDueNotice(db: Db, policy: ChasedPolicy, today: Day): Promise<DueNotice> {
+  const [profile, templates, client] = await Promise.all([
+    readProfile(db),
+    readTemplates(db),
+    readClient(db, policy.clientId),
+  ]);
+  const family = await readFamilyDues(db, policy, today, profile.leadDays);
+  const getsFamilyMessage = client?.getsFamilyMessage ?? false;
+  return { policy, profile, templates, today, family, getsFamilyMessage };
 }
 
 /** Null once the policy has been deleted. */
 export const loadDueNotice = (policyId: string, today: Day) =>
   readBook(async (db) => {
-    const policy = await readPolicy(db, policyId, today);
-    return policy ? readDueNotice(db, policy, today) : null;
+    const policy = await readChasedPolicy(db, policyId, today);
+    return policy && readDueNotice(db, policy, today);
   });
 
-/** Throws unless the book, read again now, still gives the words and the address on screen. */
-export async function confirmNotice(shown: WordedNotice, choice: DueNoticeChoice, today: Day) {
-  const quote = await loadDueNotice(shown.policies[0]!.id, today);
-  const gist = ({ message, total }: WordedNotice) => JSON.stringify([message, total]);
-  if (!quote || !takesPremiums(quote.policy) || gist(wordNotice(quote, choice)) !== gist(shown)) {
-    throw new AgentError('This policy has just changed. Check the quote, then send it again.');
-  }
+export interface DueSubject {
+  policyId: string;
+  familyIds: readonly string[];
 }
 
-export const recordShare = ({ policies: shared, total, today }: WordedNotice, channel: Channel) =>
-  changeBook((db) =>
-    db.insert(quoteShares).values(
-      shared.map((policy) => ({
-        policyId: policy.id,
-        channel,
-        sharedAt: Date.now(),
-        fup: policy.fup!,
-        amount: total === null ? null : dueOf(policy, today).total,
-      }))
-    )
-  );
+export async function composeDue(db: Db, { policyId, familyIds }: DueSubject, today: Day) {
+  const policy = await readChasedPolicy(db, policyId, today);
+  if (!policy || !canBeChased(policy)) return null;
+  return dueLetter(wordNotice(await readDueNotice(db, policy, today), { familyIds }));
+}
 
-/** A policy's latest shares, newest first. */
-export const listShares = (policyId: string) =>
-  readBook((db) =>
-    db
-      .select()
-      .from(quoteShares)
-      .where(eq(quoteShares.policyId, policyId))
-      .orderBy(desc(quoteShares.sharedAt), desc(quoteShares.id))
-      .limit(SHARES_SHOWN)
-  );
+/** A payment, by the FUP that it started from. */
+export interface ThanksSubject {
+  policyId: string;
+  fupBefore: Day;
+}
 
-export async function savePhone(policyId: string, typed: string) {
-  const phone = readPhone(typed);
-  if (phone instanceof Problem) {
-    throw new AgentError('Enter a ten-digit mobile number, or + and a country code for abroad.');
-  }
-  await changeBook((db) => editPolicy(db, policyId, { phone }));
+/** Null once the payment has been taken back. */
+export async function composeThanks(
+  db: Db,
+  { policyId, fupBefore }: ThanksSubject,
+  today: Day
+): Promise<Letter | null> {
+  const policy = await readPolicy(db, policyId, today);
+  if (!policy) return null;
+  const paid = unpaidInstallments(withFup(policy, fupBefore))
+    .map(({ date }) => date)
+    .filter((date) => date < (policy.fup ?? LAST_DAY));
+  if (paid.length === 0) return null;
+  const context = { profile: await readProfile(db), templates: await readTemplates(db), today };
+  const { language, ...message } = wordMessage({ kind: 'Thanks', policy, paid }, context);
+  const { clientId, policyNo, holderName, installmentPremium } = policy;
+  const amount = paid.length * installmentPremium;
+  const about = [{ clientId, policyNo, event: 'Thanks' as const, eventDate: fupBefore, amount }];
+  return { clientId, name: holderName, language, message, about };
 }

@@ -1,45 +1,83 @@
-import { gte } from 'drizzle-orm';
-import { readBook } from '@/db/connection';
-import { readPolicies } from '@/db/policy-table';
-import { readProfile } from '@/db/profile-table';
-import { quoteShares } from '@/db/schema/activity';
-import { policies } from '@/db/schema/policies';
-import type { DueSegment, Round } from '@/types/due-types';
+import { and, lt, sql } from 'drizzle-orm';
+import { isRoundSkipSql, NO_MARKS } from '@/db/activity-marks';
+import { recordActivity } from '@/db/activity-table';
+import { valueList } from '@/db/bulk';
+import { changeBook, keptRead, readBook } from '@/db/connection';
+import { activity } from '@/db/schema/activity';
+import { canBeChased } from '@/rules/due/dues';
+import { holdOf, isBeingCollected } from '@/rules/due/holds';
+import type { ClientEvent } from '@/types/activity-types';
+import type { DueView, Hold } from '@/types/due-types';
 import type { Day } from '@/types/policy-types';
+import { fromDate } from '@/utils/days';
+import { readChased, readChasedPolicy } from './chased-policies';
+import type { DueEntry } from './due-entries';
 import { readDueNotice } from './due-notice-service';
-import { isShareOfFup, readDueView, type DueEntry } from './due-service';
+import { readDueView, readNarrowed } from './due-view';
 
-const placeOf = ({ fup, number }: DueEntry) => `${fup} ${String(number).padStart(9, '0')}`;
+// "Send one by one" keeps no position. Whoever is next follows from the list and the log, so a round
+// can be left at any moment, and picked up from any screen or day.
 
-/** Where "Send one by one" stands in today's list. `stop` is null at the end of it. */
-export const loadRoundStep = (segment: DueSegment, round: Round, today: Day) =>
+const readPhoneless = keptRead((db, list: DueView['list'], today: Day, leadDays: number) =>
+  readNarrowed(db, { list, search: '', filters: ['NoPhone'] }, today, leadDays)
+);
+
+const countClients = (entries: DueEntry[]) => new Set(entries.map(({ clientId }) => clientId)).size;
+
+/**
+ * The next client of a round, or null at its end, and how many clients wait or are passed over.
+ * `keptId` is a policy that stays on screen although it may have been sent.
+ */
+export const loadRound = (view: DueView, keptId: string | null, today: Day, leadDays: number) =>
   readBook(async (db) => {
-    const { leadDays } = await readProfile(db);
-    const { entries } = await readDueView(db, { search: round.search, segment }, today, leadDays);
-    const shares = await db
-      .select({ policyNo: policies.policyNo })
-      .from(quoteShares)
-      .innerJoin(policies, isShareOfFup)
-      .where(gte(quoteShares.sharedAt, round.startedAt));
-    const shared = new Set(shares.map(({ policyNo }) => Number(policyNo)));
-    const found = entries.findIndex((entry) =>
-      round.isPast
-        ? placeOf(entry) > round.place && !shared.has(entry.number)
-        : placeOf(entry) >= round.place
-    );
-    const index = found < 0 ? entries.length : found;
-    const [entry, previous] = [entries[index], entries[index - 1]];
-    const [policy] = entry ? await readPolicies(db, [entry.number], today) : [];
+    const { entries, marks } = await readDueView(db, view, today, leadDays);
+    const groups: Record<Hold | 'Waiting', DueEntry[]> = {
+      Waiting: [],
+      Sent: [],
+      Promised: [],
+      Collected: [],
+      Skipped: [],
+    };
+    for (const entry of entries) {
+      const { number, paidBy, deadline } = entry;
+      const isCollected =
+        isBeingCollected(paidBy, deadline.stage) && !view.filters.includes(paidBy);
+      groups[holdOf(marks.get(number) ?? NO_MARKS, isCollected, today) ?? 'Waiting'].push(entry);
+    }
+    // Having to find a number would break the round's stride, so those clients come last.
+    const phoneless = await readPhoneless(db, view.list, today, leadDays);
+    const next = groups.Waiting.find(({ number }) => !phoneless?.has(number)) ?? groups.Waiting[0];
+    const kept = keptId === null ? null : await readChasedPolicy(db, keptId, today);
+    const isListed = kept && entries.some(({ number }) => number === Number(kept.policyNo));
+    const [policy] =
+      isListed && canBeChased(kept)
+        ? [kept]
+        : await readChased(db, next ? [next.number] : [], today);
     return {
-      count: entries.length,
-      shared: entries.filter(({ number }) => shared.has(number)).length,
-      position: index + 1,
-      previousPlace: previous ? placeOf(previous) : null,
-      stop:
-        entry && policy
-          ? { place: placeOf(entry), quote: await readDueNotice(db, policy, today) }
-          : null,
+      notice: policy ? await readDueNotice(db, policy, today) : null,
+      waiting: countClients(groups.Waiting),
+      held: {
+        Sent: countClients(groups.Sent),
+        Promised: countClients(groups.Promised),
+        Collected: countClients(groups.Collected),
+        Skipped: countClients(groups.Skipped),
+      },
+      skipped: groups.Skipped.map(({ number }) => number),
     };
   });
 
-export type RoundStep = Awaited<ReturnType<typeof loadRoundStep>>;
+export type Round = Awaited<ReturnType<typeof loadRound>>;
+
+/** Passes over these premiums for the rest of today. */
+export const skipInRound = (about: ClientEvent[], now = new Date()) =>
+  changeBook(async (db) => {
+    await db.delete(activity).where(and(isRoundSkipSql, lt(activity.day, fromDate(now))));
+    await recordActivity(db, { kind: 'Skip' }, about, now);
+  });
+
+export const unskip = (numbers: readonly number[]) =>
+  changeBook((db) =>
+    db
+      .delete(activity)
+      .where(and(isRoundSkipSql, sql`${activity.policyNo} in ${valueList(numbers)}`))
+  );

@@ -3,7 +3,7 @@ import { smsSender } from '@/device/sms-sender';
 import { copyText, shareText } from '@/device/text-sharing';
 import { openWhatsApp } from '@/device/whatsapp';
 import type { Outgoing, TextChannel } from '@/types/message-types';
-import { AgentError } from '@/utils/errors';
+import { AgentError, explain } from '@/utils/errors';
 
 export const needsPhone = (channel: TextChannel) => channel === 'WhatsApp' || channel === 'SMS';
 
@@ -22,8 +22,7 @@ function mailLink({ email, subject, text }: Outgoing) {
   return `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${body}`;
 }
 
-/** The last step of `sendText`. False when the agent is known to have backed out. */
-export async function handOver(channel: TextChannel, message: Outgoing): Promise<boolean> {
+async function open(channel: TextChannel, message: Outgoing): Promise<boolean> {
   const { text, sms, subject, phone } = message;
   if (channel === 'SMS') return (await smsSender.send(phone!, sms)) !== 'Cancelled';
   if (channel === 'Other') return shareText(text, subject);
@@ -32,3 +31,10 @@ export async function handOver(channel: TextChannel, message: Outgoing): Promise
   else await copyText(text);
   return true;
 }
+
+/** The last step of `sendText`. False when the agent is known to have backed out. */
+export const handOver = (channel: TextChannel, message: Outgoing) =>
+  open(channel, message).catch((error: unknown) => {
+    const hasOtherWay = channel !== 'Other' && channel !== 'Copy';
+    throw hasOtherWay ? new AgentError(`${explain(error)} Try Other apps or Copy.`) : error;
+  });

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useBookQuery } from '@/hooks/useBookQuery';
+import { formatSyncAge, LIST_TITLES, SEGMENT_LABELS } from '@/rules/due/due-text';
+import { wholeList } from '@/rules/due/views';
+import { listDues } from '@/services/due/due-service';
+import { useProfile, useToday } from '@/stores/book-store';
+import { DUE_SEGMENTS, type DueView } from '@/types/due-types';
+import { CountTabs, FindBox, IconAction, Loaded, Page, PagedList } from '../kit';
+import { DueCard } from './DueCard';
+import { DueExportSheet } from './DueExportSheet';
+import { DueTotalsHero, LapsedTotalsHero } from './DueTotalsHero';
+import { DueViewBar } from './DueViewBar';
+import { NoDues } from './NoDues';
+import { useDueSheets } from './useDueSheets';
+
+/** Premium Due and Lapsed: totals, search, sort, filters, export, the round and a row's actions. */
+export function DueListPage({ initial }: { initial: DueView }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { leadDays, lastSyncAt } = useProfile();
+  const [typed, setTyped] = useState(initial);
+  const change = (part: Partial<DueView>) => setTyped((before) => ({ ...before, ...part }));
+  const view = { ...typed, search: typed.search.trim() };
+  const dues = useBookQuery(listDues, view, today, leadDays);
+  const count = dues.data?.totals.count ?? 0;
+  const { act, sheet } = useDueSheets();
+  const [isExporting, setExporting] = useState(false);
+  const Hero = view.list === 'Due' ? DueTotalsHero : LapsedTotalsHero;
+
+  return (
+    <Page
+      title={LIST_TITLES[view.list]}
+      subtitle={formatSyncAge(lastSyncAt, today)}
+      scrolls={false}
+      actions={
+        <IconAction
+          icon="download-outline"
+          label="Export this list"
+          colour="on-hero"
+          disabled={count === 0}
+          onPress={() => setExporting(true)}
+        />
+      }
+      hero={
+        <>
+          <Hero totals={dues.data?.totals} segment={dues.data?.view.segment} />
+          <FindBox value={typed.search} onChange={(search) => change({ search })} />
+        </>
+      }>
+      {view.list === 'Due' && (
+        <View className="px-4 pt-3">
+          <CountTabs
+            tabs={DUE_SEGMENTS.map((key) => ({
+              key,
+              label: SEGMENT_LABELS[key],
+              count: dues.data?.counts[key],
+            }))}
+            chosen={view.segment}
+            onPick={(segment) => change({ segment })}
+          />
+        </View>
+      )}
+      <DueViewBar
+        view={view}
+        count={count}
+        onChange={change}
+        onRound={() => navigation.navigate('DueRound', view)}
+      />
+      <Loaded query={dues}>
+        {({ listing, view: shown }) => (
+          <PagedList
+            listing={listing}
+            rowHeight={156}
+            renderRow={(row) => <DueCard row={row} today={today} onAct={act} />}
+            empty={<NoDues view={shown} onShowAll={() => setTyped(wholeList(view.list))} />}
+          />
+        )}
+      </Loaded>
+      {sheet}
+      {isExporting && (
+        <DueExportSheet view={view} count={count} onClose={() => setExporting(false)} />
+      )}
+    </Page>
+  );
+}

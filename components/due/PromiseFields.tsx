@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useAction } from '@/hooks/useAction';
+import { quickPromises, readPromiseDay } from '@/rules/due/promises';
+import { useToday } from '@/stores/book-store';
+import type { Day } from '@/types/policy-types';
+import { AgentError } from '@/utils/errors';
+import { formatDay } from '@/utils/format';
+import { ActionButton, Chip, ChipWrap, DayField, Txt } from '../kit';
+
+/** The day that a client has promised: one tap for the usual ones, or a date. */
+export function PromiseFields({ onPromise }: { onPromise(day: Day): Promise<unknown> }) {
+  const today = useToday();
+  const [typed, setTyped] = useState('');
+  const typedDay = readPromiseDay(typed, today);
+  const save = useAction(async (day: Day | null) => {
+    if (day === null)
+      throw new AgentError('Enter a date as dd/mm/yyyy, or just its day, such as 15.');
+    await onPromise(day);
+  });
+  return (
+    <View role="group" aria-label="Promised to pay" className="gap-1">
+      <Txt kind="strong">Promised to pay</Txt>
+      <ChipWrap>
+        {quickPromises(today).map(({ label, day }) => (
+          <Chip key={day} label={label} onPress={() => save.run(day)} />
+        ))}
+      </ChipWrap>
+      <DayField
+        label="On another day"
+        placeholder="15, or dd/mm/yyyy"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => save.run(typedDay)}
+        error={save.error}
+      />
+      {typed !== '' && (
+        <ActionButton
+          label={typedDay === null ? 'Save promise' : `Promised for ${formatDay(typedDay)}`}
+          isBusy={save.isBusy}
+          onPress={() => save.run(typedDay)}
+        />
+      )}
+    </View>
+  );
+}

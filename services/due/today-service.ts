@@ -1,0 +1,56 @@
+import { readOpenPromises } from '@/db/activity-marks';
+import { readBook, type Db } from '@/db/connection';
+import { dueOf } from '@/rules/due/dues';
+import { promiseUrgency, urgencyOf } from '@/rules/due/urgency';
+import type { Day } from '@/types/policy-types';
+import { readChased } from './chased-policies';
+import { readList } from './due-entries';
+import { isUrgent } from './due-view';
+
+const SHOWN = 5;
+
+/** The policy that stands for each client who cannot wait: promises first, then by deadline. */
+async function readUrgent(db: Db, today: Day, leadDays: number) {
+  const promises = await readOpenPromises(db, today);
+  const promised = new Set(promises.map(({ number }) => number));
+  const near = (await readList.Due(db, today, leadDays))
+    .filter((entry) => isUrgent(entry, null, today) && !promised.has(entry.number))
+    .sort((a, b) => a.deadline.day - b.deadline.day || a.fup! - b.fup! || a.number - b.number);
+  const come = promises
+    .filter(({ promisedFor }) => promisedFor <= today)
+    .sort((a, b) => b.promisedFor - a.promisedFor || a.number - b.number);
+  const byClient = new Map<number, number>();
+  for (const { clientId, number } of [...come, ...near]) {
+    if (!byClient.has(clientId)) byClient.set(clientId, number);
+  }
+  return [...byClient.values()];
+}
+
+/** Home's Today list: how many clients it has, and the first few. */
+export const loadToday = (today: Day, leadDays: number) =>
+  readBook(async (db) => {
+    const numbers = await readUrgent(db, today, leadDays);
+    const rows = (await readChased(db, numbers.slice(0, SHOWN), today)).map((policy) => ({
+      policy,
+      /** Null for a lapsed policy, whose amount only the insurer can give. */
+      amount: policy.status === 'Lapsed' ? null : dueOf(policy, today).total,
+      lastContact: policy.lastContact,
+      ...(policy.promisedFor === null
+        ? urgencyOf(policy, today)!
+        : promiseUrgency(policy.promisedFor, today)),
+    }));
+    return { count: numbers.length, rows };
+  });
+
+export type TodayRow = Awaited<ReturnType<typeof loadToday>>['rows'][number];
+
+/** For each of these days, given in order, the clients whose promise will have come by then. */
+export async function countPromises(db: Db, days: readonly Day[]) {
+  const promises = await readOpenPromises(db, days[0]!);
+  return days.map(
+    (day) =>
+      new Set(
+        promises.filter(({ promisedFor }) => promisedFor <= day).map(({ clientId }) => clientId)
+      ).size
+  );
+}
