@@ -1,5 +1,6 @@
 import { count, isNotNull, sql } from 'drizzle-orm';
 import type { BookCounts } from '@/types/backup-types';
+import { chunksOf } from '@/utils/pacing';
 import { literal } from './bulk';
 import type { Db } from './connection';
 import type { SqlDriver } from './driver';
@@ -19,6 +20,8 @@ export interface TableShape {
 }
 
 const PART_ROWS = 1000;
+/** Few enough for a slow phone to write out between two frames that it draws. */
+const INSERT_ROWS = 500;
 
 const namesOf = (columns: string[]) => sql.join(columns.map(sql.identifier), sql`, `);
 
@@ -41,10 +44,25 @@ export async function readPart(db: Db, { name, columns }: TableShape, after: num
 }
 
 export async function insertPart(db: Db, { name, columns }: TableShape, json: string) {
-  const values = (JSON.parse(json) as unknown[][]).map((row) => row.map(literal).join());
-  await db.run(
-    sql`insert into ${sql.identifier(name)} (${namesOf(columns)}) values (${sql.raw(values.join('),('))})`
-  );
+  for (const rows of chunksOf(JSON.parse(json) as unknown[][], INSERT_ROWS)) {
+    const values = rows.map((row) => row.map(literal).join());
+    await db.run(
+      sql`insert into ${sql.identifier(name)} (${namesOf(columns)}) values (${sql.raw(values.join('),('))})`
+    );
+  }
+}
+
+/** The highest id that each AUTOINCREMENT table has ever given. Dropping a table forgets it. */
+export const readSequences = (db: Db) =>
+  db.values<[table: string, highest: number]>(sql`select name, seq from sqlite_sequence`);
+
+export async function raiseSequences(db: Db, sequences: (readonly [string, number])[]) {
+  for (const [name, highest] of sequences) {
+    await db.run(sql`update sqlite_sequence set seq = max(seq, ${highest}) where name = ${name}`);
+    await db.run(
+      sql`insert into sqlite_sequence select name, ${highest} from sqlite_master where type = 'table' and name = ${name} and name not in (select name from sqlite_sequence)`
+    );
+  }
 }
 
 export async function clearTable(db: Db, { name }: TableShape) {

@@ -1,4 +1,8 @@
-export async function shareFile(name: string, content: string | Uint8Array, mimeType: string) {
+export async function shareFile(
+  name: string,
+  content: string | Uint8Array | Blob,
+  mimeType: string
+) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
   link.download = name;

@@ -27,7 +27,7 @@ async function takeShared(): Promise<PickedFile[]> {
     for (const { contentUri, originalName, mimeType } of await getResolvedSharedPayloadsAsync()) {
       // Clearing deletes the library's own copies. It gives an address even where its copy failed.
       const [shared, kept] = [new File(contentUri!), new File(folder, randomUUID())];
-      if (shared.exists) await shared.move(kept);
+      if (shared.exists) await shared.copy(kept);
       files.push(localFile(kept, originalName ?? shared.name, mimeType));
     }
     return files;

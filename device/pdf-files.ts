@@ -1,9 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { outgoingFile } from './file-sharing';
 import { print } from './printing';
 
 export async function printPdf(name: string, bytes: Uint8Array) {
-  const file = new File(Paths.cache, 'outgoing', name);
-  file.create({ intermediates: true, overwrite: true });
+  const file = outgoingFile(name);
   file.write(bytes);
   await print({ uri: file.uri });
 }

@@ -1,7 +1,7 @@
 const { isDeepStrictEqual } = require('node:util');
 const fc = require('fast-check');
 const { test, expect, csvOf, App } = require('./support/app');
-const { chooseBackup, contentsOf, openFromMore } = require('./support/backup');
+const { chooseBackup, contentsOf, openFromMore, plainBackup } = require('./support/backup');
 
 const SEED = Number(process.env.SEED ?? 20270106);
 
@@ -15,8 +15,8 @@ async function twoBooks(app) {
     if (books.length > 0) await app.tap('Back');
     await sync(premium);
     await openFromMore(app, 'Backup and restore');
-    const zip = await app.download('Back up now');
-    books.push({ zip, contents: await contentsOf(zip) });
+    const zip = await plainBackup(app);
+    books.push({ zip, contents: contentsOf(zip) });
   }
   return books;
 }
@@ -52,7 +52,7 @@ async function restore(app, zip) {
 
 /** Which of these books the app holds, to the last row, or -1 for none of them. */
 async function bookHeld(app, books) {
-  const held = await contentsOf(await app.download('Back up now'));
+  const held = contentsOf(await plainBackup(app));
   return books.findIndex(({ contents }) => isDeepStrictEqual(contents, held));
 }
 

@@ -1,6 +1,6 @@
 const { version } = require('../package.json');
-const { test, expect, csvOf, fixture } = require('./support/app');
-const { chooseBackup, contentsOf, openFromMore } = require('./support/backup');
+const { test, expect } = require('./support/app');
+const { openFromMore } = require('./support/backup');
 
 test('Settings refuses bad values, asks before losing typing, and keeps what is saved', async ({
   app,
@@ -54,66 +54,4 @@ test('Settings refuses bad values, asks before losing typing, and keeps what is 
   }
   await expect(app.role('radio', 'Hindi')).toBeChecked();
   await expect(app.role('switch', 'Auto-SMS')).toBeChecked();
-});
-
-/** Whether any of the browser's files for the app holds this text. */
-const isOnDisk = (page, text) =>
-  page.evaluate(async (wanted) => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for await (const handle of folder.values()) {
-      if ((await (await handle.getFile()).text()).includes(wanted)) return true;
-    }
-    return JSON.stringify(localStorage).includes(wanted);
-  }, text);
-
-test('backup, delete all and restore give back identical data', async ({ app, page }) => {
-  await app.start();
-  await app.importFile(csvOf(Array.from({ length: 300 }, () => ({}))));
-  await app.search('Client 12');
-  await openFromMore(app, 'Settings');
-  await app.tap('Backup and restore');
-  await expect(app.text('300')).toBeVisible();
-  await app.audit('backup');
-  const backup = await app.download('Back up now');
-  await app.tap('Back');
-
-  await app.tap('Delete all data');
-  await app.audit('delete-all');
-  await app.tap('Cancel');
-  expect(await isOnDisk(page, 'Client 12')).toBe(true);
-  await app.tap('Delete all data');
-  await app.tap('Delete everything');
-  await expect(app.button('I am an insurance agent')).toBeVisible();
-  await expect(async () => expect(await isOnDisk(page, 'Client 12')).toBe(false)).toPass();
-  await app.audit('deleted');
-
-  await page.reload();
-  await chooseBackup(app, backup);
-  await expect(app.role('listitem', 'Policies: 0 now, 300 after restoring')).toBeVisible();
-  await app.tap('Replace everything');
-  await expect(app.text('Backup restored, with 300 policies.')).toBeVisible();
-  await app.tap('Dismiss');
-  await openFromMore(app, 'Backup and restore');
-  expect(await contentsOf(await app.download('Back up now'))).toEqual(await contentsOf(backup));
-});
-
-test('a wrong file and a cancelled preview change nothing', async ({ app }) => {
-  await app.start();
-  await openFromMore(app, 'Backup and restore');
-  const empty = await app.download('Back up now');
-  await app.tap('Back');
-  await app.importFile(csvOf([{}, {}]));
-  await openFromMore(app, 'Backup and restore');
-  const before = await contentsOf(await app.download('Back up now'));
-
-  await chooseBackup(app, fixture('imports/same-two-files.zip'));
-  await expect(app.role('alert')).toHaveText(/not an Agent Tracker backup/);
-  await app.audit('restore-refused');
-  await chooseBackup(app, empty.subarray(0, -40));
-  await expect(app.role('alert')).toHaveText(/damaged or incomplete/);
-  await chooseBackup(app, empty);
-  await expect(app.role('listitem', 'Policies: 2 now, 0 after restoring')).toBeVisible();
-  await app.audit('restore-preview');
-  await app.tap('Cancel');
-  expect(await contentsOf(await app.download('Back up now'))).toEqual(before);
 });

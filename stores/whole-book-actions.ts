@@ -1,6 +1,8 @@
 import { formatPolicies } from '@/rules/policies/policy-text';
 import type { Backup } from '@/services/backup/backup-reader';
+import { noteBackup } from '@/services/backup/backup-service';
 import { eraseBook, eraseTraces } from '@/services/backup/erase-service';
+import { adoptKey } from '@/services/backup/password-service';
 import { restoreBackup } from '@/services/backup/restore-service';
 import type { Watch } from '@/utils/pacing';
 import { clearPreferences } from './preferences';
@@ -12,6 +14,7 @@ export async function restoreBook(backup: Backup, watch: Watch) {
   await restoreBackup(backup, watch);
   // A search or filter left from the old book would hide part of this one.
   await clearPreferences().catch(console.warn);
+  await Promise.all([noteBackup(backup.manifest.madeAt), adoptKey(backup.key)]).catch(console.warn);
   showToast(`Backup restored, with ${formatPolicies(backup.manifest.counts.policies)}.`);
 }
 

@@ -6,3 +6,9 @@ export interface BookCounts {
   quotes: number;
   attachments: number;
 }
+
+export interface MadeBackup {
+  madeAt: number;
+  /** The policy number of each attachment whose file was gone from the phone. */
+  missing: string[];
+}

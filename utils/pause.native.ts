@@ -6,5 +6,5 @@
 export async function pause(ms = 0) {
   const until = performance.now() + ms;
   do await new Promise((resume) => requestIdleCallback(resume));
-  while (performance.now() < until);
+  while (ms > 0 && performance.now() < until);
 }

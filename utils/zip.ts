@@ -13,6 +13,7 @@ export interface ZipLimits {
 export interface Zip {
   /** Each file's name and unpacked size. Folders are left out. */
   sizes: ReadonlyMap<string, number>;
+  crcOf(name: string): number | undefined;
   /** Unpacks one file and checks it. `pace` gets the finished share of that file. */
   read(name: string, pace?: Pace): Promise<Uint8Array>;
 }
@@ -94,7 +95,11 @@ export async function openZip(source: ByteSource, limits: ZipLimits, pace?: Pace
     return content;
   }
 
-  return { sizes, read: (name, pace) => unpack(records.get(name), pace).catch(blameZip) };
+  return {
+    sizes,
+    crcOf: (name) => records.get(name)?.crc,
+    read: (name, pace) => unpack(records.get(name), pace).catch(blameZip),
+  };
 }
 
 /** A zip's files by name. */

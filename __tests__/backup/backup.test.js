@@ -1,16 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
-import JSZip from 'jszip';
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { recordActivity } from '@/db/activity-table';
+import { changeBook } from '@/db/connection';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { attachmentFiles } from '@/device/attachment-files';
 import { readBackup } from '@/services/backup/backup-reader';
-import { makeBackup } from '@/services/backup/backup-service';
+import { writeBackup } from '@/services/backup/backup-service';
 import { BACKUP_LIMITS } from '@/services/backup/format';
 import { restoreBackup } from '@/services/backup/restore-service';
 import { deletePolicy } from '@/services/policies/policy-service';
 import { Cancelled, explain } from '@/utils/errors';
-import { dump, fileOf, fixture, freshBook } from '../support/book';
-import { bookOf, edited, everything, restore, schemaOf } from './support';
+import { csvOf, dump, fixture, freshBook, importFile } from '../support/book';
+import { backupFileOf, bookOf, edited, everything, makeBackup, restore, schemaOf } from './support';
 
 let saved;
 let backup;
@@ -41,7 +43,7 @@ describe('a restore', () => {
   });
 
   test('can be previewed without changing anything', async () => {
-    const { manifest } = await readBackup(fileOf(backup));
+    const { manifest } = await readBackup(backupFileOf(backup));
     expect(manifest).toMatchObject({ format: 1, schema: SCHEMA_VERSION, agent: 'Meera' });
     expect(manifest.counts).toMatchObject({
       policies: 2100,
@@ -82,7 +84,7 @@ describe('a restore', () => {
   });
 
   test('twice at once ends as it does once', async () => {
-    const read = await readBackup(fileOf(backup));
+    const read = await readBackup(backupFileOf(backup));
     await Promise.all([restoreBackup(read), restoreBackup(read)]);
     expect(everything(driver)).toEqual(saved);
   });
@@ -95,10 +97,51 @@ describe('a restore', () => {
     expect(files).toEqual({ [tables.attachments[0].file_name]: saved.files['Meera.pdf'] });
   });
 
-  test('works when an attachment’s file had gone before the backup', async () => {
-    attachmentFiles.files.clear();
+  test.each([
+    ['gone', null],
+    ['empty', new Uint8Array()],
+    ['cut short', strToU8('%PDF R')],
+  ])('keeps this phone’s good attachment when the backup’s was %s', async (_, faulty) => {
+    const good = attachmentFiles.files.get('Ravi.pdf');
+    attachmentFiles.files.set('Ravi.pdf', faulty);
+    const made = await makeBackup();
+    attachmentFiles.files.set('Ravi.pdf', good);
+    await restore(made);
+    expect(everything(driver)).toEqual(before);
+  });
+
+  test('mends an attachment that is cut short on this phone', async () => {
+    const made = await makeBackup();
+    attachmentFiles.files.set('Ravi.pdf', strToU8('%PDF R'));
+    await restore(made);
+    expect(Object.values(everything(driver).files)).toEqual([before.files['Ravi.pdf']]);
+  });
+
+  test('never leads to a client’s id being given twice, by this phone or the backup’s', async () => {
+    const newestId = async () => {
+      await importFile(csvOf([{ 'Policy No': '900000001', 'Holder Name': 'New Person' }]));
+      return dump(driver).clients.at(-1).id;
+    };
+    const small = await makeBackup();
+    await restore(backup);
+    await restore(small);
+    const afterBoth = await makeBackup();
+    expect(await newestId()).toBe(2101);
+    driver = await freshBook();
+    await restore(afterBoth);
+    expect(await newestId()).toBe(2101);
+  });
+
+  test('keeps what this phone has sent since the backup, once', async () => {
+    const made = await makeBackup();
+    const [{ client_id: clientId, policy_no: policyNo }] = before.tables.policies;
+    const due = { clientId, policyNo: String(policyNo), event: 'Due', eventDate: 20270110 };
+    await changeBook((db) => recordActivity(db, { kind: 'Message', channel: 'SMS' }, [due]));
+    const { activity } = dump(driver);
+    expect(activity).toHaveLength(1);
+    await restore(made);
     await restore(await makeBackup());
-    expect(everything(driver)).toEqual({ ...before, files: {} });
+    expect(dump(driver).activity).toEqual(activity);
   });
 });
 
@@ -118,10 +161,7 @@ describe('nothing changes for', () => {
     ['a CSV', () => fixture('imports/clean.csv')],
     ['a zip of CSVs', () => fixture('imports/same-two-files.zip')],
     ['another app’s backup', () => edited(backup, ({ manifest }) => (manifest.app = 'other'))],
-    [
-      'a manifest that is not JSON',
-      () => new JSZip().file('backup.json', '{').generateAsync({ type: 'uint8array' }),
-    ],
+    ['a manifest that is not JSON', () => zipSync({ 'backup.json': strToU8('{') })],
   ])('%s', async (_, make) => expectRefusal(restore(await make()), /not an Agent Tracker backup/));
 
   test.each(['format', 'schema'])('a newer %s', async (version) => {
@@ -137,9 +177,10 @@ describe('nothing changes for', () => {
     parts.editRows(name, (json) => json.replace(from, to));
 
   test.each([
-    ['a missing part', ({ zip }) => zip.remove('tables/policies/2.json')],
-    ['a missing attachment', ({ zip }) => zip.remove('attachments/Meera.pdf')],
-    ['an edited part', ({ zip }) => zip.file('tables/policies/3.json', '[]')],
+    ['a missing part', ({ files }) => delete files['tables/policies/2.json']],
+    ['a missing attachment', ({ files }) => delete files['attachments/Meera.pdf']],
+    ['a shortened attachment', ({ files }) => (files['attachments/Meera.pdf'] = strToU8('%PDF'))],
+    ['an edited part', ({ files }) => (files['tables/policies/3.json'] = strToU8('[]'))],
     ['a part left off the list', ({ manifest }) => table(manifest, 'policies').parts.pop()],
     ['a missing table', ({ manifest }) => manifest.tables.pop()],
     ['SQL as a table', ({ manifest }) => (table(manifest, 'saved_filters').name = '"; drop --')],
@@ -169,7 +210,7 @@ describe('nothing changes for', () => {
           const bytes = small.slice();
           bytes[at] ^= by;
           expect(await restore(bytes).then(() => 'restored', explain)).toMatch(
-            /restored|damaged|not an Agent Tracker backup|password|limit/
+            /restored|damaged|not an Agent Tracker backup|password|limit|packed in a way/
           );
           expect(everything(driver)).toEqual(before);
         }
@@ -179,9 +220,9 @@ describe('nothing changes for', () => {
   });
 
   test('a file past the size limit, which is not even read', async () => {
-    const file = { size: BACKUP_LIMITS.unpackedBytes + 1, read: jest.fn() };
-    await expectRefusal(readBackup(file), /larger than 250 MB/);
-    expect(file.read).not.toHaveBeenCalled();
+    const file = { size: BACKUP_LIMITS.unpackedBytes + 1, readAt: jest.fn() };
+    await expectRefusal(readBackup(file), /larger than 1 GB/);
+    expect(file.readAt).not.toHaveBeenCalled();
   });
 
   test('a small zip that unpacks past the limit', async () => {
@@ -220,10 +261,31 @@ describe('nothing changes for', () => {
 });
 
 describe('making a backup', () => {
+  test('names the policy of an attachment that has gone, and does not count it', async () => {
+    attachmentFiles.files.clear();
+    expect((await writeBackup(async () => {}, null)).missing).toEqual(['200000001']);
+    const { manifest } = await readBackup(backupFileOf(await makeBackup()));
+    expect(manifest.counts.attachments).toBe(0);
+  });
+
+  test('hands each entry on before it reads the next', async () => {
+    const written = [];
+    jest.spyOn(attachmentFiles, 'read').mockImplementation(async () => {
+      expect(Buffer.concat(written).includes('tables/policies/1.json')).toBe(true);
+      return strToU8('%PDF');
+    });
+    await writeBackup(async (bytes) => void written.push(bytes), null);
+    expect.assertions(1);
+  });
+
   test('is refused past exactly the limits that a restore accepts', async () => {
-    const { entries } = await readBackup(fileOf(await makeBackup()));
-    const unpackedBytes = [...entries.values()].reduce((sum, bytes) => sum + bytes.length, 0);
-    for (const [limit, most] of Object.entries({ entries: entries.size, unpackedBytes })) {
+    const sizes = Object.values(unzipSync(await makeBackup())).map(({ length }) => length);
+    const exactly = {
+      entries: sizes.length,
+      unpackedBytes: sizes.reduce((sum, size) => sum + size),
+      entryBytes: Math.max(...sizes),
+    };
+    for (const [limit, most] of Object.entries(exactly)) {
       const replaced = jest.replaceProperty(BACKUP_LIMITS, limit, most);
       await restore(await makeBackup());
       replaced.replaceValue(most - 1);

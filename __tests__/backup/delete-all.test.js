@@ -5,13 +5,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { clearFileCopies } from '@/device/file-sharing';
 import { notifier } from '@/device/notifier';
-import { makeBackup } from '@/services/backup/backup-service';
+import { adoptKey, loadBackupKey } from '@/services/backup/password-service';
 import { loadProfile } from '@/services/settings/profile-service';
 import { changeView, usePolicyView } from '@/stores/policy-view-store';
 import { useToastStore } from '@/stores/toast-store';
 import { deleteAllData } from '@/stores/whole-book-actions';
 import { freshBook } from '../support/book';
-import { bookOf, everything, restore } from './support';
+import { bookOf, everything, makeBackup, restore } from './support';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -36,13 +36,15 @@ afterEach(() => {
 const filesNaming = (text) =>
   readdirSync(folder).filter((name) => readFileSync(join(folder, name)).includes(text));
 
-test('leaves a new book, with no files, preferences or alerts', async () => {
+test('leaves a new book, with no files, preferences, alerts or password', async () => {
   changeView({ search: 'Meera client' });
+  await adoptKey({ salt: new Uint8Array(16), secret: new Uint8Array(32) });
   await deleteAllData();
   expect(await loadProfile()).toEqual(PROFILE_DEFAULTS);
   expect(everything(driver)).toEqual(everything(await freshBook()));
   expect(usePolicyView.getState().search).toBe('');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await loadBackupKey()).toBeNull();
   expect(clearFileCopies).toHaveBeenCalled();
   expect(notifier.cancelAll).toHaveBeenCalled();
 });

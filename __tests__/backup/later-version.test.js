@@ -1,7 +1,6 @@
 import { STEPS } from '@/db/migrations/steps';
-import { makeBackup } from '@/services/backup/backup-service';
 import { dump, fixture, freshBook } from '../support/book';
-import { bookOf, everything, restore, schemaOf } from './support';
+import { bookOf, everything, makeBackup, restore, schemaOf } from './support';
 
 // The app as a later release might be: one migration rebuilds the table that most others cascade
 // from, and the next renames a column and adds a table with a row of its own.

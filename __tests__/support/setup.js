@@ -20,6 +20,19 @@ jest.mock('@/device/attachment-files', () => {
   };
 });
 
+// The phone's keystore, likewise.
+jest.mock('@/device/secret-store', () => {
+  const secrets = new Map();
+  return {
+    secretStore: {
+      secrets,
+      read: async (name) => secrets.get(name) ?? null,
+      write: async (name, secret) => void secrets.set(name, secret),
+      remove: async (name) => void secrets.delete(name),
+    },
+  };
+});
+
 // With Node's Buffer in sight, the decoder takes Expo's UTF-8-only TextDecoder for a full one.
 // Phones have no Buffer, so loading it without one also tests the path that they take.
 const { Buffer } = globalThis;

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { formatLastBackup } from '@/rules/backup/backup-text';
+import { useProfile, useToday } from '@/stores/book-store';
 import { deleteAllData } from '@/stores/whole-book-actions';
 import { AskSheet, MenuGroup, MenuRow, Notice } from '../kit';
 
@@ -11,7 +13,7 @@ export function DataGroup() {
       <MenuRow
         icon="archive-outline"
         label="Backup and restore"
-        hint="This phone has the only copy of your book"
+        hint={formatLastBackup(useProfile().lastBackupAt, useToday())}
         onPress={() => navigation.navigate('Backup')}
       />
       <MenuRow
@@ -24,11 +26,14 @@ export function DataGroup() {
       {isAsking && (
         <AskSheet
           title="Delete all data?"
-          message="This removes every policy, note, quote, attachment and setting from this phone, and stops the daily alert."
+          message="This removes every policy, client, note, quote, attachment and setting from this phone, signs out of the portal and stops the daily alert."
           confirmLabel="Delete everything"
           onConfirm={deleteAllData}
           onClose={() => setAsking(false)}>
-          <Notice tone="warn" message="Only a backup can bring them back." />
+          <Notice
+            tone="warn"
+            message="Only a backup can bring them back, and you will have to type its password: this phone forgets it."
+          />
         </AskSheet>
       )}
     </MenuGroup>

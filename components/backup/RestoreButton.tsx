@@ -1,23 +1,14 @@
 import { useState, type ComponentProps } from 'react';
 import { pickFile } from '@/device/file-picker';
 import { useAction } from '@/hooks/useAction';
-import { useWatch } from '@/hooks/useWatch';
-import { readBackup } from '@/services/backup/backup-reader';
-import { countBook } from '@/services/backup/backup-service';
-import { ActionButton, Notice } from '../kit';
-import { RestoreSheet, type RestoreOffer } from './RestoreSheet';
-import { WorkProgress } from './WorkProgress';
+import type { ByteSource } from '@/utils/byte-source';
+import { ActionButton } from '../kit';
+import { RestoreSheet } from './RestoreSheet';
 
 /** The whole of a restore. It needs no navigator, so onboarding can offer it too. */
 export function RestoreButton({ look }: Pick<ComponentProps<typeof ActionButton>, 'look'>) {
-  const [offer, setOffer] = useState<RestoreOffer | null>(null);
-  const work = useWatch();
-  const choose = useAction(async () => {
-    const file = await pickFile();
-    if (!file) return;
-    const backup = await work.follow((watch) => readBackup(file, watch));
-    setOffer({ backup, held: await countBook() });
-  });
+  const [file, setFile] = useState<ByteSource | null>(null);
+  const choose = useAction(async () => setFile(await pickFile()), 'toast');
   return (
     <>
       <ActionButton
@@ -27,9 +18,7 @@ export function RestoreButton({ look }: Pick<ComponentProps<typeof ActionButton>
         isBusy={choose.isBusy}
         onPress={choose.run}
       />
-      <WorkProgress label="Checking the backup" work={work} />
-      <Notice tone="bad" message={choose.error} />
-      {offer && <RestoreSheet {...offer} onClose={() => setOffer(null)} />}
+      {file && <RestoreSheet file={file} onClose={() => setFile(null)} />}
     </>
   );
 }

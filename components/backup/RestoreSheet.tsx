@@ -1,67 +1,85 @@
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useAction } from '@/hooks/useAction';
 import { useWatch } from '@/hooks/useWatch';
-import type { Backup } from '@/services/backup/backup-reader';
+import { PasswordNeeded, readBackup } from '@/services/backup/backup-reader';
+import { countBook } from '@/services/backup/backup-service';
 import { restoreBook } from '@/stores/whole-book-actions';
-import type { BookCounts } from '@/types/backup-types';
-import { formatCount, formatMoment } from '@/utils/format';
-import { AskSheet, ProgressTrack, Txt } from '../kit';
-import { COUNT_LABELS } from './book-counts';
+import type { ByteSource } from '@/utils/byte-source';
+import { ActionButton, Notice, ProgressTrack, SlideSheet, Txt } from '../kit';
+import { PasswordField } from './PasswordField';
+import { RestorePreview, type RestoreOffer } from './RestorePreview';
 
-export interface RestoreOffer {
-  backup: Backup;
-  /** What the phone holds now. */
-  held: BookCounts;
-}
-
-function CountRow({ label, now, after }: { label: string; now: number; after: number }) {
-  return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={`${label}: ${now} now, ${after} after restoring`}
-      className="flex-row gap-2 border-t border-line py-2">
-      <Txt className="flex-[3]">{label}</Txt>
-      <Txt isFigure colour="muted" className="flex-[2] text-right">
-        {formatCount(now)}
-      </Txt>
-      <Txt
-        isFigure
-        kind="strong"
-        colour={after < now ? 'bad' : 'ink'}
-        className="flex-[2] text-right">
-        {formatCount(after)}
-      </Txt>
-    </View>
-  );
-}
-
-/** Shows what a backup will replace. Closing it while it restores keeps the old book. */
-export function RestoreSheet({ backup, held, onClose }: RestoreOffer & { onClose(): void }) {
-  const { agent, madeAt, counts } = backup.manifest;
+/** Checks a file, asks for its password, and shows what it will replace. Closing keeps the old book. */
+export function RestoreSheet({ file, onClose }: { file: ByteSource; onClose(): void }) {
+  const [offer, setOffer] = useState<RestoreOffer | null>(null);
+  /** Null until a password turns out to be needed. */
+  const [password, setPassword] = useState<string | null>(null);
   const work = useWatch();
+  const check = useAction(async (typed?: string) => {
+    try {
+      const backup = await work.follow((watch) => readBackup(file, watch, typed));
+      setOffer({ backup, held: await countBook() });
+    } catch (error) {
+      const isLocked = error instanceof PasswordNeeded;
+      setPassword(isLocked ? (typed ?? '') : null);
+      if (!isLocked || typed !== undefined) throw error;
+    }
+  });
+  const replace = useAction(async () => {
+    await work.follow((watch) => restoreBook(offer!.backup, watch));
+    onClose();
+  });
+  const begin = useEffectEvent(check.run);
+  useEffect(() => void begin(), []);
+
+  const asksPassword = !offer && password !== null;
+  const unlock = () => password && check.run(password);
   return (
-    <AskSheet
-      title="Restore this backup?"
-      message={`${agent} made it on ${formatMoment(madeAt)}. It replaces everything in this app, including your settings, rates and templates. Changes made since then are lost.`}
-      confirmLabel="Replace everything"
-      onConfirm={() => work.follow((watch) => restoreBook(backup, watch))}
-      onClose={onClose}>
-      <View>
-        <View aria-hidden className="flex-row gap-2 pb-1">
-          <View className="flex-[3]" />
-          {['Now', 'After'].map((heading) => (
-            <Txt key={heading} kind="label" colour="muted" className="flex-[2] text-right">
-              {heading}
-            </Txt>
-          ))}
-        </View>
-        <View role="list">
-          {COUNT_LABELS.map(([key, label]) => (
-            <CountRow key={key} label={label} now={held[key]} after={counts[key]} />
-          ))}
-        </View>
-      </View>
-      {work.share !== null && <ProgressTrack label="Restoring" share={work.share} />}
-    </AskSheet>
+    <SlideSheet
+      title={offer ? 'Restore this backup?' : 'Restore a backup'}
+      onClose={onClose}
+      footer={
+        <>
+          {work.share !== null && (
+            <ProgressTrack label={offer ? 'Restoring' : 'Checking the backup'} share={work.share} />
+          )}
+          <Notice tone="bad" message={replace.error} />
+          {offer && (
+            <ActionButton
+              look="danger"
+              label="Replace everything"
+              isBusy={replace.isBusy}
+              onPress={replace.run}
+            />
+          )}
+          {asksPassword && (
+            <ActionButton
+              label="Unlock"
+              disabled={!password}
+              isBusy={check.isBusy}
+              onPress={unlock}
+            />
+          )}
+          <ActionButton look="plain" label="Cancel" onPress={onClose} />
+        </>
+      }>
+      {offer ? (
+        <RestorePreview {...offer} />
+      ) : asksPassword ? (
+        <PasswordField
+          autoFocus
+          label="Backup password"
+          hint="The one that was set when this backup was made."
+          value={password}
+          error={check.error}
+          onChangeText={setPassword}
+          onSubmitEditing={unlock}
+        />
+      ) : check.error ? (
+        <Notice tone="bad" message={check.error} />
+      ) : (
+        <Txt colour="muted">Nothing changes until you confirm.</Txt>
+      )}
+    </SlideSheet>
   );
 }

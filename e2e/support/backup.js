@@ -1,4 +1,4 @@
-const JSZip = require('jszip');
+const { strFromU8, unzipSync } = require('fflate');
 
 /** From any tab. */
 async function openFromMore(app, row) {
@@ -6,16 +6,24 @@ async function openFromMore(app, row) {
   await app.tap(row);
 }
 
-/** Every table's rows and every attachment in a backup, by path. */
-async function contentsOf(backup) {
-  const zip = await JSZip.loadAsync(backup);
-  const entries = zip.filter((path) => path !== 'backup.json');
-  return Object.fromEntries(
-    await Promise.all(entries.map(async (entry) => [entry.name, await entry.async('string')]))
-  );
+/** On the Backup screen: a backup with no password, which the app does not count as made. */
+async function plainBackup(app) {
+  const choice = app.role('switch', 'Without a password');
+  if (!(await choice.isChecked())) await choice.click();
+  const zip = await app.download('Back up now');
+  await app.tap('No');
+  return zip;
 }
 
-/** As far as the preview or the refusal. */
+/** Every attachment and every table's rows in a plain backup, by path. A restore dates the profile. */
+const contentsOf = (backup) =>
+  Object.fromEntries(
+    Object.entries(unzipSync(backup))
+      .filter(([path]) => path !== 'backup.json' && !path.startsWith('tables/profile/'))
+      .map(([path, bytes]) => [path, strFromU8(bytes)])
+  );
+
+/** As far as the preview, the password or the refusal. */
 const chooseBackup = (app, backup) => app.pickFile('Restore a backup', backup, 'backup.zip');
 
-module.exports = { openFromMore, contentsOf, chooseBackup };
+module.exports = { openFromMore, plainBackup, contentsOf, chooseBackup };

@@ -2,8 +2,10 @@ import { readBook, rebuildBook } from '@/db/connection';
 import { STEPS } from '@/db/migrations/steps';
 import { dropFreedPages, resetTables } from '@/db/whole-book';
 import { clearFileCopies } from '@/device/file-sharing';
+import { forgetPortal } from '@/device/portal-data';
 import { cancelAlerts } from '../reminders/alert-service';
 import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
+import { forgetBackupPassword } from './password-service';
 
 /** Empties every table, all or nothing. With the profile gone, the app is back at onboarding. */
 export const eraseBook = () => rebuildBook((db, driver) => resetTables(db, driver, STEPS));
@@ -14,5 +16,7 @@ export const eraseTraces = () =>
     readBook(dropFreedPages),
     sweepAttachmentFiles(),
     cancelAlerts(),
+    forgetBackupPassword(),
+    forgetPortal(),
     Promise.resolve().then(clearFileCopies),
   ]);

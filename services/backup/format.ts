@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { z } from 'zod';
+import { AgentError } from '@/utils/errors';
 
 // Backups outlive the app that made them. Add to this format only in ways that leave every
 // earlier backup readable; docs/backup-and-privacy.md describes it.
@@ -8,9 +9,22 @@ export const APP = 'insurance-agent-tracker';
 export const FORMAT = 1;
 export const MANIFEST = 'backup.json';
 
-/** For making and restoring alike. The size holds for the zip and for what it unpacks to. */
-export const BACKUP_LIMITS = { entries: 20_000, unpackedBytes: 250 * 2 ** 20 };
-export const SIZE_LIMIT = `${BACKUP_LIMITS.unpackedBytes / 2 ** 20} MB`;
+/**
+ * For making and restoring alike. `unpackedBytes` holds for the file and for what it unpacks to.
+ * One entry at a time is in memory.
+ */
+export const BACKUP_LIMITS = { entries: 20_000, unpackedBytes: 2 ** 30, entryBytes: 32 * 2 ** 20 };
+export const SIZE_LIMIT = `${BACKUP_LIMITS.unpackedBytes / 2 ** 30} GB`;
+
+export const damaged = () =>
+  new AgentError(
+    'This backup is damaged or incomplete, or was edited after it was made. Choose another copy. Nothing was changed.'
+  );
+
+export const tooNew = () =>
+  new AgentError(
+    'This backup was made by a newer version of the app. Update the app, then restore it. Nothing was changed.'
+  );
 
 const tally = z.int().min(0);
 
@@ -44,6 +58,9 @@ export const manifestFields = manifestHead.extend({
     })
   ),
   attachments: z.array(attachmentName),
+  /** The CRC-32 of each attachment, in the same order. 0.1.0 wrote neither this nor `sequences`. */
+  attachmentCrcs: z.array(z.int()).optional(),
+  sequences: z.array(z.tuple([z.string(), tally])).default([]),
 });
 
 export type Manifest = z.infer<typeof manifestFields>;
