@@ -7,10 +7,10 @@ const LOADERS: Record<Language, () => Wording> = {
   hi: () => require('./hi').hi,
   mr: () => require('./mr').mr,
   gu: () => require('./gu').gu,
-  bn: () => en,
-  ta: () => en,
-  te: () => en,
-  kn: () => en,
+  bn: () => require('./bn').bn,
+  ta: () => require('./ta').ta,
+  te: () => require('./te').te,
+  kn: () => require('./kn').kn,
 };
 
 export const bundledWording = (language: Language) => LOADERS[language]();
