@@ -110,7 +110,7 @@ export function wordMessage(
   const assured = cleanName(policy.holderName);
   const name = values.name ?? greeting(policies, voice, today);
   const namesAssured = policies.length === 1 && !name.includes(assured);
-  const body = fillMessage(namesAssured ? withLine(template, 'assured') : template, {
+  const body = fillMessage(namesAssured ? withLine(template, 'assured', 'greeting') : template, {
     name,
     assured: `${voice.say('holder')}: ${assured}`,
     policyNo: policy.policyNo,

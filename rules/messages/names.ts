@@ -6,12 +6,12 @@ import { wholeMonths } from '@/utils/days';
 
 const ROLE = String.raw`L[./]? ?A\.?|LIFE ASSURED|MINOR|P\.?R\.?|PROP\.?|PROPOSER|P/?H`;
 const ROLE_MARK = new RegExp(
-  String.raw`[([] ?(${ROLE}) ?[)\]]|[-/] ?(${ROLE})(?=$|[ ,/(-])|^(LA|PR) ?[-:] ?`,
+  String.raw`[([] ?(${ROLE}) ?(?:[)\]]|$)|[-/] ?(${ROLE})(?=$|[ ,/(-])|^(LA|PR) ?[-:] ?| (LA)$`,
   'gi'
 );
 const KIN_MARK =
-  /(?:[ ,(-]|^)(?:([SDWHCFM]) ?[/\\] ?O\b|([SDWC])O(?= ?[-:])|([SDW])\.O\.?(?= ?[-:])|(SON|DAUGHTER|WIFE) OF\b|U ?\/ ?G\b)[-:. ]*/i;
-const MAY_BE_MARKED = /[-([/\\:]| of /i;
+  /(?:[ ,(-]|^)(?:([SDWHCFM]) ?[/\\] ?O\b|([SDWC])O(?= ?[-:])|([SW])O(?= \S)|([SDW])\.O\.?(?= ?[-:])|(SON|DAUGHTER|WIFE) OF\b|U ?\/ ?G\b)[-:. ]*/i;
+const MAY_BE_MARKED = /[-([/\\:]| (?:of|[sw]o) | la$/i;
 const ADULT_MONTHS = 18 * 12;
 
 const tidy = (text: string) =>
@@ -32,7 +32,7 @@ interface NameParts {
 function splitKin(text: string) {
   const mark = KIN_MARK.exec(text);
   if (!mark || mark.index === 0) return { own: tidy(text) };
-  const kin = (mark[1] ?? mark[2] ?? mark[3] ?? mark[4] ?? 'S')[0]!.toUpperCase();
+  const kin = (mark[1] ?? mark[2] ?? mark[3] ?? mark[4] ?? mark[5] ?? 'S')[0]!.toUpperCase();
   const relative = tidy(text.slice(mark.index + mark[0].length).replace(/\)\s*$/, ''));
   return {
     own: tidy(text.slice(0, mark.index)),
@@ -43,31 +43,28 @@ function splitKin(text: string) {
 function readName(holderName: string): NameParts {
   if (!MAY_BE_MARKED.test(holderName)) return { own: holderName };
   const marks = [...holderName.matchAll(ROLE_MARK)];
-  const isProposer = marks.map((mark) => /^p/i.test(mark[1] ?? mark[2] ?? mark[3]!));
+  const isProposer = marks.map((mark) => /^p/i.test(mark[1] ?? mark[2] ?? mark[3] ?? ''));
   const pieces = holderName.replace(ROLE_MARK, '\0').split('\0').map(tidy);
   // A mark follows its name, unless the cell starts with one.
   const names = marks.length > 0 && pieces[0] === '' ? pieces.slice(1) : pieces;
   const [assuredAt, proposerAt] = [isProposer.indexOf(false), isProposer.indexOf(true)];
-  if (assuredAt >= 0 && proposerAt >= 0 && names[assuredAt] && names[proposerAt]) {
-    return { ...splitKin(names[assuredAt]), proposer: splitKin(names[proposerAt]).own };
+  const [assured, proposer] = [names[assuredAt], names[proposerAt < 0 ? 1 : proposerAt]];
+  if (assured && proposer && proposer.search(KIN_MARK) !== 0) {
+    return { ...splitKin(assured), proposer: splitKin(proposer).own };
   }
-  const { own, parent } = splitKin(names.join(' '));
+  const { own, parent } = splitKin(holderName.replace(ROLE_MARK, ' ').trim());
   return { own: own || holderName, parent, hasOtherProposer: assuredAt >= 0 };
 }
 
 /** The holder's own name, without (LA), (PR), SO-… and their kin. */
 export const stripMarks = (holderName: string) => readName(holderName).own;
 
-const TITLE = /^(?:mr|mrs|ms|dr|smt|md|sk)$/;
-const SHORT_NAME = /^(?:om|ed|jo|al|el|ul|ud|ur|de|da|di|du|la|le|li|lu|wu|ng|ji|bi|ma)$/;
+const INITIALS = /^(?:[a-z]{2}|[b-df-hj-np-tv-xz]{3,4})$/;
+const SHORT_WORD = /^(?:mrs?|ms|dr|smt|md|om|ed|jo|so|[aeu]l|ud|ur|d[aeiu]|l[aeiu]|ji|bi|ma)$/;
 
 function caseWord(word: string) {
   const lower = word.toLowerCase();
-  const isInitials =
-    !TITLE.test(lower) &&
-    !SHORT_NAME.test(lower) &&
-    /^(?:[a-z]{2}|[^aeiouy]{3,4}|iii)$/.test(lower) &&
-    /^[a-z]+$/.test(lower);
+  const isInitials = INITIALS.test(lower) && !SHORT_WORD.test(lower);
   return isInitials ? word.toUpperCase() : lower[0]!.toUpperCase() + lower.slice(1);
 }
 

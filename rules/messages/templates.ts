@@ -44,25 +44,28 @@ export const fillMessage = (template: string, values: Record<string, string>) =>
     values
   ).trim();
 
-const FACT = /^[^]*\{(?:policyNo|plan|amount|date|details|status|howToPay|assured|apart)\}/;
+const TO_LAST_FACT = /^[^]*\{(?:policyNo|plan|amount|date|details|status|howToPay|apart)\}/;
+const TO_GREETING = /^[^]*?\{name\}/;
 const SENTENCE_END = /(?:^|[^\s.]{4})[.!?।](?=\s+[^\d\s]|\s*$)/;
 
+/** The end of the line that `start` is on or, on a last line, of its sentence. */
+function breakAfter(body: string, start: number) {
+  const lineEnd = body.indexOf('\n', start);
+  if (lineEnd >= 0) return lineEnd;
+  const sentence = SENTENCE_END.exec(body.slice(start));
+  return sentence ? start + sentence.index + sentence[0].length : body.length;
+}
+
 /**
- * A template with a placeholder that it left out, on a line of its own after the last fact, so that
- * it comes before "Thank you" and the signature however those are written.
+ * A template with a placeholder that it left out, on a line of its own. That line follows the last
+ * fact, or the greeting, so it comes before the sign-off however that is written.
  */
-export function withLine(template: string, name: string) {
+export function withLine(template: string, name: string, place: 'facts' | 'greeting' = 'facts') {
   if (template.includes(`{${name}}`)) return template;
   const signed = template.lastIndexOf('{signature}');
   const body = signed > 0 ? template.slice(0, signed) : template;
-  const start = FACT.exec(body)?.[0].length ?? body.trimEnd().lastIndexOf('\n');
-  const rest = body.slice(Math.max(start, 0));
-  const sentence = SENTENCE_END.exec(rest);
-  const at = rest.includes('\n')
-    ? Math.max(start, 0) + rest.indexOf('\n')
-    : sentence && start > 0
-      ? start + sentence.index + sentence[0].length
-      : body.length;
+  const before = (place === 'facts' && TO_LAST_FACT.exec(body)) || TO_GREETING.exec(body);
+  const at = breakAfter(body, before?.[0].length ?? 0);
   const after = template.slice(at).replace(/^ *\n?/, '');
   return `${template.slice(0, at).trimEnd()}\n{${name}}${after && `\n${after}`}`;
 }
