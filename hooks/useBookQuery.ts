@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useBookStore } from '@/stores/book-store';
 import { createQueryStore } from '@/stores/query-store';
@@ -25,10 +25,17 @@ export function useBookQuery<Args extends unknown[], Data>(
   const [store] = useState(createQueryStore<Data>);
   const { data, error, answered, edition, review, request, retry } = useStore(store);
   const key = `${edition} ${JSON.stringify(args)}`;
-  const isFocused = useIsFocused();
-  useEffect(() => useBookStore.subscribe(review), [review]);
+  // Listening, where `useIsFocused` would draw the screen again as it is being left.
+  const navigation = use(NavigationContext);
   useEffect(() => {
-    if (isFocused) request(key, () => load(...args));
+    function refresh() {
+      if (navigation?.isFocused() === false) return;
+      review();
+      if (store.getState().edition === edition) request(key, () => load(...args));
+    }
+    refresh();
+    const stops = [useBookStore.subscribe(refresh), navigation?.addListener('focus', refresh)];
+    return () => stops.forEach((stop) => stop?.());
   });
   return { data, error, isFresh: answered === key, retry };
 }

@@ -39,7 +39,10 @@ export function createQueryStore<Data>() {
       answered: null,
       edition: 0,
       review() {
-        if (!isRunning && isOutdated(reading)) set(({ edition }) => ({ edition: edition + 1 }));
+        if (isRunning || !latest || !isOutdated(reading)) return;
+        // The new edition's request is on its way.
+        latest = undefined;
+        set(({ edition }) => ({ edition: edition + 1 }));
       },
       request(key, load) {
         if (key === latest?.key) return;

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useCallback,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -50,6 +51,9 @@ function Cell<Row>({ index, listing, store, renderRow, rowHeight }: CellProps<Ro
 }
 
 const FIRST_REACH = 5 * PAGE_SIZE;
+/** Rows beyond the screen's edge are drawn only once the agent scrolls. */
+const DRAWN_AHEAD = { still: 0, scrolled: 250 };
+const FIRST_BATCH = { initialDrawBatchSize: 8 };
 const CONTENT = { paddingTop: 8, paddingBottom: 16 };
 const NO_ANCHOR = { disabled: true };
 
@@ -60,12 +64,17 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
   const error = useStore(store, (state) => state.error);
   // FlashList keeps a layout for each item, so it learns of rows only as the agent nears them.
   const [reach, setReach] = useState({ key: listing.key, rows: FIRST_REACH });
+  const [scrolledKey, setScrolledKey] = useState<string>();
   if (reach.key !== listing.key) setReach({ key: listing.key, rows: FIRST_REACH });
   const length = Math.min(listing.count, reach.rows);
   const indexes = useMemo(() => Array.from({ length }, (_, index) => index), [length]);
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listing.key]);
+  const renderItem = useCallback(
+    ({ item }: { item: number }) => <Cell index={item} {...{ listing, store, renderRow, rowHeight }} />,
+    [listing, store, renderRow, rowHeight]
+  );
 
   if (listing.count === 0) {
     return (
@@ -85,9 +94,10 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
         testID="paged-list"
         tabIndex={0}
         data={indexes}
-        renderItem={({ item }) => (
-          <Cell index={item} {...{ listing, store, renderRow, rowHeight }} />
-        )}
+        renderItem={renderItem}
+        drawDistance={scrolledKey === listing.key ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.still}
+        overrideProps={FIRST_BATCH}
+        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(listing.key)}
         ListHeaderComponent={header}
         onEndReached={() =>
           length < listing.count && setReach({ key: listing.key, rows: length * 2 })
