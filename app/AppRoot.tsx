@@ -6,6 +6,7 @@ import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { startBook, useBookStore } from '@/stores/book-store';
 import { followDailyJob } from '@/stores/daily-job-store';
+import { followUnsavedWork } from '@/stores/unsaved-work-store';
 import { OnboardingScreen } from './OnboardingScreen';
 import { RootNavigator } from './RootNavigator';
 
@@ -28,6 +29,7 @@ function BookGate() {
 export function AppRoot() {
   useEffect(() => void startBook(), []);
   useEffect(() => followDailyJob(), []);
+  useEffect(() => followUnsavedWork(), []);
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />

@@ -3,6 +3,7 @@ import type { SqlDriver } from '@/db/driver';
 import { openExpoDriver } from '@/db/expo-driver';
 import { claimBook } from '@/device/book-lock';
 import { clearFileCopies } from '@/device/file-sharing';
+import { removePortalFiles } from '@/device/portal-data';
 import { sweepAttachmentFiles } from './utilities/attachment-sweep-service';
 
 let driver: SqlDriver | undefined;
@@ -15,5 +16,5 @@ export async function openBook() {
   }
   await connect(driver);
   // Tidying is tried again at the next start, and must never keep the book shut.
-  sweepAttachmentFiles().then(clearFileCopies).catch(console.warn);
+  sweepAttachmentFiles().then(clearFileCopies).then(removePortalFiles).catch(console.warn);
 }

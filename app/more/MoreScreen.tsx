@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { MenuGroup, MenuRow, Page } from '@/components/kit';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { StorageNotice } from '@/components/StorageNotice';
+import { formatLastBackup } from '@/rules/backup/backup-text';
+import { useProfile, useToday } from '@/stores/book-store';
 
 const GROUPS = [
   {
@@ -44,6 +46,7 @@ const GROUPS = [
 
 export function MoreScreen() {
   const navigation = useNavigation();
+  const lastBackup = formatLastBackup(useProfile().lastBackupAt, useToday());
   return (
     <Page title="More">
       <ProfileCard onPress={() => navigation.navigate('Settings')} />
@@ -55,6 +58,7 @@ export function MoreScreen() {
               key={route}
               icon={icon}
               label={label}
+              hint={route === 'Backup' ? lastBackup : undefined}
               onPress={() => navigation.navigate(route)}
             />
           ))}

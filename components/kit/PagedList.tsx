@@ -72,7 +72,9 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listing.key]);
   const renderItem = useCallback(
-    ({ item }: { item: number }) => <Cell index={item} {...{ listing, store, renderRow, rowHeight }} />,
+    ({ item }: { item: number }) => (
+      <Cell index={item} {...{ listing, store, renderRow, rowHeight }} />
+    ),
     [listing, store, renderRow, rowHeight]
   );
 
@@ -97,7 +99,9 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
         renderItem={renderItem}
         drawDistance={scrolledKey === listing.key ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.still}
         overrideProps={FIRST_BATCH}
-        onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledKey(listing.key)}
+        onScroll={({ nativeEvent }) =>
+          nativeEvent.contentOffset.y > 0 && setScrolledKey(listing.key)
+        }
         ListHeaderComponent={header}
         onEndReached={() =>
           length < listing.count && setReach({ key: listing.key, rows: length * 2 })
