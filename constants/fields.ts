@@ -53,13 +53,14 @@ export const FIELD_HEADINGS: Record<Field, string> = {
 };
 
 /** Headings that are known to hold none of the fields, so the agent is not asked about them. */
-export const OTHER_HEADINGS = 'gst premiumtax planname file row reason cbo';
+export const OTHER_HEADINGS = 'premiumtax premiumdue planname file row reason cbo';
 
 /** The columns of the insurer's due list and commission bill that are no field of a policy. */
 export const STATEMENT_HEADINGS = {
   serial: 'sno sn srno slno serialno sr sl',
   flag: 'flg flag',
   dueCount: 'due dues noofdues duecount noofinst noofinstallments noofinstalments',
+  tax: 'gst',
   totalPremium: 'totprem totalprem totpremium totalpremium',
   estimatedCommission:
     'estcom estcomn estcomm estcommn estcommission estimatedcomn estimatedcommission',

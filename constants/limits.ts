@@ -9,6 +9,12 @@ export const IMPORT_LIMITS = {
   cellLength: 32_767,
   columns: 500,
   pages: 1_000,
-  sheets: 500,
+  /** Of one page's drawing, unpacked. A full page of a list has well under 1 MB. */
+  pageBytes: 4 * MB,
+  sheets: 200,
+  /** Of one picked file, with all that is packed inside it. */
+  unpackedBytes: 100 * MB,
+  zipEntries: 200,
+  zipDepth: 5,
   zip: { entries: 200, unpackedBytes: 100 * MB },
 };

@@ -8,16 +8,20 @@ import {
 import type { ColumnChoices, ColumnUse, Field } from '@/types/import-types';
 import { wordKey } from './cells/text';
 
+export type StatementColumn = keyof typeof STATEMENT_HEADINGS;
+export const STATEMENT_COLUMNS = Object.keys(STATEMENT_HEADINGS) as StatementColumn[];
+
 const KNOWN = new Map(
   FIELDS.flatMap((field) =>
     FIELD_HEADINGS[field].split(' ').map((key, rank) => [key, { field, rank }] as const)
   )
 );
 const CLOSING = Object.values(CLOSING_HEADINGS);
-const OTHERS = new Set([
-  '',
-  ...[OTHER_HEADINGS, ...Object.values(STATEMENT_HEADINGS)].join(' ').split(' '),
-  ...CLOSING.map(wordKey),
+const OTHERS = new Map<string, StatementColumn | 'other'>([
+  ...[...OTHER_HEADINGS.split(' '), ...CLOSING.map(wordKey)].map((key) => [key, 'other'] as const),
+  ...STATEMENT_COLUMNS.flatMap((column) =>
+    STATEMENT_HEADINGS[column].split(' ').map((key) => [key, column] as const)
+  ),
 ]);
 
 /** A closing hint at the unit or format. "(in lakhs)" and "(mm/dd/yyyy)" change the value, and stay. */
@@ -34,8 +38,15 @@ function lookUp(heading: string) {
   return whole ?? (outside?.field === inside?.field ? outside : undefined);
 }
 
-export const isUnknownHeading = (heading: string) =>
-  !lookUp(heading) && !OTHERS.has(wordKey(heading));
+function otherMeaning(heading: string) {
+  const key = wordKey(heading);
+  return OTHERS.get(key) ?? OTHERS.get(key.replace(HINT, ''));
+}
+
+/** What a column with this heading holds, if that is known. */
+export const meaningOf = (heading: string) => lookUp(heading)?.field ?? otherMeaning(heading);
+
+export const isUnknownHeading = (heading: string) => wordKey(heading) !== '' && !meaningOf(heading);
 
 export function layoutKey(headings: string[]) {
   const keys = headings.map(wordKey);
@@ -43,13 +54,9 @@ export function layoutKey(headings: string[]) {
   return keys.join('|');
 }
 
-export type StatementColumn = keyof typeof STATEMENT_HEADINGS;
-
 /** Where a due list or bill has one of its own columns, or -1. */
-export function findColumn(headings: string[], column: StatementColumn) {
-  const keys = STATEMENT_HEADINGS[column].split(' ');
-  return headings.findIndex((heading) => keys.includes(wordKey(heading).replace(HINT, '')));
-}
+export const findColumn = (headings: string[], column: StatementColumn) =>
+  headings.findIndex((heading) => otherMeaning(heading) === column);
 
 export interface HeadingMatch {
   fields: ColumnUse[];

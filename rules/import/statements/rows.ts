@@ -8,19 +8,15 @@ import { readWrittenDate } from '../cells/dates';
 import { Problem } from '../cells/problem';
 import { isBlank, readName } from '../cells/text';
 import { cellAt } from '../columns';
-import { findColumn, type StatementColumn } from '../headings';
+import { findColumn, STATEMENT_COLUMNS, type StatementColumn } from '../headings';
 import { BLANK_CELLS } from '../policy-cells';
 import { pastDay } from '../row-dates';
-import { STATEMENT_HEADINGS } from '@/constants/fields';
 
 export type StatementColumns = Record<StatementColumn, number>;
 
 export const statementColumns = (headings: string[]) =>
   Object.fromEntries(
-    (Object.keys(STATEMENT_HEADINGS) as StatementColumn[]).map((column) => [
-      column,
-      findColumn(headings, column),
-    ])
+    STATEMENT_COLUMNS.map((column) => [column, findColumn(headings, column)])
   ) as StatementColumns;
 
 export const orNull = <Value>(read: Value | Problem) => (read instanceof Problem ? null : read);

@@ -4,8 +4,7 @@ import { IMPORT_LIMITS } from '@/constants/limits';
 import { findStart } from '@/rules/import/row-scan';
 import type { RowBatch, Table } from '@/types/table-types';
 import { AgentError } from '@/utils/errors';
-import { formatCount } from '@/utils/format';
-import { pastLimit } from './refusals';
+import { cellTooLong, pastLimit } from './refusals';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** No longer than a cell may be, so that only a row which outgrows its slice needs measuring. */
@@ -65,11 +64,6 @@ function hasJoinedDittos(slice: string, rows: string[][], delimiter: string) {
     )
   );
 }
-
-const cellTooLong = (row: number) =>
-  new AgentError(
-    `Row ${row} has a cell of more than ${formatCount(IMPORT_LIMITS.cellLength)} characters, which is the limit. Shorten it and save the file again.`
-  );
 
 /** Parses a slice at a time, so that memory stays bounded and the screen can draw in between. */
 function* rowBatches(text: string, delimiter: string): Generator<RowBatch> {

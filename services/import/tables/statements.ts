@@ -1,5 +1,6 @@
 import { RowScan, type TableStart } from '@/rules/import/row-scan';
 import { StatementSplitter } from '@/rules/import/statements/splitter';
+import { lineOf } from '@/rules/import/statements/titles';
 import type { StatementKind } from '@/types/statement-types';
 import type { Bill, DueList, Table } from '@/types/table-types';
 import { AgentError } from '@/utils/errors';
@@ -34,12 +35,16 @@ export async function readStatements(
   const splitter = new StatementSplitter(first.kind!, spelling.amounts, reading.today);
   const { file, isPrinted } = first.table;
 
-  for (const { table } of tables) {
+  for (const [position, { table, start }] of tables.entries()) {
     const place = reading.placeName(nameOf(table));
-    const { headingRow, titles } =
-      table === first.table ? first.start : { headingRow: 0, titles: [] };
-    titles.forEach((row, index) => splitter.note({ file: place, row: index + 1, reason: '' }, row));
-    const rows = scan.scan(table, place, headingRow, splitter);
+    const isBefore = position < tables.indexOf(first);
+    const { headingRow, titles, headings, sample } = start;
+    const above = isBefore ? [...titles, headings, ...sample] : table === first.table ? titles : [];
+    above.forEach((row, index) =>
+      splitter.note({ file: place, row: index + 1, reason: lineOf(row) }, row)
+    );
+    if (isBefore) continue;
+    const rows = scan.scan(table, place, table === first.table ? headingRow : 0, splitter);
     while (!rows.next().done) await reading.pace();
   }
 
