@@ -17,13 +17,13 @@ import type { OnDueAct } from './useDueSheets';
 
 function formatArrears({ policy: { fup, status, mode }, owed }: DueRow, today: Day) {
   if (fup === null) return 'FUP not known, so neither are the arrears';
-  const { installments, commission } = owed;
+  const { installments } = owed;
   return [
     `FUP ${formatDay(fup)}`,
     installments > 1
       ? formatCounted(installments, '', `${MODE_LABELS[mode].toLowerCase()} installments`)
       : MODE_LABELS[mode],
-    status === 'Lapsed' ? `${formatMoney(commission)} lost` : formatLateness(fup, today),
+    status !== 'Lapsed' && formatLateness(fup, today),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -94,6 +94,9 @@ export const DueCard = memo(function DueCard({ row, today, onAct }: Props) {
       </Txt>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <DueTags policy={policy} today={today} />
+        {isLapsed && policy.fup !== null && (
+          <Txt kind="label" isFigure>{`${formatMoney(owed.commission)} lost`}</Txt>
+        )}
         <Txt
           kind={policy.lastSent ? 'label' : 'small'}
           colour={policy.lastSent ? 'good' : 'muted'}
