@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ComponentType } from 'react';
 import { useColorScheme } from 'react-native';
+import { DuePrompts } from '@/components/due/DuePrompts';
 import { PALETTE } from '@/constants/theme';
 import { notifier } from '@/device/notifier';
 import { backupScreens } from './backup/screens';
@@ -71,6 +72,7 @@ export function RootNavigator() {
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}
       </Stack.Navigator>
+      <DuePrompts />
     </NavigationContainer>
   );
 }
