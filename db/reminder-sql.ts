@@ -1,86 +1,133 @@
-import { and, eq, gte, inArray, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, lt, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { benefitYears } from '@/rules/reminders/benefits';
 import { birthDatesOn } from '@/rules/reminders/birthdays';
-import { MATURITY_SMS_DAYS } from '@/rules/reminders/reminders';
+import { PAYOUT_LISTED_DAYS } from '@/rules/reminders/reminders';
 import type { Day } from '@/types/policy-types';
+import type { AgentProfile } from '@/types/profile-types';
+import type { ReminderKind } from '@/types/reminder-types';
 import { addDays } from '@/utils/days';
-import { isDueSql, statusSql } from './policy-sql';
+import { hasActivitySql } from './activity-sql';
+import { isDueSql, searchSql, statusSql } from './policy-sql';
+import { activity } from './schema/activity';
+import { clients } from './schema/clients';
 import { policies } from './schema/policies';
-import { smsMessages } from './schema/reminders';
 
-// Reminders are not stored. These subqueries read them from the policies, so they are never stale.
+// Reminders are not stored. These queries read them from the book and the log, so they are never stale.
+
+const p = policies;
 
 export const countWhereSql = (where: SQL) => sql<number>`count(*) filter (where ${where})`;
 
-/** A date of birth as MMDD. */
-export const birthDateSql = sql<number>`${policies.dob} % 10000`;
-
-/**
- * One person is one name and date of birth, however many policies they hold. The date comes first,
- * or SQLite would walk the whole book through the index of names.
- */
-const personSql = sql`${policies.dob}, ${policies.nameKey}`;
-
-const hasBirthdaySql = (days: readonly Day[]) => inArray(birthDateSql, days.flatMap(birthDatesOn));
-
-/** A `birth_date` (MMDD) for each person who has a birthday on one of these days. */
-export const celebrantsSql = (days: readonly Day[]) =>
-  sql`(select ${birthDateSql} as birth_date from ${policies} where ${hasBirthdaySql(days)} group by ${personSql})`;
-
-const mayAutoSmsSql = (today: Day) =>
-  and(eq(policies.isSample, false), ne(statusSql(today), 'Lapsed'))!;
-
-/**
- * One policy to stand for each person who has a birthday on one of these days. A policy whose
- * greeting was opened today keeps the place, so that the person is not greeted through another.
- */
-export function birthdayPoliciesSql(days: readonly Day[], today: Day) {
-  const wasOpened = and(
-    eq(smsMessages.policyId, policies.id),
-    eq(smsMessages.kind, 'Birthday'),
-    eq(smsMessages.eventDate, today),
-    ne(smsMessages.state, 'Queued')
-  );
-  return sql`(select * from (
-    select ${policies.id}, ${policies.policyNo}, ${policies.nameKey}, ${birthDateSql} as birth_date,
-      ${mayAutoSmsSql(today)} as may_sms,
-      row_number() over (partition by ${personSql} order by
-        exists (select 1 from ${smsMessages} where ${wasOpened}) desc,
-        ${mayAutoSmsSql(today)} desc, ${policies.phone} is null, ${policies.policyNo}) as place
-    from ${policies} where ${hasBirthdaySql(days)}
-  ) where place = 1)`;
+/** One kind of reminder: the rows of `from` that meet `where`, each with a policy and a date. */
+export interface ReminderSource {
+  event: ReminderKind;
+  eventDate: SQL;
+  from: SQL;
+  where: SQL;
 }
 
-export const hasMaturityReminderSql = (horizon: Day) =>
-  and(lte(policies.maturityDate, horizon), ne(policies.baseStatus, 'Surrendered'))!;
+export type LeadDays = Pick<AgentProfile, 'leadDays' | 'benefitLeadDays'>;
 
-/** The due and maturity reminders up to `horizon`, as `key`, `kind` and `event_date`. */
-function eventsSql(key: SQL, today: Day, horizon: Day, onDues?: SQL, onMaturities?: SQL) {
-  return sql`select ${key} as key, 'Due' as kind, ${policies.fup} as event_date
-    from ${policies} where ${and(isDueSql(today, horizon), onDues)}
-    union all select ${key}, 'Maturity', ${policies.maturityDate}
-    from ${policies} where ${and(hasMaturityReminderSql(horizon), onMaturities)}`;
+export const dueSource = (today: Day, horizon: Day): ReminderSource => ({
+  event: 'Due',
+  eventDate: sql`${p.fup}`,
+  from: sql`${p}`,
+  where: isDueSql(today, horizon),
+});
+
+const untilDone = (source: ReminderSource): ReminderSource => ({
+  ...source,
+  where: and(source.where, not(hasActivitySql(source, eq(activity.kind, 'Done'))))!,
+});
+
+export const maturitySource = (from: Day, to: Day) =>
+  untilDone({
+    event: 'Maturity',
+    eventDate: sql`${p.maturityDate}`,
+    from: sql`${p}`,
+    where: and(
+      between(p.maturityDate, from, to),
+      notInArray(p.baseStatus, ['Surrendered', 'Closed'])
+    )!,
+  });
+
+/** Only a policy in force pays a survival benefit. One on the day of maturity is the maturity. */
+export function benefitSource(today: Day, from: Day, to: Day) {
+  const years = benefitYears();
+  const rows = sql.raw(years.map(({ planNo, year }) => `(${planNo}, ${year})`).join());
+  const year = sql`benefit.column2`;
+  const eventDate = sql`(${p.doc} + ${year} * 10000 - (${p.doc} % 10000 = 229 and ${year} % 4 > 0))`;
+  return untilDone({
+    event: 'Benefit',
+    eventDate,
+    from: sql`${p} cross join (values ${rows}) as benefit on benefit.column1 = ${p.planNo}`,
+    where: and(
+      inArray(p.planNo, [...new Set(years.map(({ planNo }) => planNo))]),
+      eq(statusSql(today), 'InForce'),
+      between(eventDate, from, to),
+      sql`(${eventDate} >= ${p.maturityDate}) is not true`
+    )!,
+  });
 }
 
-/** The due and maturity reminders, with the policy number as `key`. */
-export const remindersSql = (today: Day, leadDays: number) =>
-  sql`(${eventsSql(sql`${policies.policyNo}`, today, addDays(today, leadDays))})`;
+/** Maturities and survival benefits, as the job of `runDay` finds them. */
+export function payoutSources(
+  today: Day,
+  lead: LeadDays,
+  runDay = today,
+  pastDays = PAYOUT_LISTED_DAYS
+) {
+  const from = addDays(today, -pastDays);
+  return [
+    maturitySource(from, addDays(runDay, lead.leadDays)),
+    benefitSource(today, from, addDays(runDay, lead.benefitLeadDays)),
+  ];
+}
+
+/** Neither a sample nor lapsed, now or by the time that it matured. */
+export const isLiveSql = (today: Day) =>
+  sql`(${or(
+    eq(p.isSample, true),
+    eq(p.baseStatus, 'Lapsed'),
+    lt(p.lapsedAfter, sql`min(${today}, coalesce(${p.maturedAfter}, ${today}))`)
+  )} is not true)`;
 
 /**
- * The reminders that call for an automatic SMS today, with the policy's id as `key`. With a
- * `runDay` of yesterday, only those that yesterday's job would already have found.
+ * One row for each client who has a birthday on one of these days, on a live policy where there is
+ * one. The book does not say why a policy is Closed, so any Closed policy may be a death claim.
  */
-export function smsRemindersSql(today: Day, leadDays: number, runDay = today) {
-  const maySms = mayAutoSmsSql(today);
-  const isRecent = gte(policies.maturityDate, addDays(today, -MATURITY_SMS_DAYS));
-  const horizon = addDays(runDay, leadDays);
-  return sql`(select * from (
-    ${eventsSql(sql`${policies.id}`, today, horizon, maySms, and(isRecent, maySms))}
-    union all select id, 'Birthday', ${today}
-    from ${birthdayPoliciesSql(runDay === today ? [today] : [], today)} where may_sms))`;
+export function birthdaySource(days: readonly Day[], today: Day, search = ''): ReminderSource {
+  const dates = days.flatMap((day) => birthDatesOn(day).map((date) => ({ date, day })));
+  const birthDate = sql`${clients.dob} % 10000`;
+  const theirs = (where?: SQL) => sql`from ${p} where ${and(eq(p.clientId, clients.id), where)}`;
+  return {
+    event: 'Birthday',
+    eventDate: sql`(case ${birthDate} ${sql.raw(dates.map(({ date, day }) => `when ${date} then ${day}`).join(' '))} end)`,
+    from: sql`${clients} cross join ${p} on ${p.policyNo} =
+      (select ${p.policyNo} ${theirs()} order by ${isLiveSql(today)} desc, ${p.policyNo})`,
+    where: and(
+      inArray(
+        birthDate,
+        dates.map(({ date }) => date)
+      ),
+      sql`not exists (select 1 ${theirs(eq(p.baseStatus, 'Closed'))})`,
+      search ? sql`exists (select 1 ${theirs(searchSql(search))})` : undefined
+    )!,
+  };
 }
 
-export const smsKeySql = sql`(${smsMessages.policyId}, ${smsMessages.kind}, ${smsMessages.eventDate})`;
+/** The sources' reminders as one table of `policy_no`, `kind`, `event_date` and `name_key`. */
+export const remindersSql = (sources: ReminderSource[], more?: (source: ReminderSource) => SQL) =>
+  sql`(${sql.join(
+    sources.map(
+      (source) => sql`select ${p.policyNo} as policy_no, ${source.event} as kind,
+        ${source.eventDate} as event_date, ${more?.(source) ?? sql`${p.nameKey} as name_key`}
+        from ${source.from} where ${source.where}`
+    ),
+    sql` union all `
+  )})`;
 
-/** Whether a message's reminder still stands: not paid, not past, and auto-SMS is still on. */
-export const isSmsWantedSql = (today: Day, profile: { autoSms: boolean; leadDays: number }) =>
-  profile.autoSms ? sql`${smsKeySql} in ${smsRemindersSql(today, profile.leadDays)}` : sql`false`;
+export const narrowed = (source: ReminderSource, ...wheres: (SQL | undefined)[]) => ({
+  ...source,
+  where: and(source.where, ...wheres)!,
+});

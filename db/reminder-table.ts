@@ -1,36 +1,31 @@
-import { sql } from 'drizzle-orm';
-import { amountDue } from '@/rules/due/dues';
-import { nextBirthday } from '@/rules/reminders/birthdays';
-import type { MessageKind } from '@/types/message-types';
+import { dueOf, takesPremiums } from '@/rules/due/dues';
 import type { Day } from '@/types/policy-types';
-import type { Reminder } from '@/types/reminder-types';
-import { valueList } from './bulk';
+import type { Reminder, ReminderKind } from '@/types/reminder-types';
+import { readLastContacts } from './activity-table';
 import type { Db } from './connection';
-import { readPolicies, readRateCard } from './policy-table';
-import { smsMessages } from './schema/reminders';
+import { readPolicies } from './policy-table';
 
-/** A birthday without a date stands for the holder's next one. */
-export type ReminderRef = [policyNo: number, kind: MessageKind, eventDate: Day | null];
+export type ReminderRef = [policyNo: number, kind: ReminderKind, eventDate: Day];
 
 /** Fills in a page of reminders, in the order given. */
-export async function readReminders(db: Db, refs: ReminderRef[], today: Day): Promise<Reminder[]> {
+export async function readReminders(
+  db: Db,
+  refs: [...ReminderRef, ...unknown[]][],
+  today: Day
+): Promise<Reminder[]> {
   const found = await readPolicies(
     db,
     refs.map(([policyNo]) => policyNo),
     today
   );
-  const rates = await readRateCard(db);
-  const messages = await db
-    .select()
-    .from(smsMessages)
-    .where(sql`${smsMessages.policyId} in ${valueList(found.map(({ id }) => id))}`);
-  return refs.map(([, kind, date], index) => {
+  const contacts = await readLastContacts(
+    db,
+    found.map(({ clientId }) => clientId)
+  );
+  return refs.map(([, kind, eventDate], index) => {
     const policy = found[index]!;
-    const eventDate = date ?? nextBirthday(policy.dob!, today);
-    const sms = messages.find(
-      (sms) => sms.policyId === policy.id && sms.kind === kind && sms.eventDate === eventDate
-    );
-    const amount = kind === 'Due' ? amountDue(policy, today, rates).premium : null;
-    return { policy, kind, eventDate, amount, sms: sms ?? null };
+    const isOwed = kind === 'Due' && policy.fup === eventDate && takesPremiums(policy);
+    const amount = isOwed ? dueOf(policy, today).total : null;
+    return { policy, kind, eventDate, amount, lastContact: contacts.get(policy.clientId) };
   });
 }

@@ -2,8 +2,9 @@ import { create } from 'zustand';
 import { onClockTick } from '@/device/clock';
 import { notifier } from '@/device/notifier';
 import { alertMoment, lastAlertDay } from '@/rules/reminders/alert-time';
-import { runDailyJob } from '@/services/reminders/daily-job-service';
+import { scheduleAlerts } from '@/services/reminders/alert-service';
 import type { PermissionState } from '@/types/notifier-types';
+import type { Day } from '@/types/policy-types';
 import { explain } from '@/utils/errors';
 import { useBookStore } from './book-store';
 
@@ -11,12 +12,22 @@ import { useBookStore } from './book-store';
 const SETTLE_MS = 1000;
 
 interface DailyJobState {
+  /** The latest day whose alert time has come. The SMS queue is that run's. */
+  runDay: Day;
   permission: PermissionState | null;
   /** Why the last run failed. The job tries again each minute. */
   error: string | null;
 }
 
-export const useDailyJobStore = create<DailyJobState>(() => ({ permission: null, error: null }));
+const currentRunDay = () => lastAlertDay(new Date(), useBookStore.getState().profile.alertTime);
+
+export const useDailyJobStore = create<DailyJobState>(() => ({
+  runDay: currentRunDay(),
+  permission: null,
+  error: null,
+}));
+
+export const useRunDay = () => useDailyJobStore((state) => state.runDay);
 
 const { getState, setState } = useDailyJobStore;
 
@@ -34,7 +45,7 @@ export function followDailyJob() {
   let lastInputs: string | undefined;
 
   const run = () =>
-    runDailyJob(new Date()).then(
+    scheduleAlerts(new Date()).then(
       () => setState({ error: null }),
       (error) => {
         lastInputs = undefined;
@@ -45,7 +56,7 @@ export function followDailyJob() {
   function runIfChanged() {
     const { isOpen, revision, today, profile } = useBookStore.getState();
     // As a moment, so that a change of time zone also counts.
-    const lastAlert = alertMoment(lastAlertDay(new Date(), profile.alertTime), profile.alertTime);
+    const lastAlert = alertMoment(getState().runDay, profile.alertTime);
     const inputs = [revision, today, lastAlert.getTime(), getState().permission].join();
     if (!isOpen || inputs === lastInputs) return;
     lastInputs = inputs;
@@ -54,6 +65,7 @@ export function followDailyJob() {
   }
 
   async function check() {
+    setState({ runDay: currentRunDay() });
     setState({ permission: await notifier.permissionState().catch(() => getState().permission) });
     runIfChanged();
   }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
-import { confirmSms, sendQueuedSms } from '@/services/reminders/outbox-service';
-import type { SmsKey } from '@/types/reminder-types';
+import { settleMessage } from '@/services/messages/send-service';
+import { sendQueuedSms } from '@/services/reminders/outbox-service';
+import type { ReminderKey } from '@/types/reminder-types';
 import { explain } from '@/utils/errors';
 
 export interface OutboxRun {
@@ -8,16 +9,18 @@ export interface OutboxRun {
   isRunning: boolean;
   isBusy: boolean;
   error: string | null;
-  sendAll(): Promise<void>;
-  sendOne(key: SmsKey): Promise<void>;
+  /** Sends the queued messages that match a search. */
+  sendAll(search: string): Promise<void>;
+  sendOne(only: ReminderKey): Promise<void>;
   /** The agent's word on a message whose fate the phone cannot tell. */
-  answer(key: SmsKey, wasSent: boolean): Promise<void>;
+  answer(id: number, wasSent: boolean): Promise<void>;
   stop(): void;
 }
 
 /** A composer covers the app, so a cancel has to be a way out: it ends the run, as a failure does. */
 export const createOutboxStore = () =>
   createStore<OutboxRun>((set, get) => {
+    let search = '';
     const stop = () => set({ isRunning: false });
 
     async function alone(work: () => Promise<unknown>) {
@@ -29,7 +32,7 @@ export const createOutboxStore = () =>
 
     async function carryOn() {
       while (get().isRunning) {
-        const outcome = await sendQueuedSms(new Date());
+        const outcome = await sendQueuedSms(new Date(), { search });
         if (outcome === 'Unknown') return;
         if (outcome !== 'Sent') stop();
       }
@@ -40,15 +43,16 @@ export const createOutboxStore = () =>
       isBusy: false,
       error: null,
       stop,
-      sendAll: () =>
+      sendAll: (typed) =>
         alone(() => {
+          search = typed;
           set({ isRunning: true });
           return carryOn();
         }),
-      sendOne: (key) => alone(() => sendQueuedSms(new Date(), key)),
-      answer: (key, wasSent) =>
+      sendOne: (only) => alone(() => sendQueuedSms(new Date(), { only })),
+      answer: (id, wasSent) =>
         alone(async () => {
-          await confirmSms(key, wasSent);
+          await settleMessage([id], wasSent);
           if (!wasSent) stop();
           await carryOn();
         }),

@@ -1,10 +1,10 @@
-import { runDailyJob } from '@/services/reminders/daily-job-service';
+import { scheduleAlerts } from '@/services/reminders/alert-service';
 import { useBookStore } from '@/stores/book-store';
 import { followDailyJob, useDailyJobStore } from '@/stores/daily-job-store';
 import { january } from './phone';
 
 jest.mock('expo-notifications', () => require('./phone').fakeNotifications());
-jest.mock('@/services/reminders/daily-job-service', () => ({ runDailyJob: jest.fn() }));
+jest.mock('@/services/reminders/alert-service', () => ({ scheduleAlerts: jest.fn() }));
 jest.mock('@/services/startup-service', () => ({}));
 
 const MINUTE = 60_000;
@@ -15,7 +15,7 @@ let stop;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: january(6, 8) });
-  runDailyJob.mockReset().mockResolvedValue();
+  scheduleAlerts.mockReset().mockResolvedValue();
   useBookStore.setState({ isOpen: false });
   stop = followDailyJob();
   await wait(MINUTE);
@@ -23,13 +23,15 @@ beforeEach(async () => {
 afterEach(() => stop());
 
 test('the job runs when the book opens, then not until the alert time', async () => {
-  expect(runDailyJob).not.toHaveBeenCalled();
+  expect(scheduleAlerts).not.toHaveBeenCalled();
   useBookStore.setState({ isOpen: true });
   await wait(58 * MINUTE);
-  expect(runDailyJob).toHaveBeenCalledTimes(1);
+  expect(scheduleAlerts).toHaveBeenCalledTimes(1);
+  expect(useDailyJobStore.getState().runDay).toBe(20270105);
   await wait(60 * MINUTE);
-  expect(runDailyJob).toHaveBeenCalledTimes(2);
-  expect(runDailyJob.mock.lastCall[0].toTimeString()).toMatch(/^09:00/);
+  expect(useDailyJobStore.getState().runDay).toBe(20270106);
+  expect(scheduleAlerts).toHaveBeenCalledTimes(2);
+  expect(scheduleAlerts.mock.lastCall[0].toTimeString()).toMatch(/^09:00/);
 });
 
 test('a burst of changes makes one run', async () => {
@@ -39,11 +41,11 @@ test('a burst of changes makes one run', async () => {
     await wait(200);
   }
   await wait(MINUTE);
-  expect(runDailyJob).toHaveBeenCalledTimes(1);
+  expect(scheduleAlerts).toHaveBeenCalledTimes(1);
 });
 
 test('a failed run is shown, and tried again the next minute', async () => {
-  runDailyJob.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  scheduleAlerts.mockRejectedValueOnce(new Error('SQLITE_FULL'));
   useBookStore.setState({ isOpen: true });
   await wait(MINUTE / 2);
   expect(useDailyJobStore.getState().error).toMatch(/storage may be full/);

@@ -8,6 +8,8 @@ const read = (field, typed) => settingsFields.safeParse({ ...TYPED, [field]: typ
 test.each([
   ['alertTime', ' 7:05 ', '07:05'],
   ['alertTime', '23.59', '23:59'],
+  ['alertTime', '0930', '09:30'],
+  ['alertTime', '705', '07:05'],
   ['leadDays', '0', 0],
   ['leadDays', '60', 60],
   ['benefitLeadDays', '365', 365],

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { AdSlot } from '@/components/home/AdSlot';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { MissingFilesLine } from '@/components/home/MissingFilesLine';
+import { TodayList } from '@/components/home/TodayList';
 import { HeroAmount, Loaded, MenuGroup, MenuRow, Page } from '@/components/kit';
 import { EmptyBook } from '@/components/policies/EmptyBook';
 import { SampleBanner } from '@/components/policies/SampleBanner';
@@ -36,12 +39,20 @@ export function HomeScreen() {
           ) : (
             <>
               {figures.samples > 0 && <SampleBanner />}
+              {figures.missing.hasAny && <MissingFilesLine message={figures.missing.message} />}
               <HomeTiles figures={figures} />
+              <TodayList />
+              <BackupPrompt />
               <MenuGroup>
                 <MenuRow
                   icon="sync-outline"
                   label="Sync your book"
-                  hint={formatLastSync(lastSyncAt)}
+                  hint={[
+                    formatLastSync(lastSyncAt),
+                    !figures.missing.hasAny && figures.missing.message,
+                  ]
+                    .filter(Boolean)
+                    .join('. ')}
                   onPress={() => navigation.navigate('Import')}
                 />
                 <MenuRow

@@ -1,21 +1,28 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { PhoneSheet } from '@/components/clients/PhoneSheet';
 import {
   ActionButton,
   BlankState,
   CountTabs,
-  IconAction,
+  FindBox,
   Loaded,
   Page,
   PagedList,
 } from '@/components/kit';
+import { ForwardSheet } from '@/components/reminders/ForwardSheet';
+import { NoMatch } from '@/components/reminders/NoMatch';
+import { OutboxCard } from '@/components/reminders/OutboxCard';
 import { OutboxControls } from '@/components/reminders/OutboxControls';
-import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { useBookQuery } from '@/hooks/useBookQuery';
+import { useDismissal } from '@/hooks/useDismissal';
 import { useOnline } from '@/hooks/useOnline';
 import { useOutboxRun } from '@/hooks/useOutboxRun';
-import { listOutbox, smsKeyOf, type OutboxList } from '@/services/reminders/outbox-service';
+import { keyOf } from '@/rules/reminders/reminders';
+import { listOutbox, type OutboxList } from '@/services/reminders/outbox-service';
 import { useProfile, useToday } from '@/stores/book-store';
+import { useRunDay } from '@/stores/daily-job-store';
+import type { AutoSms } from '@/types/reminder-types';
 import type { ScreenProps } from '@/types/route-types';
 
 const TABS = [
@@ -27,7 +34,7 @@ const TABS = [
 
 const EMPTY_TITLES: Record<OutboxList, string> = {
   Queued: 'No SMS is waiting',
-  NoPhone: 'Nobody was skipped',
+  NoPhone: 'No SMS lacks a phone number',
   Failed: 'No SMS has failed',
   Sent: 'No SMS sent yet',
 };
@@ -35,7 +42,10 @@ const EMPTY_TITLES: Record<OutboxList, string> = {
 export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
   const { autoSms, alertTime } = useProfile();
   const [chosen, setChosen] = useState<OutboxList>('Queued');
-  const outbox = useBookQuery(listOutbox, chosen, useToday());
+  const [search, setSearch] = useState('');
+  const outbox = useBookQuery(listOutbox, { list: chosen, search }, useToday(), useRunDay());
+  const [open, setOpen] = useState<{ list: OutboxList; sms: AutoSms } | null>(null);
+  const skip = useDismissal('Skip');
   const run = useOutboxRun();
   const isOnline = useOnline();
   const { counts, unconfirmed } = outbox.data ?? {};
@@ -45,9 +55,10 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
       title="SMS outbox"
       subtitle="Each message needs your tap on Send"
       scrolls={false}
+      hero={<FindBox value={search} onChange={setSearch} />}
       footer={
         (queued > 0 || unconfirmed || run.error) && (
-          <OutboxControls {...{ run, queued, unconfirmed, isOnline }} />
+          <OutboxControls {...{ run, search, queued, unconfirmed, isOnline }} />
         )
       }>
       <View className="px-4 pt-3">
@@ -58,27 +69,25 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
         />
       </View>
       <Loaded query={outbox}>
-        {({ list, listing }) => (
+        {({ view: { list, search: searched }, listing }) => (
           <PagedList
             listing={listing}
-            rowHeight={112}
-            renderRow={(reminder) => (
-              <ReminderCard
-                reminder={reminder}
-                action={
-                  list === 'Queued' && (
-                    <IconAction
-                      icon="send-outline"
-                      label={`Send to ${reminder.policy.holderName}`}
-                      disabled={!isOnline || run.isBusy || Boolean(unconfirmed)}
-                      onPress={() => run.sendOne(smsKeyOf(reminder))}
-                    />
-                  )
+            rowHeight={136}
+            renderRow={(sms) => (
+              <OutboxCard
+                list={list}
+                sms={sms}
+                canSend={isOnline && !run.isBusy && !unconfirmed}
+                onRemedy={() =>
+                  list === 'Queued' ? run.sendOne(keyOf(sms)) : setOpen({ list, sms })
                 }
+                onSkip={() => skip(sms)}
               />
             )}
             empty={
-              autoSms ? (
+              searched ? (
+                <NoMatch />
+              ) : autoSms ? (
                 <BlankState
                   icon="chatbox-outline"
                   title={EMPTY_TITLES[list]}
@@ -100,6 +109,17 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
           />
         )}
       </Loaded>
+      {open?.list === 'Failed' && (
+        <ForwardSheet reminder={open.sms} onClose={() => setOpen(null)} />
+      )}
+      {open?.list === 'NoPhone' && (
+        <PhoneSheet
+          clientId={open.sms.policy.clientId}
+          name={open.sms.policy.holderName}
+          phone={null}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </Page>
   );
 }

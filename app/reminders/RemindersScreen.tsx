@@ -1,42 +1,59 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
-import { BlankState, IconAction, Loaded, Page, PagedList } from '@/components/kit';
+import { CardAction } from '@/components/due/CardActions';
+import { BlankState, FindBox, IconAction, Loaded, Page, PagedList } from '@/components/kit';
 import { ForwardSheet } from '@/components/reminders/ForwardSheet';
+import { NoMatch } from '@/components/reminders/NoMatch';
 import { ReminderCard } from '@/components/reminders/ReminderCard';
 import { ReminderNotices } from '@/components/reminders/ReminderNotices';
 import { ReminderTabs } from '@/components/reminders/ReminderTabs';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { listReminders, type ReminderList } from '@/services/reminders/reminder-service';
+import { useDismissal } from '@/hooks/useDismissal';
+import { isPayout } from '@/rules/reminders/reminders';
+import { listReminders, type ReminderView } from '@/services/reminders/reminder-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { Reminder } from '@/types/reminder-types';
 import type { TabRoutes } from '@/types/route-types';
 import { addDays } from '@/utils/days';
 import { formatDay } from '@/utils/format';
 
-const EMPTY_TITLES: Record<ReminderList, string> = {
-  Upcoming: 'No dues or maturities coming',
-  Today: 'No dues or maturities today',
-  Overdue: 'Nothing overdue or matured',
-  BirthdaysToday: 'No birthdays today',
-  BirthdaysUpcoming: 'No birthdays coming',
+const TOPIC_NAMES = {
+  All: 'dues or maturities',
+  Dues: 'dues',
+  'Money coming': 'maturities or survival benefits',
 };
 
+function emptyTitle({ list, topic }: ReminderView) {
+  if (list === 'Overdue') return 'Nothing overdue or matured';
+  const what = list.startsWith('Birthdays') ? 'birthdays' : TOPIC_NAMES[topic];
+  return `No ${what} ${list.endsWith('Today') ? 'today' : 'coming'}`;
+}
+
 export function RemindersScreen() {
-  const route = useRoute<RouteProp<TabRoutes, 'Reminders'>>();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Reminders'>>();
   const navigation = useNavigation();
   const { leadDays } = useProfile();
   const today = useToday();
-  // A pick lasts until another screen asks for a list, which it does with new params.
-  const [pick, setPick] = useState<{ list: ReminderList; params: unknown }>();
-  const asked = route.params?.show === 'birthdays' ? 'BirthdaysToday' : 'Today';
-  const chosen = pick && pick.params === route.params ? pick.list : asked;
-  const reminders = useBookQuery(listReminders, chosen, today, leadDays);
+  // A view lasts until another screen asks for a list, which it does with new params.
+  const [picked, setPicked] = useState<{ view: ReminderView; params: unknown }>();
+  const view: ReminderView =
+    picked && picked.params === params
+      ? picked.view
+      : {
+          list: params?.show === 'birthdays' ? 'BirthdaysToday' : 'Today',
+          topic: 'All',
+          search: '',
+        };
+  const change = (part: Partial<ReminderView>) => setPicked({ view: { ...view, ...part }, params });
+  const reminders = useBookQuery(listReminders, view, today);
   const [forwarded, setForwarded] = useState<Reminder | null>(null);
+  const tick = useDismissal('Done');
   return (
     <Page
       title="Reminders"
-      subtitle={`Up to ${formatDay(addDays(today, leadDays))}`}
+      subtitle={`Dues up to ${formatDay(addDays(today, leadDays))}`}
       scrolls={false}
+      hero={<FindBox value={view.search} onChange={(search) => change({ search })} />}
       actions={
         <IconAction
           icon="chatbox-ellipses-outline"
@@ -45,35 +62,41 @@ export function RemindersScreen() {
           onPress={() => navigation.navigate('Outbox')}
         />
       }>
-      <ReminderTabs
-        counts={reminders.data?.counts}
-        chosen={chosen}
-        onPick={(list) => setPick({ list, params: route.params })}
-      />
+      <ReminderTabs counts={reminders.data?.counts} view={view} onChange={change} />
       <Loaded query={reminders}>
-        {({ list, listing }) => (
+        {({ view: shown, listing }) => (
           <PagedList
             listing={listing}
-            rowHeight={92}
+            rowHeight={136}
             header={<ReminderNotices />}
             renderRow={(reminder) => (
-              <ReminderCard
-                reminder={reminder}
-                action={
-                  <IconAction
-                    icon="arrow-redo-outline"
-                    label={`Forward to ${reminder.policy.holderName}`}
-                    onPress={() => setForwarded(reminder)}
+              <ReminderCard reminder={reminder}>
+                <CardAction
+                  icon="arrow-redo-outline"
+                  label="Forward"
+                  spoken={`Forward to ${reminder.policy.holderName}`}
+                  onPress={() => setForwarded(reminder)}
+                />
+                {isPayout(reminder.kind) && (
+                  <CardAction
+                    icon="checkmark-circle-outline"
+                    label="Done"
+                    spoken={`Done for ${reminder.policy.holderName}`}
+                    onPress={() => tick(reminder)}
                   />
-                }
-              />
+                )}
+              </ReminderCard>
             )}
             empty={
-              <BlankState
-                icon="checkmark-done-outline"
-                title={EMPTY_TITLES[list]}
-                hint="Reminders come from your policies, with nothing to set up. Sync to keep them current."
-              />
+              shown.search ? (
+                <NoMatch />
+              ) : (
+                <BlankState
+                  icon="checkmark-done-outline"
+                  title={emptyTitle(shown)}
+                  hint="Reminders come from your policies, with nothing to set up. Sync to keep them current."
+                />
+              )
             }
           />
         )}

@@ -7,7 +7,7 @@ import { FigureTile, TileGrid } from '../kit';
 
 export function HomeTiles({ figures }: { figures: HomeFigures }) {
   const navigation = useNavigation();
-  const today = useToday();
+  const month = calendarMonth(useToday());
   const { due, birthdays, lapsed, newPolicies, newSumAssured } = figures;
   return (
     <TileGrid>
@@ -42,7 +42,13 @@ export function HomeTiles({ figures }: { figures: HomeFigures }) {
         label="New business"
         value={formatCount(newPolicies)}
         note={`${formatMoney(newSumAssured)} assured this month`}
-        onPress={() => navigation.navigate('Insight', { range: calendarMonth(today) })}
+        onPress={() =>
+          navigation.navigate('PolicyList', {
+            title: 'New business',
+            filter: { docFrom: month.from, docTo: month.to },
+            sort: 'newest',
+          })
+        }
       />
     </TileGrid>
   );

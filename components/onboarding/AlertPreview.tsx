@@ -3,7 +3,15 @@ import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { ALERT_TITLE, describeDay } from '@/rules/reminders/reminders';
 import { GlyphDisc, Txt } from '../kit';
 
-const EXAMPLE = { dues: 12, duesToday: 3, overdue: 0, maturities: 0, birthdays: 1 };
+const EXAMPLE = {
+  promises: 2,
+  dues: 12,
+  duesToday: 3,
+  overdue: 0,
+  maturities: 0,
+  benefits: 0,
+  birthdays: 1,
+};
 
 /** What the daily alert looks like. */
 export function AlertPreview() {

@@ -1,26 +1,27 @@
 import { View } from 'react-native';
-import { smsKeyOf } from '@/services/reminders/outbox-service';
+import { KIND_NAMES } from '@/rules/reminders/reminders';
+import type { UnconfirmedSms } from '@/services/reminders/outbox-service';
 import type { OutboxRun } from '@/stores/outbox-store';
-import type { Reminder } from '@/types/reminder-types';
 import { formatCount } from '@/utils/format';
 import { ActionButton, Notice, Txt } from '../kit';
 
 interface Props {
   run: OutboxRun;
+  search: string;
   queued: number;
-  unconfirmed: Reminder | undefined;
+  unconfirmed: UnconfirmedSms | undefined;
   isOnline: boolean;
 }
 
 /** Starts and stops the sending, and asks about a message whose fate the phone cannot tell. */
-export function OutboxControls({ run, queued, unconfirmed, isOnline }: Props) {
-  const answerButton = (reminder: Reminder, wasSent: boolean) => (
+export function OutboxControls({ run, search, queued, unconfirmed, isOnline }: Props) {
+  const answerButton = ({ id }: UnconfirmedSms, wasSent: boolean) => (
     <ActionButton
       className="flex-1"
       look={wasSent ? 'filled' : 'outlined'}
       label={wasSent ? 'Yes, sent' : 'No, not sent'}
       disabled={run.isBusy}
-      onPress={() => run.answer(smsKeyOf(reminder), wasSent)}
+      onPress={() => run.answer(id, wasSent)}
     />
   );
   return (
@@ -33,7 +34,7 @@ export function OutboxControls({ run, queued, unconfirmed, isOnline }: Props) {
       {unconfirmed ? (
         <>
           <Txt kind="heading" aria-live="polite">
-            {`Did you send the ${unconfirmed.kind.toLowerCase()} SMS to ${unconfirmed.policy.holderName}?`}
+            {`Did you send the ${KIND_NAMES[unconfirmed.kind]} SMS to ${unconfirmed.policy.holderName}?`}
           </Txt>
           <View className="flex-row gap-2">
             {answerButton(unconfirmed, false)}
@@ -46,7 +47,7 @@ export function OutboxControls({ run, queued, unconfirmed, isOnline }: Props) {
           label={queued > 1 ? `Send ${formatCount(queued)}, one by one` : 'Send'}
           isBusy={run.isBusy}
           disabled={queued === 0 || !isOnline}
-          onPress={run.sendAll}
+          onPress={() => run.sendAll(search)}
         />
       )}
       {run.isRunning && queued > 0 && (

@@ -2,46 +2,40 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/theme';
-import { bucketOf, MOST_SMS_TRIES } from '@/rules/reminders/reminders';
+import { formatLastContact } from '@/rules/due/activity-text';
+import { BUCKET_TONES } from '@/rules/due/due-text';
+import { bucketOf } from '@/rules/due/dues';
 import { useToday } from '@/stores/book-store';
 import type { Day } from '@/types/policy-types';
 import type { Reminder } from '@/types/reminder-types';
 import { yearOf } from '@/utils/days';
-import { formatDay, formatMoment, formatMoney } from '@/utils/format';
-import { StripeCard, Tag, Txt } from '../kit';
+import { formatDay, formatMoney } from '@/utils/format';
+import { CardActions } from '../due/CardActions';
+import { CardLine, StripeCard, Tag, Txt } from '../kit';
 
-const DUE_TAGS = {
-  Upcoming: { label: 'Due', tone: 'good' },
-  Today: { label: 'Due', tone: 'warn' },
-  Overdue: { label: 'Overdue', tone: 'bad' },
-} as const;
-
-function tagOf({ kind, eventDate }: Reminder, today: Day): { label: string; tone: Tone } {
-  if (kind === 'Due') return DUE_TAGS[bucketOf(eventDate, today)];
-  return { label: kind === 'Maturity' && eventDate < today ? 'Matured' : kind, tone: 'brand' };
-}
-
-function smsNote({ sms, policy }: Reminder): [text: string, tone: Tone] | null {
-  if (!sms) return null;
-  switch (sms.state) {
-    case 'Sent':
-      return [`SMS sent ${formatMoment(sms.openedAt!)}`, 'good'];
-    case 'Unconfirmed':
-      return ['SMS opened, not confirmed', 'warn'];
-    case 'Queued':
-      return policy.phone ? ['SMS queued', 'muted'] : ['SMS skipped: no phone number', 'warn'];
-    case 'Failed':
-      return sms.tries < MOST_SMS_TRIES
-        ? [`SMS failed, try ${sms.tries} of ${MOST_SMS_TRIES}. The next run retries it.`, 'bad']
-        : [`SMS failed ${sms.tries} times. Forward it by hand.`, 'bad'];
+function tagOf({ kind, eventDate, amount }: Reminder, today: Day): { label: string; tone: Tone } {
+  const bucket = bucketOf(eventDate, today);
+  if (kind === 'Due') {
+    if (amount === null) return { label: 'Earlier due', tone: 'muted' };
+    return { label: bucket === 'Overdue' ? bucket : kind, tone: BUCKET_TONES[bucket] };
   }
+  if (kind === 'Benefit') return { label: 'Survival benefit', tone: 'brand' };
+  return { label: kind === 'Maturity' && bucket === 'Overdue' ? 'Matured' : kind, tone: 'brand' };
 }
 
-export function ReminderCard({ reminder, action }: { reminder: Reminder; action?: ReactNode }) {
+interface Props {
+  reminder: Reminder;
+  /** What became of its automatic SMS. */
+  note?: { text: string; tone: Tone } | null;
+  /** Its `CardAction`s. */
+  children?: ReactNode;
+}
+
+export function ReminderCard({ reminder, note, children }: Props) {
   const navigation = useNavigation();
-  const { policy, kind, eventDate, amount } = reminder;
-  const tag = tagOf(reminder, useToday());
-  const note = smsNote(reminder);
+  const today = useToday();
+  const { policy, kind, eventDate, amount, lastContact } = reminder;
+  const tag = tagOf(reminder, today);
   const detail =
     kind === 'Birthday' && policy.dob
       ? `Turns ${yearOf(eventDate) - yearOf(policy.dob)}`
@@ -50,8 +44,12 @@ export function ReminderCard({ reminder, action }: { reminder: Reminder; action?
     <StripeCard
       testID="reminder-card"
       tone={tag.tone}
-      actions={action}
-      onPress={() => navigation.navigate('PolicyDetail', { id: policy.id })}>
+      footer={children && <CardActions>{children}</CardActions>}
+      onPress={() =>
+        kind === 'Birthday'
+          ? navigation.navigate('Client', { id: policy.clientId })
+          : navigation.navigate('PolicyDetail', { id: policy.id })
+      }>
       <View className="flex-row items-center gap-1">
         <Txt kind="heading" numberOfLines={1} className="flex-1">
           {policy.holderName}
@@ -60,14 +58,19 @@ export function ReminderCard({ reminder, action }: { reminder: Reminder; action?
         <Tag {...tag} />
       </View>
       <Txt colour="muted" isFigure>{`${formatDay(eventDate)} · ${detail}`}</Txt>
-      {amount !== null && (
-        <Txt kind="strong" isFigure>
-          {formatMoney(amount)}
+      <CardLine>
+        {amount !== null && (
+          <Txt kind="strong" isFigure>
+            {formatMoney(amount)}
+          </Txt>
+        )}
+        <Txt kind="small" colour="muted" className="shrink">
+          {formatLastContact(lastContact, today)}
         </Txt>
-      )}
+      </CardLine>
       {note && (
-        <Txt kind="label" colour={note[1]}>
-          {note[0]}
+        <Txt kind="label" colour={note.tone}>
+          {note.text}
         </Txt>
       )}
     </StripeCard>

@@ -11,14 +11,14 @@ import { ActionButton, Notice } from '../kit';
 /** What needs the agent's attention above the reminders: alerts that are off, and SMS that wait. */
 export function ReminderNotices() {
   const navigation = useNavigation();
-  const { permission, error } = useDailyJobStore();
+  const { permission, error, runDay } = useDailyJobStore();
   const allow = useAction(allowAlerts, 'toast');
-  const waiting = useBookQuery(countWaitingSms, useToday()).data ?? 0;
+  const waiting = useBookQuery(countWaitingSms, useToday(), runDay).data ?? 0;
   const isOff = permission !== null && permission !== 'granted';
   if (!isOff && !error && waiting === 0) return null;
   return (
     <View className="gap-2 px-4 pb-2">
-      <Notice tone="bad" message={error && `Alerts and auto-SMS could not be updated. ${error}`} />
+      <Notice tone="bad" message={error && `The daily alerts could not be updated. ${error}`} />
       <Notice tone="warn" message={isOff && 'Notifications are off: no daily alert.'}>
         <ActionButton
           look="plain"

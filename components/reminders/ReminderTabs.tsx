@@ -1,18 +1,23 @@
 import { View } from 'react-native';
-import type { ReminderList } from '@/services/reminders/reminder-service';
-import { CountTabs } from '../kit';
+import {
+  REMINDER_TOPICS,
+  type ReminderList,
+  type ReminderView,
+} from '@/services/reminders/reminder-service';
+import { Chip, ChipWrap, CountTabs } from '../kit';
 
 interface Props {
   counts: Record<ReminderList, number> | undefined;
-  chosen: ReminderList;
-  onPick(list: ReminderList): void;
+  view: ReminderView;
+  onChange(part: Partial<ReminderView>): void;
 }
 
-export function ReminderTabs({ counts, chosen, onPick }: Props) {
+export function ReminderTabs({ counts, view, onChange }: Props) {
   const tab = (key: ReminderList, label: string) => ({ key, label, count: counts?.[key] });
-  const isBirthdays = chosen === 'BirthdaysToday' || chosen === 'BirthdaysUpcoming';
+  const isBirthdays = view.list.startsWith('Birthdays');
+  const pick = (list: ReminderList) => onChange({ list });
   return (
-    <View className="gap-2 px-4 pt-3">
+    <View className="px-4 pt-3">
       <CountTabs
         tabs={[
           tab('Upcoming', 'Upcoming'),
@@ -24,16 +29,30 @@ export function ReminderTabs({ counts, chosen, onPick }: Props) {
             count: counts && counts.BirthdaysToday + counts.BirthdaysUpcoming,
           },
         ]}
-        chosen={isBirthdays ? 'BirthdaysToday' : chosen}
-        onPick={onPick}
+        chosen={isBirthdays ? 'BirthdaysToday' : view.list}
+        onPick={pick}
       />
-      {isBirthdays && (
-        <View testID="birthday-tabs">
+      {isBirthdays ? (
+        <View testID="birthday-tabs" className="pt-2">
           <CountTabs
             tabs={[tab('BirthdaysToday', 'Today'), tab('BirthdaysUpcoming', 'Upcoming')]}
-            chosen={chosen}
-            onPick={onPick}
+            chosen={view.list}
+            onPick={pick}
           />
+        </View>
+      ) : (
+        <View role="radiogroup" aria-label="Show">
+          <ChipWrap>
+            {REMINDER_TOPICS.map((topic) => (
+              <Chip
+                key={topic}
+                role="radio"
+                label={topic}
+                isOn={topic === view.topic}
+                onPress={() => onChange({ topic })}
+              />
+            ))}
+          </ChipWrap>
         </View>
       )}
     </View>

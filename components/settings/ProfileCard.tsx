@@ -1,12 +1,12 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { formatLastSync } from '@/rules/policies/policy-text';
 import { useProfile } from '@/stores/book-store';
-import { CARD_SHADOW, Glyph, Txt } from '../kit';
+import { CARD_SHADOW, Glyph, Tap, Txt } from '../kit';
 
 export function ProfileCard({ onPress }: { onPress(): void }) {
   const { name, agentCode, lastSyncAt } = useProfile();
   return (
-    <Pressable
+    <Tap
       role="button"
       accessibilityHint="Opens your profile"
       onPress={onPress}
@@ -25,6 +25,6 @@ export function ProfileCard({ onPress }: { onPress(): void }) {
         </Txt>
       </View>
       <Glyph name="chevron-forward" size={18} />
-    </Pressable>
+    </Tap>
   );
 }

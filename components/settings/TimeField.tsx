@@ -1,6 +1,6 @@
 import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { settingsFields } from '@/rules/settings/profile';
-import { MomentPicker, TextField, type TextFieldProps } from '../kit';
+import { DIGIT_KEYS, MomentPicker, TextField, type TextFieldProps } from '../kit';
 
 /** A time of day that is typed or picked. Its value is the text. */
 export function TimeField(props: TextFieldProps) {
@@ -9,7 +9,7 @@ export function TimeField(props: TextFieldProps) {
   return (
     <TextField
       placeholder="hh:mm"
-      keyboardType="numbers-and-punctuation"
+      keyboardType={DIGIT_KEYS}
       autoCorrect={false}
       trailing={
         <MomentPicker

@@ -7,12 +7,18 @@ import { useAction } from '@/hooks/useAction';
 import { useOnline } from '@/hooks/useOnline';
 import { ATTACHABLE_TYPES, hostOf, JOB_LABELS } from '@/rules/utilities/online-utilities';
 import { ATTACHMENT_MB, attachFile } from '@/services/utilities/attachment-service';
-import { askBySms, enquiryText, preparePortal } from '@/services/utilities/enquiry-service';
+import {
+  askBySms,
+  composeEnquiry,
+  enquiryText,
+  preparePortal,
+} from '@/services/utilities/enquiry-service';
 import { useProfile } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';
 import type { Policy } from '@/types/policy-types';
 import { UTILITY_JOBS, type UtilityJob } from '@/types/profile-types';
 import { ActionButton, ChipChoice, Notice, Panel, Txt } from '../kit';
+import { ComposeSheet } from '../messages/ComposeSheet';
 
 const Hint = ({ children }: { children: string }) => (
   <Txt kind="small" colour="muted" className="-mt-2 text-center">
@@ -26,6 +32,7 @@ export function JobPanel({ policy }: { policy: Policy }) {
   const profile = useProfile();
   const isOnline = useOnline();
   const [job, setJob] = useState<UtilityJob>(policy.status === 'Lapsed' ? 'Revival' : 'Statement');
+  const [isForwarding, setForwarding] = useState(false);
   const openPortal = useAction(async () => {
     const note = await preparePortal(profile, policyNo);
     // A web page cannot hold another site, so a browser uses a new tab.
@@ -73,6 +80,17 @@ export function JobPanel({ policy }: { policy: Policy }) {
       />
       <Hint>{`${enquiryText(profile, job, policyNo)} to ${profile.enquiryNumber}`}</Hint>
       <Notice tone="bad" message={ask.error} />
+      {policy.status !== 'Closed' && (
+        <>
+          <ActionButton
+            look="outlined"
+            icon="arrow-redo-outline"
+            label="Forward to the client"
+            onPress={() => setForwarding(true)}
+          />
+          <Hint>The insurer may answer only the client’s registered mobile</Hint>
+        </>
+      )}
       <ActionButton
         look="outlined"
         icon="attach-outline"
@@ -82,6 +100,15 @@ export function JobPanel({ policy }: { policy: Policy }) {
       />
       <Hint>{`A screenshot or PDF of up to ${ATTACHMENT_MB} MB`}</Hint>
       <Notice tone="bad" message={attach.error} />
+      {isForwarding && (
+        <ComposeSheet
+          title="Forward enquiry"
+          compose={composeEnquiry}
+          subject={{ policyId, job }}
+          nothing="This policy has been closed or deleted."
+          onClose={() => setForwarding(false)}
+        />
+      )}
     </Panel>
   );
 }

@@ -183,17 +183,6 @@ CREATE TABLE `commission_rates` (
 	`sold_from` integer
 );
 --> statement-breakpoint
-CREATE TABLE `sms_messages` (
-	`policy_id` text NOT NULL,
-	`kind` text NOT NULL,
-	`event_date` integer NOT NULL,
-	`state` text DEFAULT 'Queued' NOT NULL,
-	`tries` integer DEFAULT 0 NOT NULL,
-	`opened_at` integer,
-	PRIMARY KEY(`policy_id`, `kind`, `event_date`),
-	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
-);
---> statement-breakpoint
 CREATE TABLE `listings` (
 	`policy_no` integer NOT NULL,
 	`statement_id` integer NOT NULL,

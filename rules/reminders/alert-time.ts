@@ -1,4 +1,4 @@
-import { set } from 'date-fns';
+import { set } from 'date-fns/set';
 import type { Day } from '@/types/policy-types';
 import { addDays, fromDate, toDate } from '@/utils/days';
 

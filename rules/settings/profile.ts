@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LANGUAGES, UTILITY_JOBS, type AgentProfile } from '@/types/profile-types';
+import { LANGUAGES, UTILITY_JOBS } from '@/types/profile-types';
 
 function days(most: number) {
   const message = `Enter a number of days from 0 to ${most}.`;
@@ -32,8 +32,8 @@ export const settingsFields = profileFields.extend({
   alertTime: z
     .string()
     .trim()
-    .regex(/^([01]?\d|2[0-3])[:.][0-5]\d$/, 'Enter a 24-hour time, such as 09:00.')
-    .transform((time) => time.replace('.', ':').padStart(5, '0')),
+    .regex(/^([01]?\d|2[0-3])[:.]?[0-5]\d$/, 'Enter a 24-hour time, such as 09:00.')
+    .transform((time) => time.replace(/[:.]?(\d\d)$/, ':$1').padStart(5, '0')),
   language: z.enum(LANGUAGES),
   portalUrl: z
     .string()
@@ -74,7 +74,3 @@ export const typedSettingsOf = (profile: Settings): TypedSettings => ({
   enquiryNumber: profile.enquiryNumber,
   enquiryTexts: profile.enquiryTexts,
 });
-
-/** How every message and document is signed. */
-export const signatureOf = ({ name, signature }: Pick<AgentProfile, 'name' | 'signature'>) =>
-  `${name}\n${signature}`;

@@ -28,14 +28,14 @@ function cancelAll() {
 }
 
 async function schedule(now: Date) {
-  const { name, alertTime, leadDays } = await loadProfile();
+  const { name, alertTime } = await loadProfile();
   if (name === '' || (await notifier.permissionState()) !== 'granted') return cancelAll();
 
   const days = daysFrom(addDays(lastAlertDay(now, alertTime), 1), DAYS_AHEAD);
   const alerts = new Map(
-    (await countDays(days, leadDays)).map((counts) => [
-      `daily-alert-${counts.day}`,
-      { at: alertMoment(counts.day, alertTime).getTime(), body: describeDay(counts) },
+    (await countDays(days)).map((counts, index) => [
+      `daily-alert-${days[index]}`,
+      { at: alertMoment(days[index]!, alertTime).getTime(), body: describeDay(counts) },
     ])
   );
   for (const [id, { at }] of scheduled) {

@@ -1,134 +1,124 @@
-import { and, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { changeBook, readBook, type Db } from '@/db/connection';
+import { sql, type SQL } from 'drizzle-orm';
+import { keptRead, readBook, type Db } from '@/db/connection';
 import { readProfile } from '@/db/profile-table';
-import { countWhereSql, isSmsWantedSql } from '@/db/reminder-sql';
+import { openedSmsSql, unsentSmsSql } from '@/db/reminder-outbox-sql';
 import { readReminders, type ReminderRef } from '@/db/reminder-table';
-import { policies } from '@/db/schema/policies';
-import { smsMessages } from '@/db/schema/reminders';
 import { isOnline } from '@/device/network';
-import { smsSender } from '@/device/sms-sender';
-import { composeMessage } from '@/rules/messages/messages';
+import { lastAlertDay } from '@/rules/reminders/alert-time';
+import { eventOf } from '@/rules/reminders/reminders';
 import type { Day } from '@/types/policy-types';
-import type { Reminder, SmsKey } from '@/types/reminder-types';
+import type { AutoSms, ReminderKey } from '@/types/reminder-types';
 import type { SmsOutcome } from '@/types/sms-types';
 import { fromDate } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
-import { readTemplates } from '../messages/template-service';
-import { openReminders } from './reminder-service';
+import { openListing } from '@/utils/listing';
+import { sendAutoSms } from '../messages/send-service';
+import { readLetter } from './letter-service';
 
 export type OutboxList = 'Queued' | 'NoPhone' | 'Failed' | 'Sent';
 
-const { policyId, kind, eventDate, state, tries, openedAt } = smsMessages;
-const withPolicies = sql`${smsMessages} join ${policies} on ${eq(policies.id, policyId)}`;
-const isUnconfirmed = eq(state, 'Unconfirmed');
-
-export const smsKeyOf = ({ policy, kind, eventDate }: Reminder): SmsKey => ({
-  policyId: policy.id,
-  kind,
-  eventDate,
-});
-
-const keySql = (key: SmsKey) =>
-  and(eq(policyId, key.policyId), eq(kind, key.kind), eq(eventDate, key.eventDate))!;
-
-/** A message that is no longer wanted is in no list, even before the daily job has dropped it. */
-const readShown = async (db: Db, today: Day) =>
-  or(eq(state, 'Sent'), isSmsWantedSql(today, await readProfile(db)))!;
-
-const LISTS: Record<OutboxList, SQL> = {
-  Queued: and(eq(state, 'Queued'), isNotNull(policies.phone))!,
-  NoPhone: and(eq(state, 'Queued'), isNull(policies.phone))!,
-  Failed: eq(state, 'Failed'),
-  Sent: eq(state, 'Sent'),
-};
-
-/** Birthdays cannot wait, so they lead. A message that was opened and not sent goes to the back. */
-const QUEUE_ORDER = sql`${openedAt} nulls first, ${kind} <> 'Birthday', ${eventDate}, ${policies.policyNo}, ${kind}`;
-
-const refsSql = (where: SQL, order = QUEUE_ORDER) =>
-  sql`select ${policies.policyNo}, ${kind}, ${eventDate} from ${withPolicies} where ${where} order by ${order}`;
-
-async function readFirst(db: Db, where: SQL, today: Day): Promise<Reminder | undefined> {
-  const refs = await db.values<ReminderRef>(sql`${refsSql(where)} limit 1`);
-  return (await readReminders(db, refs, today))[0];
+export interface OutboxView {
+  list: OutboxList;
+  search: string;
 }
 
-/** One list of the outbox, the counts of them all, and the message to ask the agent about. */
-export async function listOutbox(list: OutboxList, today: Day) {
-  const { isShown, counts, unconfirmed } = await readBook(async (db) => {
-    const isShown = await readShown(db, today);
-    const [counts] = await db
-      .select({
-        Queued: countWhereSql(LISTS.Queued),
-        NoPhone: countWhereSql(LISTS.NoPhone),
-        Failed: countWhereSql(LISTS.Failed),
-        Sent: countWhereSql(LISTS.Sent),
-      })
-      .from(withPolicies)
-      .where(isShown);
-    return { isShown, counts: counts!, unconfirmed: await readFirst(db, isUnconfirmed, today) };
-  });
-  const refs = refsSql(
-    and(LISTS[list], isShown)!,
-    list === 'Sent' ? sql`${openedAt} desc` : QUEUE_ORDER
+/** Birthdays cannot wait, so they lead. */
+const unsentRefsSql = (unsent: SQL, where: SQL) =>
+  sql`select policy_no, kind, event_date, tries, null from ${unsent} where ${where}
+    order by kind <> 'Birthday', event_date, policy_no, kind`;
+
+const sentRefsSql = (search: string) =>
+  sql`select policy_no, kind, event_date, 0, sent_at from ${openedSmsSql('Sent', search)} order by sent_at desc, id desc`;
+
+async function readMessages(db: Db, query: SQL, today: Day): Promise<AutoSms[]> {
+  const refs = await db.values<[...ReminderRef, tries: number, sentAt: number | null]>(query);
+  const reminders = await readReminders(db, refs, today);
+  return reminders.map((reminder, at) => ({
+    ...reminder,
+    tries: refs[at]![3],
+    sentAt: refs[at]![4],
+  }));
+}
+
+/** The message whose composer was opened, and of which nobody has said whether it went. */
+async function readUnconfirmed(db: Db, today: Day) {
+  const [ref] = await db.values<[...ReminderRef, id: number]>(
+    sql`select policy_no, kind, event_date, id from ${openedSmsSql('Unconfirmed')} order by id limit 1`
   );
-  const listing = await openReminders(list, counts[list], refs, today);
-  return { list, counts, unconfirmed, listing };
+  return ref && { id: ref[3], ...(await readReminders(db, [ref], today))[0]! };
+}
+
+export type UnconfirmedSms = NonNullable<Awaited<ReturnType<typeof readUnconfirmed>>>;
+
+const readCounts = keptRead(async (db, search: string, today: Day, runDay: Day) => {
+  const unsent = unsentSmsSql(await readProfile(db), today, runDay, search);
+  const groups = await db.values<[OutboxList, number]>(
+    sql`select list, count(*) from ${unsent} group by 1
+      union all select 'Sent', count(*) from ${openedSmsSql('Sent', search)}`
+  );
+  return { Queued: 0, NoPhone: 0, Failed: 0, Sent: 0, ...Object.fromEntries(groups) };
+});
+
+/** One list of the outbox, the counts of them all, and the message to ask the agent about. */
+export async function listOutbox(view: OutboxView, today: Day, runDay: Day) {
+  const { list, search } = view;
+  const [profile, counts, unconfirmed] = await readBook((db) =>
+    Promise.all([
+      readProfile(db),
+      readCounts(db, search, today, runDay),
+      readUnconfirmed(db, today),
+    ])
+  );
+  const refs =
+    list === 'Sent'
+      ? sentRefsSql(search)
+      : unsentRefsSql(unsentSmsSql(profile, today, runDay, search), sql`list = ${list}`);
+  const listing = await openListing(JSON.stringify(view), counts[list], (offset, limit) =>
+    readBook((db) => readMessages(db, sql`${refs} limit ${limit} offset ${offset}`, today))
+  );
+  return { view, counts, unconfirmed, listing };
 }
 
 /** How many messages wait for the agent, to be sent or to be confirmed. */
-export const countWaitingSms = (today: Day) =>
-  readBook(async (db) =>
-    db.$count(withPolicies, or(isUnconfirmed, and(LISTS.Queued, await readShown(db, today))))
+export const countWaitingSms = (today: Day, runDay: Day) =>
+  readBook(
+    async (db) =>
+      (await readCounts(db, '', today, runDay)).Queued +
+      (await db.$count(openedSmsSql('Unconfirmed')))
   );
 
-/**
- * Words a queued message and marks it Unconfirmed. That is stored before the composer opens: a
- * phone may close the app meanwhile, and the agent must then be asked, not made to send it again.
- */
-const takeFromQueue = (now: Date, only?: SmsKey) =>
-  changeBook(async (db) => {
-    if (await db.$count(smsMessages, isUnconfirmed)) {
-      throw new AgentError('First say whether the last message was sent.');
-    }
-    const today = fromDate(now);
-    const isReady = and(LISTS.Queued, only && keySql(only), await readShown(db, today))!;
-    const reminder = await readFirst(db, isReady, today);
-    if (!reminder) return null;
-    const key = smsKeyOf(reminder);
-    await db
-      .update(smsMessages)
-      .set({ state: 'Unconfirmed', openedAt: now.getTime() })
-      .where(keySql(key));
-    const context = { profile: await readProfile(db), templates: await readTemplates(db), today };
-    const body = composeMessage(reminder.kind, reminder.policy, context, 'sms');
-    return { key, phone: reminder.policy.phone!, body };
-  });
+/** Which of the queued messages to send: those that match a search, or one alone. */
+export interface SmsChoice {
+  search?: string;
+  only?: ReminderKey;
+}
 
-const settle = (key: SmsKey, change: { state: 'Sent' | 'Queued' | 'Failed'; tries?: SQL }) =>
-  changeBook((db) =>
-    db
-      .update(smsMessages)
-      .set(change)
-      .where(and(keySql(key), isUnconfirmed))
+async function takeFromQueue(db: Db, now: Date, { search, only }: SmsChoice) {
+  const today = fromDate(now);
+  if (await readUnconfirmed(db, today)) {
+    throw new AgentError('First say whether the last message was sent.');
+  }
+  const profile = await readProfile(db);
+  const unsent = unsentSmsSql(profile, today, lastAlertDay(now, profile.alertTime), search);
+  const isChosen = only
+    ? sql`policy_no = ${Number(only.policyNo)} and kind = ${only.kind}`
+    : sql`true`;
+  const [next] = await readMessages(
+    db,
+    sql`${unsentRefsSql(unsent, sql`list = 'Queued' and ${isChosen}`)} limit 1`,
+    today
   );
-
-/** Records whether an opened message went. One that did not is queued again, and has used no try. */
-export const confirmSms = (key: SmsKey, wasSent: boolean) =>
-  settle(key, { state: wasSent ? 'Sent' : 'Queued' });
+  if (!next) return null;
+  const about = eventOf(next);
+  const { message } = await readLetter(db, next, about, today);
+  return { about, phone: message.phone!, body: message.sms };
+}
 
 /**
- * Opens the composer for the next queued message, or for `only` that one. Null means that there
- * was none. After Unknown, the message waits for `confirmSms`.
+ * Opens the composer for the next queued message, worded now. Null means that there was none. After
+ * Unknown, the message waits for the agent's word.
  */
-export async function sendQueuedSms(now: Date, only?: SmsKey): Promise<SmsOutcome | null> {
+export async function sendQueuedSms(now: Date, choice: SmsChoice = {}): Promise<SmsOutcome | null> {
   if (!(await isOnline())) throw new AgentError('The phone is offline. Messages stay queued.');
-  const message = await takeFromQueue(now, only);
-  if (!message) return null;
-  const outcome = await smsSender.send(message.phone, message.body).catch(async (error) => {
-    await settle(message.key, { state: 'Failed', tries: sql`${tries} + 1` });
-    throw error;
-  });
-  if (outcome !== 'Unknown') await confirmSms(message.key, outcome === 'Sent');
-  return outcome;
+  return sendAutoSms((db) => takeFromQueue(db, now, choice), now);
 }
