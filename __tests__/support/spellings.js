@@ -2,6 +2,7 @@ import { differenceInCalendarDays, format } from 'date-fns';
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import { unparse } from 'papaparse';
+import { defaultPpt } from '@/rules/policies/plan-directory';
 import { toDate } from '@/utils/days';
 
 const HEADINGS = {
@@ -27,7 +28,7 @@ const MODES = {
   YLY: ['Yly', 'Y', 'Yearly', 'Annual'],
   HLY: ['Hly', 'H', 'Half-yearly', 'HALF YEARLY'],
   QLY: ['Qly', 'q', 'Quarterly'],
-  MLY: ['Mly', 'M', 'SSS', 'ECS', 'NACH'],
+  MLY: ['Mly', 'M', 'Monthly'],
   SGL: ['Sgl', 'SSP', 'Single'],
   LTD: ['Ltd', 'Limited'],
 };
@@ -45,7 +46,16 @@ const DAY_PATTERNS = [
   'dd/MM/yyyy h:mm a',
   'serial',
 ];
-const MONTH_PATTERNS = ['MM/yyyy', 'MMM-yy', 'MMMM yyyy', 'yyyy-MM', 'M-yyyy'];
+const MONTH_PATTERNS = ['MM/yyyy', 'MMM-yy', 'MMMM yyyy', 'yyyy-MM', 'M-yyyy', 'yyyyMM'];
+
+const COLLECTORS = { self: [''], bank: ['NACH', 'ECS', 'e-NACH'], salary: ['SSS'] };
+
+function spellMode({ mode, paidBy }, pick) {
+  const [interval, collector] = [pick(MODES[mode]), pick(COLLECTORS[paidBy])];
+  if (!collector) return interval;
+  const alone = mode === 'MLY' ? [collector] : [];
+  return pick([`${interval} ${collector}`, `${collector} (${interval})`, ...alone]);
+}
 
 function spellPolicy(policy, pick, delimiter) {
   const day = (value, patterns = DAY_PATTERNS) => {
@@ -88,8 +98,9 @@ function spellPolicy(policy, pick, delimiter) {
         phone.slice(3).replace(/(.....)/, pick(['$1', '$1 '])),
     planNo: isOneCell ? [planNo, term, ppt].join(pick(['/', '-'])) : planNo,
     term: isOneCell ? '' : term,
-    ppt: isOneCell || (ppt === term && pick([true, false])) ? '' : ppt,
-    mode: pick(MODES[mode]),
+    ppt:
+      isOneCell || (ppt === defaultPpt(planNo, term, mode).ppt && pick([true, false])) ? '' : ppt,
+    mode: spellMode(policy, pick),
     sumAssured: amount(policy.sumAssured),
     installmentPremium: amount(policy.installmentPremium),
     doc: day(policy.doc),

@@ -9,15 +9,26 @@ import { BLANK_CELLS } from './policy-cells';
 
 export const DAMAGE = {
   undecodable: `The row has characters that cannot be read: ${SAVE_AS_UTF8}.`,
-  shifted: 'The row has more cells than its values need. Look for a comma in a name or an amount.',
+  shifted:
+    'A value has been split over more cells than one. Look for a comma in a name or an amount.',
+  unmended: 'The row has only its policy number. Fill in its cells from “Original row”.',
   cutShort: 'The file ends in the middle of this row. Download it again.',
 };
+
+const LONGEST_ORIGINAL = 2000;
 
 /** Its cells are rewritten in the plain spelling, because that is how the saved rejects are read. */
 export function rejectOf(source: SourceRow, reason: string, spelling: Spelling): RejectedRow {
   const { file, row, raw, cells, details, damage } = source;
   const { policyNo, holderName } = cells;
-  const reject = { file, row, policyNo, holderName, reason, original: raw.join(' | ') };
+  const reject = {
+    file,
+    row,
+    policyNo,
+    holderName,
+    reason,
+    original: raw.join(' | ').slice(0, LONGEST_ORIGINAL),
+  };
   // Values from the wrong columns must not come back looking right.
   if (damage && damage !== DAMAGE.undecodable)
     return { ...reject, cells: { ...BLANK_CELLS, policyNo }, details: null };

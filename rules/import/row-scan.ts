@@ -66,6 +66,7 @@ export class RowScan {
   readonly layouts: TableLayout[] = [];
   private columns!: Columns;
   private width = 0;
+  private isRejects = false;
   private above: string[] = [];
 
   constructor(
@@ -84,6 +85,7 @@ export class RowScan {
     const { layout } = this.columns;
     if (!this.layouts.some(({ key }) => key === layout.key)) this.layouts.push(layout);
     this.width = headings.length;
+    this.isRejects = headings.includes(CLOSING_HEADINGS.rejects);
     this.above = [];
   }
 
@@ -130,7 +132,7 @@ export class RowScan {
       // Lists pasted one below the other may each have their own order of columns.
       if (headingScore(tidy) > 3)
         return void this.open(tidy, rows.slice(index + 1, index + SAMPLE_ROWS));
-      if (!looksLikePolicy(tidy, cells))
+      if (!this.isRejects && !looksLikePolicy(tidy, cells))
         return void visitor.note(
           { file, row, reason: tidy.filter(Boolean).join(', ') },
           tidy,
@@ -140,6 +142,8 @@ export class RowScan {
     let damage: string | undefined;
     if (!isPlain && this.hasUndecodable(tidy)) damage = DAMAGE.undecodable;
     else if (table.delimiter && this.isShifted(tidy, table.delimiter)) damage = DAMAGE.shifted;
+    else if (this.isRejects && Object.values(cells).filter(Boolean).length < 2)
+      damage = DAMAGE.unmended;
     this.above = tidy;
     return {
       file,
@@ -164,9 +168,10 @@ export class RowScan {
 
   /** The rejects file quotes each row as it first came, which mending it leaves as it is. */
   private hasUndecodable(tidy: string[]) {
-    const { headings, fields } = this.columns.layout;
-    const isRejects = headings.includes(CLOSING_HEADINGS.rejects);
-    return tidy.some((cell, column) => cell.includes('\uFFFD') && (!isRejects || fields[column]));
+    const { fields } = this.columns.layout;
+    return tidy.some(
+      (cell, column) => cell.includes('\uFFFD') && (!this.isRejects || fields[column])
+    );
   }
 
   private isShifted(tidy: string[], delimiter: string) {

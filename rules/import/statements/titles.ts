@@ -1,3 +1,4 @@
+import { CLOSING_HEADINGS } from '@/constants/fields';
 import type { Month, Paise } from '@/types/policy-types';
 import type { StatementKind } from '@/types/statement-types';
 import type { AmountStyle, StatementFacts, TableKind } from '@/types/table-types';
@@ -72,6 +73,7 @@ export function kindOf(headings: string[], titleRows: string[][]): TableKind {
   const count = (...columns: StatementColumn[]) =>
     columns.filter((column) => findColumn(headings, column) >= 0).length;
   const isTitled = (kind: StatementKind) => titleRows.some((row) => TITLE[kind].test(lineOf(row)));
+  if (Object.values(CLOSING_HEADINGS).some((own) => headings.includes(own))) return 'policies';
   const { fields } = matchHeadings(headings);
   const billColumns = count('commission', 'dueDate', 'riskDate') + 2 * count('paidOn');
   const isRegister = fields.includes('mode') || fields.includes('sumAssured');

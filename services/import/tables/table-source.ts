@@ -114,9 +114,10 @@ export async function openFiles(files: PickedFile[], pace: Pace): Promise<Opened
     files,
     ({ size }) => size,
     pace,
-    async ({ name, read }, pace) => {
+    async (file, pace) => {
+      const { name } = file;
       const opener = new Opener();
-      await opener.open(name, await read(), pace);
+      await opener.open(name, await file.read(), pace);
       opened.push({ name, documents: opener.documents });
     }
   );
