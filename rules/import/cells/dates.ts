@@ -99,7 +99,6 @@ export function readWrittenDate(cell: string): WrittenDate | Problem {
 export const swapped = (read: WrittenDate): WrittenDate =>
   read.isYearLast && read.date <= 12 ? { ...read, month: read.date, date: read.month } : read;
 
-/** What to say when `readFullDay` gives null. */
 export const NOT_A_DAY = 'Enter a date as dd/mm/yyyy.';
 
 /** A whole date with a four-digit year, as typed in a range, or null. */
@@ -107,4 +106,10 @@ export function readFullDay(text: string): Day | null {
   const read = readWrittenDate(text.trim());
   if (read instanceof Problem || read.date === 0 || read.year < 100) return null;
   return makeDay(read.year, read.month, read.date);
+}
+
+/** What to say when `readFullDay` gives null. */
+export function whyNotADay(text: string) {
+  const read = readWrittenDate(text.trim());
+  return read === NO_SUCH_DAY || read === MONTH_FIRST ? `${text.trim()} ${read.why}.` : NOT_A_DAY;
 }
