@@ -6,11 +6,12 @@ import { connect } from '@/db/connection';
 import { readFullDay } from '@/rules/import/cells/dates';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
-import { OUTCOMES } from '@/types/import-types';
 import { fromDate } from '@/utils/days';
 import { AgentError, explain } from '@/utils/errors';
 import { inspectDue } from './inspect/due';
+import { inspectImport } from './inspect/imports';
 import { inspectLapsed } from './inspect/lapsed';
+import { withMessages } from './inspect/messages';
 import { inspectMonths } from './inspect/months';
 import { inspectPolicies } from './inspect/policies';
 import { openNodeDriver } from './node/sqlite-driver';
@@ -25,6 +26,7 @@ async function main() {
       lead: { ...text, default: '15' },
       from: text,
       to: text,
+      messages: text,
       query: { ...text, default: '{}' },
     },
   });
@@ -35,7 +37,7 @@ async function main() {
   };
   if (positionals.length === 0) {
     throw new AgentError(
-      'Usage: inspect FILE... [--today DAY] [--lead DAYS] [--from DAY --to DAY] [--query JSON]'
+      'Usage: inspect FILE... [--today DAY] [--lead DAYS] [--from DAY --to DAY] [--query JSON] [--messages LANGUAGE]'
     );
   }
   if (!/^\d+$/.test(values.lead)) throw new AgentError('--lead needs a number of days.');
@@ -52,16 +54,12 @@ async function main() {
     };
     const plan = await planImport(file, today);
     await commitImport(plan);
-    imports.push({
-      ...Object.fromEntries(OUTCOMES.map((outcome) => [outcome, plan.accepted[outcome].length])),
-      duplicates: plan.duplicates.length,
-      rejected: plan.rejected.map(({ file, row, reason }) => ({ row, reason, file })),
-      warnings: plan.warnings.map(({ file, row, reason }) => ({ row, reason, file })),
-    });
+    imports.push(inspectImport(plan));
   }
+  const policies = await inspectPolicies(JSON.parse(values.query), today);
   return {
     imports,
-    policies: await inspectPolicies(JSON.parse(values.query), today),
+    policies: values.messages ? await withMessages(policies, values.messages, today) : policies,
     due: await inspectDue(today, Number(values.lead)),
     lapsed: await inspectLapsed(today),
     months:

@@ -90,7 +90,7 @@ export const GUARDED_FIELDS = ['holderName', 'term', 'ppt', 'statedStatus'] as c
 export type GuardedField = (typeof GUARDED_FIELDS)[number];
 
 /** Each field that the agent typed, with what a file last said of it, so that it is raised once. */
-export type TypedFields = { [Name in GuardedField]?: PolicyFacts[Name] | null };
+export type TypedFields = Partial<Record<GuardedField, string | number | null>>;
 
 /** Here `dob`, `phone` and `email` are what a file said. The client has the ones in use. */
 export interface StoredPolicy extends PolicyFacts, Pick<Schedule, 'fupDate'> {
@@ -100,7 +100,7 @@ export interface StoredPolicy extends PolicyFacts, Pick<Schedule, 'fupDate'> {
   notes: string | null;
   isSample: boolean;
   changeFlag: ChangeFlag;
-  /** Changed by hand since a sync last wrote it. */
+  /** Changed by hand since it was added, so that undoing that sync leaves it in the book. */
   isHandEdited: boolean;
   /** Milliseconds since 1970. */
   updatedAt: number;

@@ -23,7 +23,6 @@ export interface Statement {
 
 /** A due list's row. All is null for one that was rejected, which still shows the policy unpaid. */
 export interface Listing {
-  statementId: number;
   fup: Day | null;
   mode: Mode | null;
   premium: Paise | null;

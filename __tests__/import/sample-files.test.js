@@ -1,5 +1,7 @@
+import { inspectImport } from '@/scripts/inspect/imports';
+import { inspectMonths } from '@/scripts/inspect/months';
 import { inspectPolicies } from '@/scripts/inspect/policies';
-import { casesOf, dump, freshBook, importFile } from '../support/book';
+import { casesOf, dump, freshBook, importFile, importFiles } from '../support/book';
 
 /** The cases write a pattern as a string that starts with ~. */
 const withPatterns = (value) =>
@@ -9,26 +11,26 @@ const withPatterns = (value) =>
       : part
   );
 
-const cases = casesOf('imports');
+const cases = [...casesOf('imports'), ...casesOf('portal')];
 
 test.each(cases.filter((found) => found.expect))(
   '$name imports, and again without a change',
-  async ({ contents, today, expect: wanted }) => {
-    await freshBook();
+  async ({ files, contents, today, query, range, expect: wanted }) => {
+    const book = await freshBook();
+    const sync = (index) => importFiles({ [files[index]]: contents[index] }, today);
     const imports = [];
-    for (const content of contents) {
-      const { accepted, duplicates, rejected } = await importFile(content, today);
-      const counts = Object.entries(accepted).map(([outcome, rows]) => [outcome, rows.length]);
-      imports.push({ ...Object.fromEntries(counts), duplicates: duplicates.length, rejected });
-    }
-    const policies = await inspectPolicies({}, today);
-    expect({ imports, policies }).toMatchObject(withPatterns(wanted));
+    for (const index of files.keys()) imports.push(inspectImport(await sync(index)));
+    expect({
+      imports,
+      policies: await inspectPolicies(query, today),
+      months: range.from && (await inspectMonths(range, today)),
+    }).toMatchObject(withPatterns(wanted));
 
-    await importFile(contents.at(-1), today);
-    expect(await inspectPolicies({}, today)).toEqual(
-      policies.map((policy) => ({ ...policy, changeFlag: 'None' }))
-    );
-  }
+    const { profile, ...before } = dump(book);
+    await sync(files.length - 1);
+    expect(dump(book)).toMatchObject(before);
+  },
+  30_000
 );
 
 test.each(cases.filter((found) => found.refuse))(

@@ -6,7 +6,16 @@ import { saveNotes } from '@/services/policies/policy-service';
 import { addSampleBook } from '@/services/policies/sample-service';
 import { loadProfile } from '@/services/settings/profile-service';
 import { Cancelled, explain } from '@/utils/errors';
-import { allPolicies, csvOf, dump, fileOf, freshBook, importFile, TODAY } from '../support/book';
+import {
+  allPolicies,
+  csvOf,
+  dump,
+  fileOf,
+  freshBook,
+  importFile,
+  ticksOf,
+  TODAY,
+} from '../support/book';
 
 let book;
 beforeEach(async () => {
@@ -133,7 +142,7 @@ describe('an import that does not finish leaves the book exactly as it was', () 
     book.database.exec(
       'create temp trigger stop after insert on policies when new.policy_no = 200003000 begin select stop(); end'
     );
-    await expect(commitImport(plan, false, { signal: stopper.signal })).rejects.toThrow(Cancelled);
+    await expect(commitImport(plan, {}, { signal: stopper.signal })).rejects.toThrow(Cancelled);
     expect(dump(book)).toEqual(before);
   });
 
@@ -182,7 +191,8 @@ describe('undo', () => {
           await importFile(csvOf(first));
           await importFile(csvOf(second));
           const before = await state();
-          await importFile(csvOf(third), TODAY, takesOlderFup);
+          const plan = await planImport(fileOf(csvOf(third)), TODAY);
+          fc.pre(await commitImport(plan, ticksOf({ olderFup: takesOlderFup })));
           await undoLastSync();
           expect(await state()).toEqual(before);
         }
@@ -191,20 +201,21 @@ describe('undo', () => {
     );
   });
 
-  test('first names the policies that were worked on since, and works once', async () => {
+  test('keeps and names the new policies that were worked on since, and works once', async () => {
     await importFile(csvOf([{}, {}]));
     await importFile(csvOf([{}, { Premium: '1' }, {}, {}]));
     for (const { id } of (await allPolicies()).slice(0, 3)) await saveNotes(id, 'Mine');
     expect(await previewUndo(TODAY)).toMatchObject({
-      added: 2,
+      removed: 1,
       changed: 1,
-      atRisk: 2,
-      firstAtRisk: [{ holderName: 'Client 02' }, { holderName: 'Client 03' }],
+      kept: 1,
+      firstKept: [{ holderName: 'Client 03' }],
     });
     await undoLastSync();
     expect(await allPolicies()).toMatchObject([
       { notes: 'Mine' },
       { notes: 'Mine', installmentPremium: 900000 },
+      { notes: 'Mine', changeFlag: 'None' },
     ]);
     await expect(undoLastSync()).rejects.toThrow(/no sync to undo/);
   });

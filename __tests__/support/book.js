@@ -27,11 +27,22 @@ export function fileOf(content, name = 'book.csv') {
   return { name, mimeType: '', size: bytes.length, read: async () => bytes };
 }
 
-export async function importFile(content, today = TODAY, takesOlderFup = false) {
-  const plan = await planImport(fileOf(content), today);
-  await commitImport(plan, takesOlderFup);
+/** Ticks for a sync: every row of each group that is named is on or off. */
+export const ticksOf = (groups) =>
+  Object.fromEntries(
+    Object.entries(groups).map(([group, all]) => [group, { all, except: new Set() }])
+  );
+
+/** One sync of these files, given by name. Returns its plan. */
+export async function importFiles(files, today = TODAY, groups = {}) {
+  const picked = Object.entries(files).map(([name, content]) => fileOf(content, name));
+  const plan = await planImport(picked, today);
+  await commitImport(plan, ticksOf(groups));
   return plan;
 }
+
+export const importFile = (content, today = TODAY, takesOlderFup = false) =>
+  importFiles({ 'book.csv': content }, today, { olderFup: takesOlderFup });
 
 export async function allPolicies(today = TODAY, view = {}) {
   const { listing } = await listPolicies({ search: '', filter: {}, sort: 'name', ...view }, today);

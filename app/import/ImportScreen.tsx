@@ -1,29 +1,26 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { ColumnsPanel } from '@/components/import/ColumnsPanel';
+import { CoveragePanel } from '@/components/import/CoveragePanel';
+import { DownloadsPanel } from '@/components/import/DownloadsPanel';
 import { PlanSummary } from '@/components/import/PlanSummary';
-import {
-  ActionButton,
-  BlankState,
-  Notice,
-  Page,
-  Panel,
-  ProgressTrack,
-  Txt,
-} from '@/components/kit';
+import { ActionButton, Notice, Page, Panel, ProgressTrack, Txt } from '@/components/kit';
 import { shareFile } from '@/device/file-sharing';
 import { useAction } from '@/hooks/useAction';
 import { templateCsv } from '@/services/policies/policy-export-service';
 import {
   abandonImport,
-  chooseImportFile,
+  chooseImportFiles,
   confirmImport,
+  refreshPlan,
   useImportStore,
 } from '@/stores/import-store';
 import type { ScreenProps } from '@/types/route-types';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
-  const { file, plan, unreadLayout, work, error } = useImportStore();
+  const { plan, unreadLayout, work, error } = useImportStore();
   useEffect(() => abandonImport, []);
+  useFocusEffect(useCallback(() => void refreshPlan(), []));
   const saveTemplate = useAction(
     () => shareFile('policy-template.csv', templateCsv(), 'text/csv'),
     'toast'
@@ -34,10 +31,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
 
   if (work) {
     return (
-      <Page title="Import" subtitle={file?.name}>
+      <Page title="Import">
         <Panel>
           <ProgressTrack
-            label={work.kind === 'reading' ? 'Checking the file' : 'Saving'}
+            label={work.kind === 'reading' ? 'Checking' : 'Saving'}
             share={work.share}
           />
           <Txt colour="muted">Your book stays as it is until every row is saved.</Txt>
@@ -47,6 +44,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     );
   }
   if (plan) {
+    const isAsking = plan.dateQuestions.some(({ answer }) => !answer);
+    const hasAny =
+      plan.files.some(({ statement }) => statement) ||
+      Object.values(plan.accepted).some((rows) => rows.length > 0);
     return (
       <Page
         title="Check and confirm"
@@ -54,8 +55,14 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         footer={
           <>
             <Notice tone="bad" message={error} />
-            {plan.preview.length > 0 && <ActionButton label="Confirm import" onPress={confirm} />}
-            <ActionButton look="plain" label="Choose another file" onPress={chooseImportFile} />
+            <Notice
+              tone="warn"
+              message={isAsking && 'First answer the question about the dates, above.'}
+            />
+            {hasAny && (
+              <ActionButton label="Confirm import" disabled={isAsking} onPress={confirm} />
+            )}
+            <ActionButton look="plain" label="Choose another file" onPress={chooseImportFiles} />
           </>
         }>
         <PlanSummary plan={plan} />
@@ -65,26 +72,24 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   return (
     <Page
       title="Import"
-      subtitle={file?.name}
       footer={
         <>
+          <Notice tone="bad" message={error} />
           <ActionButton
             icon="folder-open-outline"
             label="Choose a file"
-            onPress={chooseImportFile}
+            onPress={chooseImportFiles}
           />
           <ActionButton look="plain" label="Get a blank template" onPress={saveTemplate.run} />
         </>
       }>
-      <Notice tone="bad" message={error} />
       {unreadLayout ? (
         <ColumnsPanel layout={unreadLayout} />
       ) : (
-        <BlankState
-          icon="document-attach-outline"
-          title="Choose your policy file"
-          hint="A CSV from the agent portal or a spreadsheet, or a zip of them. You will see what it changes before anything is saved."
-        />
+        <>
+          <DownloadsPanel />
+          <CoveragePanel />
+        </>
       )}
     </Page>
   );

@@ -1,26 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnknownHeading } from '@/rules/import/headings';
-import { formatPolicies } from '@/rules/policies/policy-text';
-import { setTakesOlderFup, useImportStore } from '@/stores/import-store';
-import type { ImportPlan } from '@/types/import-types';
+import { countTicked, type Tickable } from '@/rules/import/sync/ticks';
+import { useImportStore } from '@/stores/import-store';
+import type { ImportPlan } from '@/types/sync-types';
 import { formatCount } from '@/utils/format';
-import { ActionButton, FigureTile, Notice, TileGrid, ToggleRow, Txt } from '../kit';
+import { ActionButton, FigureTile, TileGrid, Txt } from '../kit';
 import { ChangeCard } from './ChangeCard';
 import { ColumnsPanel } from './ColumnsPanel';
+import { DateQuestionPanel } from './DateQuestionPanel';
+import { FilesPanel } from './FilesPanel';
 import { NoteCard } from './NoteCard';
-import { groupsOf, type GroupKey } from './plan-groups';
+import { groupsOf, type GroupKey, type ShownGroup } from './plan-groups';
+import { PlanNotices } from './PlanNotices';
 import { SaveRejectsButton } from './SaveRejectsButton';
 
 const FIRST_REJECTS = 3;
 
 export function PlanSummary({ plan }: { plan: ImportPlan }) {
   const navigation = useNavigation();
-  const takesOlderFup = useImportStore((state) => state.takesOlderFup);
-  const { rejected, accepted, layouts, preview } = plan;
+  const ticks = useImportStore((state) => state.ticks);
+  const { rejected, layouts, preview } = plan;
   const openRows = (group: GroupKey) => navigation.navigate('ImportRows', { group });
-  const unknown = layouts.flatMap(({ headings, fields }) =>
-    headings.filter((heading, column) => !fields[column] && isUnknownHeading(heading))
-  );
+  const noteOf = ({ tickGroup, rows }: ShownGroup) =>
+    tickGroup && ticks[tickGroup]
+      ? `${formatCount(countTicked(ticks, tickGroup, rows as Tickable[]))} ticked`
+      : undefined;
   const heading = (text: string) => (
     <Txt role="heading" aria-level={2} kind="heading">
       {text}
@@ -28,39 +31,22 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
   );
   return (
     <>
+      {plan.dateQuestions.map((question) => (
+        <DateQuestionPanel key={question.table} question={question} />
+      ))}
+      <FilesPanel files={plan.files} />
       <TileGrid>
-        {groupsOf(plan).map(({ key, label, count }) => (
+        {groupsOf(plan).map((group) => (
           <FigureTile
-            key={key}
-            label={label}
-            value={formatCount(count)}
-            onPress={() => openRows(key)}
+            key={group.key}
+            label={group.label}
+            value={formatCount(group.count)}
+            note={noteOf(group)}
+            onPress={() => openRows(group.key)}
           />
         ))}
       </TileGrid>
-      {plan.remarks.map((remark, index) => (
-        <Notice key={index} message={remark} />
-      ))}
-      <Notice
-        tone="warn"
-        message={
-          unknown.length > 0 &&
-          `Not recognised, so not read: ${unknown.slice(0, 6).join(', ')}${unknown.length > 6 ? ' and more' : ''}. You can assign them under Columns.`
-        }
-      />
-      <Notice
-        tone="warn"
-        message={
-          accepted.olderFup.length > 0 &&
-          `For ${formatPolicies(accepted.olderFup.length)}, the file’s FUP is earlier than your book’s. That usually means an old file, so your book’s FUP and status are kept.`
-        }>
-        <ToggleRow
-          label="Take the file’s FUP instead"
-          hint="Only if those payments bounced."
-          value={takesOlderFup}
-          onChange={setTakesOlderFup}
-        />
-      </Notice>
+      <PlanNotices plan={plan} onOpen={openRows} />
       {rejected.length > 0 && (
         <>
           {heading('Rejected rows')}
@@ -74,7 +60,7 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
               onPress={() => openRows('rejected')}
             />
           )}
-          <SaveRejectsButton rejected={rejected} />
+          <SaveRejectsButton load={async () => rejected} />
         </>
       )}
       {preview.length > 0 && heading('First policies, as understood')}

@@ -4,9 +4,9 @@ import { rejectsAsCsv } from '@/services/policies/policy-export-service';
 import type { RejectedRow } from '@/types/import-types';
 import { ActionButton } from '../kit';
 
-export function SaveRejectsButton({ rejected }: { rejected: RejectedRow[] }) {
+export function SaveRejectsButton({ load }: { load(): Promise<RejectedRow[]> }) {
   const save = useAction(
-    () => shareFile('rejected-rows.csv', rejectsAsCsv(rejected), 'text/csv'),
+    async () => shareFile('rejected-rows.csv', await rejectsAsCsv(await load()), 'text/csv'),
     'toast'
   );
   return (

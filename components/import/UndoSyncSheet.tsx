@@ -3,7 +3,7 @@ import { formatPolicies } from '@/rules/policies/policy-text';
 import { previewUndo, undoLastSync } from '@/services/import/undo-service';
 import { useToday } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';
-import { formatCount } from '@/utils/format';
+import { formatCount, formatCounted } from '@/utils/format';
 import { AskSheet, Loaded, Notice, SlideSheet, Txt } from '../kit';
 
 const TITLE = 'Undo the last sync?';
@@ -17,31 +17,38 @@ export function UndoSyncSheet({ onClose }: { onClose(): void }) {
       </SlideSheet>
     );
   }
-  const { fileName, added, changed, atRisk, firstAtRisk } = preview.data;
+  const { fileName, removed, changed, lists, bills, kept, firstKept } = preview.data;
   const undo = async () => {
     await undoLastSync();
     showToast('The last sync was undone.');
   };
+  const files = [
+    lists > 0 && formatCounted(lists, 'due list'),
+    bills > 0 && formatCounted(bills, 'bill'),
+  ].filter(Boolean);
   return (
     <AskSheet
       title={TITLE}
-      message={`This removes ${formatPolicies(added)} that ${fileName} added, and puts back ${formatPolicies(changed)} that it changed.`}
+      message={[
+        `This removes ${formatPolicies(removed)} that ${fileName} added, and puts back ${formatPolicies(changed)} that changed.`,
+        files.length > 0 && `It takes out ${files.join(' and ')}.`,
+        'Whatever you have typed or sent since then stays.',
+      ]
+        .filter(Boolean)
+        .join(' ')}
       confirmLabel="Undo sync"
       onConfirm={undo}
       onClose={onClose}>
       <Notice
-        tone="warn"
         message={
-          atRisk > 0 &&
-          `You have worked on ${formatPolicies(atRisk)} of these since. That work will be lost:`
+          kept > 0 &&
+          `You have worked on ${formatCount(kept)} of the new policies, so ${kept === 1 ? 'it stays' : 'they stay'} in your book:`
         }>
-        {firstAtRisk.map(({ id, holderName, policyNo, changeFlag }) => (
-          <Txt key={id} kind="small">
-            {`${holderName}, ${policyNo}: ${changeFlag === 'New' ? 'removed, with its edits, notes and files.' : 'edits and marked payments go; notes stay.'}`}
-          </Txt>
+        {firstKept.map(({ id, holderName, policyNo }) => (
+          <Txt key={id} kind="small">{`${holderName}, ${policyNo}`}</Txt>
         ))}
-        {atRisk > firstAtRisk.length && (
-          <Txt kind="small">{`And ${formatCount(atRisk - firstAtRisk.length)} more.`}</Txt>
+        {kept > firstKept.length && (
+          <Txt kind="small">{`And ${formatCount(kept - firstKept.length)} more.`}</Txt>
         )}
       </Notice>
     </AskSheet>

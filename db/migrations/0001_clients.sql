@@ -240,13 +240,29 @@ CREATE TABLE `last_sync` (
 	`file_name` text NOT NULL,
 	`previous_sync_at` integer,
 	`previously_new` text NOT NULL,
-	`previously_paid` text NOT NULL
+	`previously_paid` text NOT NULL,
+	`takings` text
+);
+--> statement-breakpoint
+CREATE TABLE `ppt_corrections` (
+	`policy_id` text PRIMARY KEY NOT NULL,
+	`ppt_before` integer NOT NULL,
+	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `sync_changes` (
-	`policy_id` text PRIMARY KEY NOT NULL,
+	`id` integer PRIMARY KEY NOT NULL,
+	`policy_id` text NOT NULL,
+	`outcome` text DEFAULT 'edited' NOT NULL,
 	`before` text NOT NULL,
+	`after` text DEFAULT '{}' NOT NULL,
 	FOREIGN KEY (`policy_id`) REFERENCES `policies`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sync_changes_policy` ON `sync_changes` (`policy_id`);--> statement-breakpoint
+CREATE TABLE `sync_rejects` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`reject` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `targets` (

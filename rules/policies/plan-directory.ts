@@ -1,6 +1,7 @@
 import DIRECTORY from '@/constants/plan-directory.json';
 import type { Day, Mode, PolicyFacts } from '@/types/policy-types';
 import { addMonths } from '@/utils/days';
+import { withFup } from './installments';
 
 // The directory is model-compiled from the third-party source that each entry names. The names follow
 // indsure/ensuredV1-FE. The insurer's brochures were not seen.
@@ -55,4 +56,18 @@ export function defaultMaturity(
   const { planNo, mode, term, doc, ppt, pptSource } = policy;
   if (!printsCoverAsTerm(planNo) || mode === 'SGL') return addMonths(doc, term * 12);
   return pptSource === 'unknown' ? null : addMonths(doc, ppt * 12);
+}
+
+export const isPptGiven = ({ pptSource }: PayingTerm) =>
+  pptSource === 'agent' || pptSource === 'file';
+
+/** A policy with another term or PPT. A PPT and a maturity date that only followed go on following. */
+export function withTerms(policy: PolicyFacts, change: Partial<PolicyFacts>): PolicyFacts {
+  const changed = { ...policy, ...change };
+  const { planNo, term, mode, ppt, statedFup } = changed;
+  if (ppt > term || (change.ppt === undefined && !isPptGiven(changed)))
+    Object.assign(changed, defaultPpt(planNo, term, mode));
+  if (change.maturityDate === undefined && policy.maturityDate === defaultMaturity(policy))
+    changed.maturityDate = defaultMaturity(changed);
+  return withFup(changed, statedFup);
 }

@@ -21,7 +21,7 @@ type StatusFacts = Pick<
 
 export function statusTimeline(policy: StatusFacts): StatusTimeline {
   const { fup, maturityDate, statedStatus } = policy;
-  if (statedStatus === 'Surrendered' || statedStatus === 'Matured' || statedStatus === 'Closed') {
+  if (statedStatus && FINAL_STATUSES.includes(statedStatus)) {
     return { baseStatus: statedStatus, lapsedAfter: null, maturedAfter: null };
   }
   const maturedAfter = maturityDate;
@@ -43,6 +43,9 @@ export function statusOn(policy: StatusFacts, today: Day): Status {
 
 /** The statuses under which premiums are still owed. */
 export const OWING_STATUSES: readonly Status[] = ['InForce', 'Lapsed'];
+
+/** A policy never comes back from these. */
+export const FINAL_STATUSES: readonly Status[] = ['Surrendered', 'Matured', 'Closed'];
 
 /** A payment revives a policy that was stated as Lapsed. */
 export const statedAfterPayment = (stated: PolicyFacts['statedStatus']) =>

@@ -1,61 +1,119 @@
-import { eq, ne, sql } from 'drizzle-orm';
-import { BULK_ROWS } from '@/db/bulk';
+import { eq } from 'drizzle-orm';
+import { settleDisagreements } from '@/db/client-disagreements';
 import { changeBook, type Db } from '@/db/connection';
-import { readProfile, writeProfile } from '@/db/profile-table';
+import { takeUnpaidRuns, writeEvidence, writeRuns } from '@/db/evidence-table';
+import { removePolicies } from '@/db/policy-removal';
+import { writeProfile } from '@/db/profile-table';
 import { policies } from '@/db/schema/policies';
-import { fileLayouts, lastSync, syncChanges } from '@/db/schema/sync';
-import { readBookStamp, writeFacts } from '@/db/sync-table';
-import { factsToSave } from '@/rules/import/sync';
-import type { AcceptedRow, ImportPlan } from '@/types/import-types';
-import type { ChangeFlag } from '@/types/policy-types';
+import { fileLayouts, lastSync } from '@/db/schema/sync';
+import { readBookStamp, writeFacts, writeTyped } from '@/db/sync-table';
+import {
+  beginSync,
+  keepRejects,
+  readLastSync,
+  readRejectNames,
+  recordChanges,
+} from '@/db/undo-table';
+import { diffOf } from '@/rules/import/sync/undoing';
+import { flagOf, writesOf, type PolicyWrite } from '@/rules/import/sync/writes';
+import { CHANGE_FLAGS } from '@/types/policy-types';
+import type { ImportPlan, Ticks } from '@/types/sync-types';
+import { LAST_DAY } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
-import { chunksOf, pacer, type Watch } from '@/utils/pacing';
+import { pacer, type Pace, type Watch } from '@/utils/pacing';
 
-const numbersFlagged = (flag: ChangeFlag) =>
-  sql`(select json_group_array(${policies.policyNo}) from ${policies} where ${eq(policies.changeFlag, flag)})`;
+type Chosen = ReturnType<typeof writesOf>;
 
-/** Keeps what is needed to undo this sync, in place of what undid the last one. */
-async function recordUndo(db: Db, fileName: string, changed: AcceptedRow[]) {
-  await db.delete(lastSync);
-  await db.delete(syncChanges);
-  await db.insert(lastSync).values({
-    fileName,
-    previousSyncAt: (await readProfile(db)).lastSyncAt,
-    previouslyNew: numbersFlagged('New'),
-    previouslyPaid: numbersFlagged('Paid'),
-  });
-  for (const chunk of chunksOf(changed, BULK_ROWS)) {
-    await db.run(
-      sql`insert into ${syncChanges} (policy_id, before) select ${policies.id}, value from json_each(${JSON.stringify(chunk.map((row) => row.before))}) cross join ${policies} on ${policies.policyNo} = cast(value ->> 'policyNo' as integer)`
-    );
-  }
+/** The last sync, if all that this import brings is rows that it rejected, now mended. */
+async function syncMended(db: Db, plan: ImportPlan, writes: PolicyWrite[]) {
+  if (plan.evidence.statements.length > 0 || writes.length === 0) return undefined;
+  const rejects = await readRejectNames(db);
+  const numbers = new Set(rejects.map((reject) => reject[0].replace(/\D/g, '').padStart(9, '0')));
+  const names = new Set(rejects.map((reject) => reject[1].toLowerCase()));
+  const wasRejected = ({ after }: PolicyWrite) =>
+    numbers.has(after.policyNo) || names.has(after.holderName.toLowerCase());
+  return writes.length <= rejects.length && writes.every(wasRejected)
+    ? readLastSync(db)
+    : undefined;
 }
 
-/** Saves a plan, all of it or none. Afterwards, sweep the attachment files of removed samples. */
-export function commitImport(plan: ImportPlan, takesOlderFup = false, watch?: Watch) {
-  const { new: added, paid, olderFup, edited } = plan.accepted;
-  const others = [...edited, ...olderFup].filter((row) => factsToSave(row, takesOlderFup));
-  const total = added.length + paid.length + others.length;
-  const pace = pacer(watch);
+async function writeSync(db: Db, plan: ImportPlan, { writes, marks, details }: Chosen, pace: Pace) {
+  const { evidence } = plan;
+  const changed = writes.filter(({ before }) => before);
+  const runs = writes.flatMap((write) =>
+    write.runs.map((run) => ({ number: Number(write.after.policyNo), run }))
+  );
+  const total =
+    writes.length +
+    changed.length +
+    runs.length +
+    evidence.listings.length +
+    evidence.receipts.length;
   let done = 0;
+  const afterChunk = (rows: number) => pace((done += rows) / total);
 
+  const sync = (await syncMended(db, plan, writes)) ?? (await beginSync(db, plan.fileName));
+  await recordChanges(
+    db,
+    changed,
+    ({ outcome, before, after }) => ({
+      policyNo: after.policyNo,
+      outcome,
+      ...diffOf(before!, after),
+    }),
+    afterChunk
+  );
+  await recordChanges(db, [...marks], ([policyNo, { before }]) => ({
+    policyNo,
+    outcome: 'unchanged',
+    before: { typed: before },
+    after: {},
+  }));
+  for (const changeFlag of CHANGE_FLAGS) {
+    const facts = writes
+      .filter(({ outcome }) => flagOf(outcome) === changeFlag)
+      .map(({ after }) => after);
+    await writeFacts(db, facts, { changeFlag }, afterChunk);
+  }
+  const goneBack = changed.filter(
+    ({ before, after }) => (after.fup ?? LAST_DAY) < (before!.fup ?? LAST_DAY)
+  );
+  const payments = await takeUnpaidRuns(
+    db,
+    goneBack.map(({ after }) => Number(after.policyNo))
+  );
+  await writeRuns(db, runs, sync.id, afterChunk);
+  const { statements, receipts } = await writeEvidence(db, evidence, sync.id, afterChunk);
+  const earlier = sync.takings;
+  const takings = {
+    statements: earlier?.statements ?? statements,
+    receipts: earlier?.receipts ?? receipts,
+    payments: [...(earlier?.payments ?? []), ...payments],
+    details: [...(earlier?.details ?? []), ...details],
+  };
+  await db.update(lastSync).set({ takings });
+}
+
+/**
+ * Saves a plan, all of it or none, and says whether it was a sync. One that changes nothing only notes
+ * the day, and leaves the last sync to be undone. Afterwards, sweep the attachments of removed samples.
+ */
+export function commitImport(plan: ImportPlan, ticks: Ticks = {}, watch?: Watch) {
+  const pace = pacer(watch);
   return changeBook(async (db) => {
     if ((await readBookStamp(db)).stamp !== plan.bookStamp) {
-      throw new AgentError(
-        'Your book has changed since this file was read. Choose the file again.'
-      );
+      throw new AgentError('Your book has changed since these files were read. Choose them again.');
     }
-    await db.delete(policies).where(eq(policies.isSample, true));
-    await recordUndo(db, plan.fileName, [...paid, ...others]);
-    await db.update(policies).set({ changeFlag: 'None' }).where(ne(policies.changeFlag, 'None'));
-    for (const [changeFlag, rows] of [
-      ['New', added],
-      ['Paid', paid],
-      ['None', others],
-    ] as const) {
-      const facts = rows.map((row) => factsToSave(row, takesOlderFup)!);
-      await writeFacts(db, facts, { changeFlag }, (count) => pace((done += count) / total));
+    const chosen = writesOf(plan, ticks);
+    const { writes, marks, details, takenDetails } = chosen;
+    const isSync = writes.length + plan.evidence.statements.length + takenDetails.length > 0;
+    if (isSync) {
+      await removePolicies(db, eq(policies.isSample, true));
+      await writeSync(db, plan, chosen, pace);
     }
+    await writeTyped(db, new Map(Array.from(marks, ([policyNo, { after }]) => [policyNo, after])));
+    await settleDisagreements(db, details, takenDetails);
+    if (isSync || plan.rejected.length > 0) await keepRejects(db, plan.rejected);
     for (const [layout, choices] of Object.entries(plan.choices)) {
       await db
         .insert(fileLayouts)
@@ -64,5 +122,6 @@ export function commitImport(plan: ImportPlan, takesOlderFup = false, watch?: Wa
     }
     await writeProfile(db, { lastSyncAt: Date.now() });
     await pace(1);
+    return isSync;
   });
 }

@@ -1,133 +1,218 @@
-import { readAmount } from '@/rules/import/cells/amounts';
-import { isBlank, SAVE_AS_UTF8 } from '@/rules/import/cells/text';
-import { BLANK_CELLS } from '@/rules/import/policy-cells';
-import { readPolicyRow, type Spelling } from '@/rules/import/policy-row';
+import { isBlank } from '@/rules/import/cells/text';
+import { readPolicyRow } from '@/rules/import/policy-row';
+import { rejectOf } from '@/rules/import/rejects';
 import { RowReader, type FieldProblem } from '@/rules/import/row-reader';
-import { changeOf } from '@/rules/import/sync';
-import type { AcceptedRow, ImportPlan, PolicyCells, RowPlace } from '@/types/import-types';
+import { newDraft, takeRegisterRow, type Draft } from '@/rules/import/sync/draft';
+import { listingOf, UNREAD_LISTING } from '@/rules/import/sync/listed-terms';
+import { digestWith, isCopyOf } from '@/rules/import/sync/statements';
+import type { ClientDetails } from '@/types/client-types';
+import type { RowPlace } from '@/types/import-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
-import { formatDecimal } from '@/utils/format';
+import type { Listing } from '@/types/statement-types';
+import type { BookFacts, HeldStatement, ImportPlan } from '@/types/sync-types';
+import type { Bill, DueList, ReadTable, Register, SourceRow, Spelling } from '@/types/table-types';
+import { monthOf } from '@/utils/days';
+import { chunksOf } from '@/utils/pacing';
 
-export interface SourceRow extends RowPlace {
-  raw: string[];
-  cells: PolicyCells;
-  /** Undefined when it cannot be read. */
-  policyNo: string | undefined;
-  /** Why none of the row's values can be trusted. */
-  damage: string | undefined;
-}
-
-export const DAMAGE = {
-  undecodable: `The row has characters that cannot be read: ${SAVE_AS_UTF8}.`,
-  shifted:
-    'The row has more cells than there are headings. Look for a comma in a name or an amount.',
-  cutShort: 'The file ends in the middle of this row. Download it again.',
-};
+export type ReadStored = (numbers: number[]) => Promise<Map<number, BookFacts>>;
 
 const PREVIEW_ROWS = 3;
+const BILL_ROWS_AT_ONCE = 1000;
 
 const sentences = (problems: FieldProblem[]) => problems.map(({ message }) => message).join(' ');
 
-/** Sorts rows into the lists of an import plan. */
+const noteOf = (
+  { file, row }: RowPlace,
+  { policyNo, holderName }: PolicyFacts,
+  reason: string
+) => ({
+  file,
+  row,
+  policyNo,
+  holderName,
+  reason,
+});
+
+/** Reads the tables of one sync into a draft for each policy. Registers come first, then lists by date. */
 export class PlanBuilder {
-  readonly lists: Pick<
-    ImportPlan,
-    'layouts' | 'duplicates' | 'rejected' | 'warnings' | 'skipped' | 'remarks'
-  > = {
-    layouts: [],
+  readonly notes: Pick<ImportPlan, 'files' | 'duplicates' | 'rejected' | 'warnings' | 'preview'> = {
+    files: [],
     duplicates: [],
     rejected: [],
     warnings: [],
-    skipped: [],
-    remarks: [],
+    preview: [],
   };
-  private readonly byNumber = new Map<string, AcceptedRow>();
+  readonly drafts = new Map<number, Draft>();
+  /** What the rows' own cells say of their holders. */
+  readonly said: (ClientDetails & { policyNo: string })[] = [];
+  /** The statement that each list or bill among the files is, new or held. */
+  readonly chosen = new Set<HeldStatement>();
 
-  constructor(private readonly today: Day) {}
+  /** `statements` are those that the book holds. The new ones are added to them. */
+  constructor(
+    private readonly today: Day,
+    readonly statements: HeldStatement[],
+    private readonly readStored: ReadStored,
+    private readonly afterRows: (count: number) => Promise<void>
+  ) {}
 
-  add(source: SourceRow, stored: PolicyFacts | undefined, spelling: Spelling) {
-    const { file, row, cells, policyNo, damage } = source;
-    if (damage) return this.reject(source, damage, spelling);
-    const earlier = policyNo === undefined ? undefined : this.byNumber.get(policyNo);
-    let reader = new RowReader(cells);
-    let facts = readPolicyRow(reader, this.today, stored, spelling);
-    if (!facts && earlier) {
+  async add(table: ReadTable) {
+    const { name, kind, statement } = table;
+    const read =
+      table.kind === 'policies'
+        ? await this.addRegister(table)
+        : table.kind === 'dueList'
+          ? await this.addList(table)
+          : await this.addBill(table);
+    this.notes.files.push({ name, kind, statement, ...read });
+  }
+
+  /** Gives each of these policies a draft, with what the book holds of it. */
+  async open(numbers: number[]) {
+    const fresh = numbers.filter((number) => !this.drafts.has(number));
+    const stored = await this.readStored(fresh);
+    for (const number of fresh) this.drafts.set(number, newDraft(stored.get(number)));
+  }
+
+  private async eachRow(
+    table: Register | DueList,
+    visit: (source: SourceRow, draft?: Draft) => void
+  ) {
+    let rows = 0;
+    for (const sources of table.batches()) {
+      const numbers = sources.map(({ policyNo }) => Number(policyNo ?? -1));
+      await this.open(numbers.filter((number) => number >= 0));
+      sources.forEach((source, index) => visit(source, this.drafts.get(numbers[index]!)));
+      rows += sources.length;
+      await this.afterRows(sources.length);
+    }
+    return rows;
+  }
+
+  /** Reads a row over what is known or, failing that, over `earlier`. A bad row is rejected. */
+  private read(source: SourceRow, spelling: Spelling, known?: PolicyFacts, earlier?: PolicyFacts) {
+    const { cells, details, policyNo, damage } = source;
+    let reader = new RowReader(cells, details);
+    let facts = damage ? undefined : readPolicyRow(reader, this.today, known, spelling);
+    if (!facts && !damage && earlier) {
       // Read as the next import of this file would read it, so that importing twice changes nothing.
-      reader = new RowReader(cells);
-      facts = readPolicyRow(reader, this.today, earlier.after, spelling);
+      reader = new RowReader(cells, details);
+      facts = readPolicyRow(reader, this.today, earlier, spelling);
     }
     if (!facts) {
-      const isStranger = policyNo && !stored && cells.doc === '' && cells.installmentPremium === '';
+      const isStranger = policyNo && !known && cells.doc === '' && cells.installmentPremium === '';
       const lead = isStranger
         ? 'This policy is not in your book, so it needs all its details. '
         : '';
-      return this.reject(source, lead + sentences(reader.problems), spelling);
+      const reason = damage ?? lead + sentences(reader.problems);
+      return void this.notes.rejected.push(rejectOf(source, reason, spelling));
     }
-    const note = (place: RowPlace, { policyNo, holderName }: PolicyFacts, reason: string) => ({
-      file: place.file,
-      row: place.row,
-      policyNo,
-      holderName,
-      reason,
-    });
     if (reader.warnings.length > 0) {
-      this.lists.warnings.push(
-        note(source, facts, `${sentences(reader.warnings)} The policy imports without it.`)
-      );
+      const reason = `${sentences(reader.warnings)} The policy imports without it.`;
+      this.notes.warnings.push(noteOf(source, facts, reason));
     }
-    if (earlier) {
-      this.lists.duplicates.push(
-        note(
-          earlier,
-          earlier.after,
-          `Row ${row}${file ? ` of ${file}` : ''} has the same number, and is used instead.`
-        )
-      );
+    if (cells.dob || cells.phone || cells.email) {
+      this.said.push({
+        policyNo: facts.policyNo,
+        dob: cells.dob ? facts.dob : null,
+        phone: cells.phone ? facts.phone : null,
+        email: cells.email ? facts.email : null,
+      });
     }
-    const { outcome, before, after } = changeOf(stored, facts, !isBlank(cells.statedStatus));
-    this.byNumber.set(facts.policyNo, { file, row, outcome, before, after });
+    return facts;
   }
 
-  private reject({ file, row, raw, cells, damage }: SourceRow, reason: string, spelling: Spelling) {
-    const { policyNo, holderName } = cells;
-    // The saved rejects are comma-separated, where a decimal comma would not read back.
-    const plain = (cell: string) => {
-      const amount = readAmount(cell, spelling.amounts);
-      return typeof amount === 'number' ? formatDecimal(amount) : cell;
-    };
-    // Values from the wrong columns must not come back looking right.
-    const mendable =
-      damage && damage !== DAMAGE.undecodable
-        ? { ...BLANK_CELLS, policyNo }
-        : {
-            ...cells,
-            sumAssured: plain(cells.sumAssured),
-            installmentPremium: plain(cells.installmentPremium),
-          };
-    this.lists.rejected.push({
-      file,
-      row,
-      policyNo,
-      holderName,
-      reason,
-      cells: mendable,
-      original: raw.join(' | '),
-    });
+  private noteRepeat(earlier: RowPlace, facts: PolicyFacts, { file, row }: RowPlace, use: string) {
+    const reason = `Row ${row}${file ? ` of ${file}` : ''} has the same number, and is ${use}.`;
+    this.notes.duplicates.push(noteOf(earlier, facts, reason));
   }
 
-  finish(): Pick<ImportPlan, keyof PlanBuilder['lists'] | 'accepted' | 'preview'> {
-    const accepted: ImportPlan['accepted'] = {
-      new: [],
-      paid: [],
-      olderFup: [],
-      edited: [],
-      unchanged: [],
-    };
-    const preview: PolicyFacts[] = [];
-    this.byNumber.forEach((row) => {
-      accepted[row.outcome].push(row);
-      if (preview.length < PREVIEW_ROWS) preview.push(row.after);
+  private async addRegister(table: Register) {
+    const { files, preview } = this.notes;
+    const rows = await this.eachRow(table, (source, draft) => {
+      const isRepeat = draft?.table === files.length;
+      const known = isRepeat ? draft.base : draft?.facts;
+      const facts = this.read(source, table.spelling, known, isRepeat ? draft.facts : undefined);
+      if (!facts || !draft) return;
+      if (draft.place)
+        this.noteRepeat(
+          draft.place,
+          draft.facts!,
+          source,
+          isRepeat ? 'used instead' : 'applied after it'
+        );
+      else if (preview.length < PREVIEW_ROWS) preview.push(facts);
+      draft.base = known;
+      draft.table = files.length;
+      draft.place = { file: source.file, row: source.row };
+      takeRegisterRow(draft, facts, !isBlank(source.cells.statedStatus));
     });
-    return { ...this.lists, accepted, preview };
+    return { rows, isKnown: false };
+  }
+
+  /** The statement that a table is: one that is there already, or a new one. */
+  private identify({ name, kind, statement }: DueList | Bill, digest: number) {
+    const { agentCode, branch, month, batch, isWhole, premium, commission, tax, net } = statement;
+    const id = this.statements.reduce((last, other) => Math.max(last, other.id), 0) + 1;
+    // prettier-ignore
+    const fresh: HeldStatement = {
+      id, kind, fileName: name, agentCode, branch, month, batch, isWhole, premium, commission, tax, net, digest,
+      agency: null, isNew: true,
+    };
+    const held = this.statements.find((other) => isCopyOf(fresh, other));
+    if (!held) this.statements.push(fresh);
+    const isRepeat = held !== undefined && this.chosen.has(held);
+    this.chosen.add(held ?? fresh);
+    return { held: held ?? fresh, isKnown: held !== undefined, isRepeat };
+  }
+
+  private async addList(table: DueList) {
+    const found = new Map<number, Listing>();
+    const rows = await this.eachRow(table, (source, draft) => {
+      const facts = this.read(source, table.spelling, draft?.listed ?? draft?.facts);
+      if (!draft) return;
+      const number = Number(source.policyNo);
+      const earlier = found.get(number);
+      // A row that cannot be read still shows that its policy has not dropped off the list.
+      if (!facts) return void found.set(number, earlier ?? UNREAD_LISTING);
+      if (earlier?.fup) this.noteRepeat(draft.place!, facts, source, 'used instead');
+      const hasFup = !isBlank(source.cells.fup);
+      found.set(
+        number,
+        hasFup ? listingOf(facts, source.listed!, table.statement.month) : UNREAD_LISTING
+      );
+      draft.listed = facts;
+      draft.place = { file: source.file, row: source.row };
+    });
+    let digest = 0;
+    found.forEach(({ fup, premium, commission, ppt }, number) => {
+      digest = digestWith(digest, number, fup && monthOf(fup), premium, commission, ppt);
+    });
+    const { held: list, isKnown, isRepeat } = this.identify(table, digest);
+    if (!isRepeat)
+      found.forEach((listing, number) =>
+        (this.drafts.get(number)!.listings ??= []).push({ ...listing, list })
+      );
+    return { rows, isKnown };
+  }
+
+  private async addBill(table: Bill) {
+    const digest = table.receipts.reduce(
+      (sum, row) =>
+        digestWith(sum, Number(row.policyNo), row.dueDate, row.paidOn, row.premium, row.commission),
+      0
+    );
+    const { held: bill, isKnown, isRepeat } = this.identify(table, digest);
+    for (const rows of chunksOf(isRepeat ? [] : table.receipts, BILL_ROWS_AT_ONCE)) {
+      await this.open(rows.map(({ policyNo }) => Number(policyNo)));
+      for (const row of rows) {
+        const draft = this.drafts.get(Number(row.policyNo))!;
+        (draft.billed ??= []).push({ row, bill });
+        draft.place ??= row;
+      }
+      await this.afterRows(rows.length);
+    }
+    table.rejected.forEach((reject) => this.notes.rejected.push(reject));
+    return { rows: table.receipts.length + table.rejected.length, isKnown };
   }
 }

@@ -1,149 +1,136 @@
 import { eq } from 'drizzle-orm';
+import { findDisagreements } from '@/db/client-disagreements';
 import { readBook } from '@/db/connection';
+import { readStatements } from '@/db/evidence-table';
 import { policies } from '@/db/schema/policies';
 import { fileLayouts } from '@/db/schema/sync';
 import { readBookStamp, readFacts } from '@/db/sync-table';
-import { readPolicyNo } from '@/rules/import/cells/codes';
-import { tidyCell } from '@/rules/import/cells/text';
-import { headingScore, layoutKey } from '@/rules/import/headings';
-import { isShifted, looksLikePolicy } from '@/rules/import/row-kinds';
 import type { PickedFile } from '@/types/file-types';
-import type { ColumnChoices, ImportPlan } from '@/types/import-types';
-import type { Day, PolicyFacts } from '@/types/policy-types';
+import type { Day } from '@/types/policy-types';
+import type { ImportPlan } from '@/types/sync-types';
+import type { DateOrder, OpenedFile, ReadTable } from '@/types/table-types';
 import { AgentError } from '@/utils/errors';
-import { pacer, type Watch } from '@/utils/pacing';
-import { checkRowLimit, findTable, rowBatches, type TableStart } from './csv-table';
-import { readCsvTexts, type CsvText } from './file-texts';
-import { DAMAGE, PlanBuilder, type SourceRow } from './plan-builder';
-import { Columns, FileSpelling } from './table-reader';
+import { formatCounted } from '@/utils/format';
+import { pacer, type Pace, type Watch } from '@/utils/pacing';
+import { PlanBuilder, type ReadStored } from './plan-builder';
+import { settlePlan } from './plan-settler';
+import { readTables } from './tables/reading';
+import { naming } from './tables/refusals';
+import { openFiles } from './tables/table-source';
 
-type Choices = Record<string, ColumnChoices>;
+/** What the agent has said of how these files are to be read. */
+export interface Answers {
+  choices: ImportPlan['choices'];
+  dateOrders: Record<string, DateOrder>;
+}
 
-async function readTable(
-  table: CsvText & TableStart,
-  choices: Choices,
-  builder: PlanBuilder,
-  readStored: (sources: SourceRow[]) => Promise<Map<number, PolicyFacts>>,
-  afterBatch: (read: number) => Promise<void>
-) {
-  const { name: file, text, delimiter, headingRow } = table;
-  const { layouts, skipped, remarks } = builder.lists;
-  const openColumns = (headings: string[], sample: string[][]) => {
-    const opened = new Columns(headings, sample, choices);
-    if (!layouts.some(({ key }) => key === opened.layout.key)) layouts.push(opened.layout);
-    return opened;
-  };
-  let columns = openColumns(table.headings, table.sample);
-  const spelling = new FileSpelling(text, table, columns);
-  if (spelling.fupIsMonth)
-    remarks.push(
-      'Every FUP is the 1st of a month, so each was read as a month and given its DOC’s day.'
+const BACKUP_NAME = /^agent-tracker-backup-|\.atbackup$/i;
+const KINDS: ReadTable['kind'][] = ['policies', 'dueList', 'commissionBill'];
+
+/** Registers keep their order. Of two copies of a statement, the whole one comes first. */
+function inSyncOrder(tables: readonly ReadTable[]) {
+  const rank = ({ kind, statement: s }: ReadTable) =>
+    s ? [KINDS.indexOf(kind), s.month ?? s.rowsMonth ?? 0, s.batch ?? 3, s.isWhole ? 0 : 1] : [0];
+  const firstGap = (a: number[], b: number[]) =>
+    a.map((value, at) => value - b[at]!).find((gap) => gap !== 0) ?? 0;
+  return [...tables].sort((a, b) => firstGap(rank(a), rank(b)));
+}
+
+const within =
+  (pace: Pace, from: number, to: number): Pace =>
+  (share) =>
+    pace(from + Math.min(share, 1) * (to - from));
+
+/** The share of the progress bar that opening the files takes. */
+const OPENING = 0.5;
+
+/** The slow half of reading. Its result can be planned again with other answers. */
+export function openImport(files: readonly PickedFile[], watch?: Watch) {
+  const backup = files.find(({ name }) => BACKUP_NAME.test(name));
+  if (backup)
+    throw new AgentError(
+      `${backup.name}: This is a backup. Restore it from More, Backup and restore.`
     );
-  const hasUndecodable = text.includes('\uFFFD');
-
-  for (const { rows, firstRow, end } of rowBatches(text, delimiter)) {
-    const sources: SourceRow[] = [];
-    rows.forEach((raw, index) => {
-      const row = firstRow + index;
-      if (row <= headingRow) return;
-      const cells = columns.cells(raw);
-      const read = readPolicyNo(cells.policyNo);
-      const policyNo = typeof read === 'string' ? read : undefined;
-      if (!policyNo) {
-        const tidy = raw.map(tidyCell);
-        if (!tidy.some(Boolean) || layoutKey(tidy) === columns.layout.key) return;
-        // Lists pasted one below the other may each have their own order of columns.
-        if (headingScore(tidy) > 3)
-          return void (columns = openColumns(tidy, rows.slice(index + 1, index + 20)));
-        if (!looksLikePolicy(tidy, cells))
-          return void skipped.push({ file, row, reason: tidy.filter(Boolean).join(', ') });
-      }
-      const { fields } = columns.layout;
-      const isLast = end === text.length && index === rows.length - 1;
-      let damage: string | undefined;
-      if (hasUndecodable && raw.some((cell) => cell.includes('\uFFFD')))
-        damage = DAMAGE.undecodable;
-      else if (raw.length > fields.length && isShifted(raw.map(tidyCell), fields))
-        damage = DAMAGE.shifted;
-      else if (
-        isLast &&
-        raw.length < fields.length &&
-        isFullWidth(rows.slice(0, -1), fields.length)
-      )
-        damage = DAMAGE.cutShort;
-      sources.push({ file, row, raw, cells, policyNo, damage });
-    });
-    const stored = await readStored(sources);
-    for (const source of sources)
-      builder.add(source, stored.get(Number(source.policyNo)), spelling);
-    await afterBatch(end);
-  }
-  spelling.checkDayFirst();
+  return openFiles([...files], within(pacer(watch), 0, OPENING));
 }
 
-/** Whether the file writes out its empty last cells, so that a short last row was cut off. */
-function isFullWidth(rows: string[][], width: number) {
-  const recent = rows.slice(-20).filter((row) => row.length > width / 2);
-  return recent.length > 1 && recent.every((row) => row.length >= width);
-}
-
-/** Says which CSV of a zip a refusal is about. */
-async function naming<Result>(name: string | null, work: () => Result | Promise<Result>) {
-  try {
-    return await work();
-  } catch (error) {
-    if (name && error instanceof AgentError) error.message = `${name}: ${error.message}`;
-    throw error;
-  }
-}
-
-/** Reads a file against the book and says what importing it would do. Writes nothing. */
-export async function planImport(
-  file: PickedFile,
+/** Reads opened files against the book and says what one sync of them would do. Writes nothing. */
+export async function planOpened(
+  files: OpenedFile[],
   today: Day,
-  newChoices: Choices = {},
+  answers: Answers,
   watch?: Watch
 ): Promise<ImportPlan> {
-  const pace = pacer(watch);
-  const texts = (await readCsvTexts(file, pace)).filter(({ text }) => /[^\s,;"]/.test(text));
-  if (texts.length === 0)
-    throw new AgentError('The file is empty. Download the policy list from the portal again.');
-  const tables = await Promise.all(
-    texts.map((csv) => naming(csv.name, () => ({ ...csv, ...findTable(csv.text) })))
-  );
-  await checkRowLimit(tables, pace);
-
-  const { stamp: bookStamp, isEmpty } = await readBook(readBookStamp);
+  const pace = within(pacer(watch), OPENING, 1);
+  const { stamp, isEmpty, remembered, statements } = await readBook(async (db) => ({
+    ...(await readBookStamp(db)),
+    remembered: await db.select().from(fileLayouts),
+    statements: await readStatements(db),
+  }));
   // Samples do not count as stored: the import removes them.
-  const readStored = async (sources: SourceRow[]) =>
-    isEmpty
+  const readStored: ReadStored = async (numbers) =>
+    isEmpty || numbers.length === 0
       ? new Map()
-      : readBook((db) =>
-          readFacts(
-            db,
-            sources.map(({ policyNo }) => Number(policyNo ?? -1)),
-            eq(policies.isSample, false)
-          )
-        );
-  const remembered = await readBook((db) => db.select().from(fileLayouts));
+      : readBook((db) => readFacts(db, numbers, eq(policies.isSample, false)));
   const choices = {
     ...Object.fromEntries(remembered.map((row) => [row.layout, row.choices])),
-    ...newChoices,
+    ...answers.choices,
   };
-  const builder = new PlanBuilder(today);
-  const total = tables.reduce((length, { text }) => length + text.length, 0);
+  const options = { today, choices, dateOrders: answers.dateOrders, readStored };
+  const { tables, remarks } = await readTables(files, options, within(pace, 0, 0.2));
+
+  const total = tables.reduce((rows, { rowCount }) => rows + rowCount, 0);
+  const paceRows = within(pace, 0.2, 0.7);
   let done = 0;
-  for (const table of tables) {
-    await naming(table.name, () =>
-      readTable(table, choices, builder, readStored, (read) => pace((done + read) / total))
-    );
-    done += table.text.length;
+  const builder = new PlanBuilder(today, statements, readStored, (rows) =>
+    paceRows((done += rows) / total)
+  );
+  for (const table of inSyncOrder(tables)) await naming(table.name, () => builder.add(table));
+  if (builder.notes.files.every(({ rows, statement }) => rows === 0 && !statement?.isWhole)) {
+    throw new AgentError(`${tables[0]!.name}: The file has headings but no policies under them.`);
   }
-  const found = builder.finish();
-  if (found.preview.length + found.rejected.length === 0) {
-    throw new AgentError(
-      'The file has headings but no policies under them. Download the policy list from the portal again.'
-    );
-  }
-  return { ...found, fileName: file.name, choices: newChoices, bookStamp };
+  const settled = await settlePlan(builder, today, within(pace, 0.7, 1));
+  const details = await readBook((db) => findDisagreements(db, builder.said));
+
+  const layouts = new Map(
+    tables.flatMap((table) => table.layouts).map((layout) => [layout.key, layout])
+  );
+  const named = (table: ReadTable, remark: string) =>
+    tables.length > 1 ? `${table.name}: ${remark}` : remark;
+  return {
+    ...builder.notes,
+    ...settled,
+    fileName: files.length === 1 ? files[0]!.name : formatCounted(files.length, 'file'),
+    today,
+    layouts: [...layouts.values()],
+    choices: answers.choices,
+    dateQuestions: tables.flatMap(
+      (table) => (table.kind !== 'commissionBill' && table.dateQuestion) || []
+    ),
+    disagreements: [...settled.disagreements, ...details],
+    skipped: tables.flatMap(({ skipped }) => skipped),
+    remarks: [
+      ...remarks,
+      ...tables.flatMap((table) => table.remarks.map((remark) => named(table, remark))),
+    ],
+    bookStamp: stamp,
+  };
 }
+
+/** Both halves at once, for one file or several. */
+export async function planImport(
+  files: PickedFile | readonly PickedFile[],
+  today: Day,
+  choices: Answers['choices'] = {},
+  watch?: Watch
+) {
+  return planOpened(
+    await openImport([files].flat(), watch),
+    today,
+    { choices, dateOrders: {} },
+    watch
+  );
+}
+
+export const isPlanCurrent = async ({ bookStamp }: ImportPlan) =>
+  (await readBook(readBookStamp)).stamp === bookStamp;

@@ -1,75 +1,94 @@
-import { and, eq, inArray, ne, or, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, ne, not, or, sql } from 'drizzle-orm';
+import { reopenDisagreements } from '@/db/client-disagreements';
 import { changeBook, readBook, type Db } from '@/db/connection';
+import { undoEvidence } from '@/db/evidence-table';
+import { removePolicies } from '@/db/policy-removal';
 import { writeProfile } from '@/db/profile-table';
 import { attachments } from '@/db/schema/attachments';
 import { policies } from '@/db/schema/policies';
-import { lastSync, syncChanges } from '@/db/schema/sync';
-import { writeFacts } from '@/db/sync-table';
-import type { Day } from '@/types/policy-types';
+import { statements } from '@/db/schema/statements';
+import { syncChanges } from '@/db/schema/sync';
+import { readFacts, writeFacts, writeTyped } from '@/db/sync-table';
+import {
+  clearFlags,
+  forgetLastSync,
+  keepRejects,
+  readChanges,
+  readLastSync,
+} from '@/db/undo-table';
+import { undone } from '@/rules/import/sync/undoing';
+import type { Day, TypedFields } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
-import { listPoliciesWhere, readPolicyPage } from '../policies/policy-list-service';
-import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
+import { pacer, type Pace } from '@/utils/pacing';
+import { readPolicyPage } from '../policies/policy-list-service';
 
-const NAMED_AT_RISK = 10;
+const MOST_NAMED = 10;
 const isAdded = eq(policies.changeFlag, 'New');
+const isWorkedOn = or(
+  eq(policies.isHandEdited, true),
+  sql`${policies.id} in (select ${attachments.policyId} from ${attachments})`
+)!;
+const isRemoved = and(isAdded, not(isWorkedOn))!;
 
-/** The policies that the last sync added or found paid. */
-export async function listChanges(flag: 'All' | 'New' | 'Paid', today: Day) {
-  const where = flag === 'All' ? ne(policies.changeFlag, 'None') : eq(policies.changeFlag, flag);
-  const { listing } = await listPoliciesWhere(flag, where, 'name', today);
-  return readBook(async (db) => ({
-    listing,
-    added: await db.$count(policies, isAdded),
-    paid: await db.$count(policies, eq(policies.changeFlag, 'Paid')),
-    canUndo: (await db.$count(lastSync)) > 0,
-  }));
-}
-
-async function readLastSync(db: Db) {
-  const sync = await db.select().from(lastSync).get();
+async function readUndoable(db: Db) {
+  const sync = await readLastSync(db);
   if (!sync) throw new AgentError('There is no sync to undo.');
   return sync;
 }
 
-/** What undoing the last sync would do, and which of the agent's own work it would lose. */
+/** What undoing the last sync would do. The new policies that the agent has worked on since stay. */
 export const previewUndo = (today: Day) =>
   readBook(async (db) => {
-    const isChanged = inArray(
-      policies.id,
-      db.select({ id: syncChanges.policyId }).from(syncChanges)
-    );
-    const hasAttachment = inArray(
-      policies.id,
-      db.select({ id: attachments.policyId }).from(attachments)
-    );
-    const isAtRisk = or(
-      and(eq(policies.isHandEdited, true), or(isAdded, isChanged)),
-      and(isAdded, hasAttachment)
-    );
+    const { id, fileName } = await readUndoable(db);
+    const isKept = and(isAdded, isWorkedOn);
+    const changed = await db
+      .select({ count: countDistinct(syncChanges.policyId) })
+      .from(syncChanges)
+      .where(ne(syncChanges.outcome, 'unchanged'))
+      .get();
+    const ofKind = (kind: 'dueList' | 'commissionBill') =>
+      db.$count(statements, and(eq(statements.syncId, id), eq(statements.kind, kind)));
     return {
-      fileName: (await readLastSync(db)).fileName,
-      added: await db.$count(policies, isAdded),
-      changed: await db.$count(syncChanges),
-      atRisk: await db.$count(policies, isAtRisk),
-      firstAtRisk: await readPolicyPage(db, isAtRisk, 'name', today, 0, NAMED_AT_RISK),
+      fileName,
+      removed: await db.$count(policies, isRemoved),
+      changed: changed!.count,
+      lists: await ofKind('dueList'),
+      bills: await ofKind('commissionBill'),
+      kept: await db.$count(policies, isKept),
+      firstKept: await readPolicyPage(db, isKept, 'name', today, 0, MOST_NAMED),
     };
   });
 
-/** Removes what the last sync added and puts back what it changed. Notes and contacts of the latter stay. */
-export async function undoLastSync() {
-  await changeBook(async (db) => {
-    const { previousSyncAt, previouslyNew, previouslyPaid } = await readLastSync(db);
-    await db.delete(policies).where(isAdded);
-    const changes = await db
-      .select({ before: syncChanges.before, policyNo: policies.policyNo })
-      .from(syncChanges)
-      .innerJoin(policies, eq(policies.id, syncChanges.policyId));
-    // The agent may have corrected a number since, and the old one may be another policy's by now.
-    await writeFacts(
+async function undoChanges(db: Db, pace: Pace) {
+  let changes = await readChanges(db, Number.MAX_SAFE_INTEGER);
+  for (; changes.length > 0; changes = await readChanges(db, changes.at(-1)!.id)) {
+    const facts = await readFacts(
       db,
-      changes.map(({ before, policyNo }) => ({ ...before, policyNo })),
-      { changeFlag: 'None' }
+      changes.map(({ number }) => number)
     );
+    const typed = new Map<string, TypedFields | null>();
+    for (const change of changes) {
+      const restored = undone(facts.get(change.number)!, change);
+      facts.set(change.number, restored);
+      if (change.before.typed) typed.set(restored.policyNo, restored.typed);
+    }
+    await pace(0);
+    await writeFacts(db, [...facts.values()], {});
+    await writeTyped(db, typed);
+    await pace(0);
+  }
+}
+
+/** Removes what the last sync added and puts back what it changed. Nothing that the agent typed is lost. */
+export const undoLastSync = () =>
+  changeBook(async (db) => {
+    const { id, previousSyncAt, previouslyNew, previouslyPaid, takings } = await readUndoable(db);
+    await reopenDisagreements(db, takings?.details ?? []);
+    await undoChanges(db, pacer());
+    await forgetLastSync(db);
+    await removePolicies(db, isRemoved);
+    await undoEvidence(db, id, takings);
+    await clearFlags(db);
     for (const [changeFlag, numbers] of [
       ['New', previouslyNew],
       ['Paid', previouslyPaid],
@@ -79,9 +98,6 @@ export async function undoLastSync() {
         .set({ changeFlag })
         .where(sql`${policies.policyNo} in (select value from json_each(${numbers}))`);
     }
-    await db.delete(syncChanges);
-    await db.delete(lastSync);
+    await keepRejects(db, []);
     await writeProfile(db, { lastSyncAt: previousSyncAt });
   });
-  await sweepAttachmentFiles();
-}
