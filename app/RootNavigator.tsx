@@ -10,6 +10,7 @@ import { useColorScheme } from 'react-native';
 import { DuePrompts } from '@/components/due/DuePrompts';
 import { PALETTE } from '@/constants/theme';
 import { notifier } from '@/device/notifier';
+import { watchSharedFiles } from '@/stores/import-store';
 import { backupScreens } from './backup/screens';
 import { calculatorScreens } from './calculator/screens';
 import { clientScreens } from './clients/screens';
@@ -60,6 +61,10 @@ export function RootNavigator() {
     return notifier.onTap(() =>
       navigation.navigate('Tabs', { screen: 'Reminders', params: {} }, { pop: true })
     );
+  }, [isReady, navigation]);
+  useEffect(() => {
+    if (!isReady) return;
+    return watchSharedFiles(() => navigation.navigate('Import', undefined, { pop: true }));
   }, [isReady, navigation]);
   return (
     <NavigationContainer
