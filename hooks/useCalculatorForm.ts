@@ -1,42 +1,60 @@
 import { useState } from 'react';
 import { readQuoteForm, type QuoteForm, type QuoteReading } from '@/rules/calculator/quote-form';
-import type { Plan } from '@/types/quote-types';
+import type { Basis, Plan, Quote } from '@/types/quote-types';
 
-type Typed = QuoteForm & { planNo: number | null; clientName: string };
+type Typed = Omit<QuoteForm, 'amount'> & {
+  planNo: number | null;
+  clientName: string;
+  /** Each basis has its own, since a sum assured must never be taken for a premium. */
+  amounts: Partial<Record<Basis, string>>;
+};
 
 const BLANK: Typed = {
   planNo: null,
   clientName: '',
   age: '',
-  term: null,
+  term: '',
   mode: 'YLY',
   basis: 'SA',
-  amount: '',
+  amounts: {},
 };
 
+const typedFrom = ({ planNo, clientName, age, term, mode, basis, inputAmount }: Quote): Typed => ({
+  planNo,
+  clientName,
+  age: String(age),
+  term: String(term),
+  mode,
+  basis,
+  amounts: { [basis]: String(inputAmount / 100) },
+});
+
 /** Says why Calculate is off, since the field at fault may have scrolled out of sight. */
-function nextStep(form: Typed, { problems }: QuoteReading) {
+function nextStep(form: QuoteForm, { problems }: QuoteReading) {
   const problem = problems.age ?? problems.term ?? problems.amount;
   if (problem) return problem;
   if (!form.age.trim()) return 'Enter the age.';
-  return form.term === null ? 'Choose a term.' : 'Enter the amount.';
+  return form.term.trim() ? 'Enter the amount.' : 'Enter the term.';
 }
 
 /** The calculator's form, read afresh at every key. Undefined until the plans have loaded. */
-export function useCalculatorForm(plans: Plan[] | undefined) {
-  const [typed, setTyped] = useState(BLANK);
+export function useCalculatorForm(plans: Plan[] | undefined, start?: Quote) {
+  const [typed, setTyped] = useState(start ? typedFrom(start) : BLANK);
   if (!plans) return undefined;
   const plan = plans.find(({ planNo }) => planNo === typed.planNo) ?? plans[0]!;
   const modes = plan.modes.map(({ mode }) => mode);
-  const form = { ...typed, mode: modes.includes(typed.mode) ? typed.mode : modes[0]! };
+  const mode = modes.includes(typed.mode) ? typed.mode : modes[0]!;
+  const form = { ...typed, mode, amount: typed.amounts[typed.basis] ?? '' };
   const reading = readQuoteForm(plan, form);
+  const change = (fields: Partial<Typed>) => setTyped((before) => ({ ...before, ...fields }));
   return {
     ...reading,
     plan,
     modes,
     form,
     nextStep: nextStep(form, reading),
-    change: (change: Partial<Typed>) => setTyped((before) => ({ ...before, ...change })),
+    change,
+    typeAmount: (amount: string) => change({ amounts: { ...typed.amounts, [typed.basis]: amount } }),
   };
 }
 

@@ -4,13 +4,15 @@ import type { Day, Mode, Paise } from './policy-types';
 export interface PlanRate {
   age: number;
   term: number;
+  /** In the agent's rates, 0 says that the age cannot have the term. */
   rate: Paise;
 }
 
 /** A plan as constants/plans.json describes it. */
 export interface BundledPlan {
   planNo: number;
-  name: string;
+  /** The least sum assured that the insurer sells. */
+  minCover: Paise;
   minAge: number;
   maxAge: number;
   maxMaturityAge: number;
@@ -31,15 +33,19 @@ export interface BundledPlan {
   loanPercent: number;
   /** The rates that all others are interpolated from: a row for each age, a column for each term. */
   anchors: { ages: number[]; terms: number[]; rates: Paise[][] };
+  /** Names of phrases in the wording files. */
   brochure: { summary: string; features: string[] };
 }
 
 /** A plan with the rates in use, which decide its ages and terms. */
-export interface Plan extends Omit<BundledPlan, 'anchors' | 'maxMaturityAge'> {
-  rates: PlanRate[];
-  /** True while the rates are the bundled ones. */
-  isIndicative: boolean;
+export interface Plan extends BundledPlan {
+  /** The agent's rates, and the bundled estimates wherever those say nothing. */
+  rates: (PlanRate & { isIndicative: boolean })[];
+  loaded: PlanRate[];
 }
+
+/** Whether a file's rates go on top of those loaded before, or take their place. */
+export type RateLoading = 'add' | 'replace';
 
 export const BASES = ['SA', 'Maturity', 'Premium'] as const;
 export type Basis = (typeof BASES)[number];

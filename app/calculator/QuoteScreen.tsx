@@ -1,40 +1,33 @@
 import { ProjectionPanel } from '@/components/calculator/ProjectionPanel';
 import { QuoteActions } from '@/components/calculator/QuoteActions';
-import { FactLine, FigureTile, HeroAmount, Page, Panel, TileGrid, Txt } from '@/components/kit';
-import {
-  premiumLabel,
-  quoteAmounts,
-  quoteCaution,
-  quoteTerms,
-  quoteTitle,
-} from '@/rules/calculator/quote-wording';
+import { FactLine, FigureTile, HeroAmount, Notice, Page, Panel, TileGrid, Txt } from '@/components/kit';
+import { quotedOn, quoteWords } from '@/rules/calculator/quote-wording';
 import type { ScreenProps } from '@/types/route-types';
-import { formatMoney } from '@/utils/format';
 
 export function QuoteScreen({ route }: ScreenProps<'Quote'>) {
   const { quote } = route.params;
+  const { title, premium, amounts, terms, shortfall, caution, projectionTitle } = quoteWords(quote);
   return (
     <Page
       title={quote.clientName || 'Quote'}
-      subtitle={quoteTitle(quote)}
-      hero={
-        <HeroAmount label={premiumLabel(quote)} value={formatMoney(quote.installmentPremium)} />
-      }>
+      subtitle={title}
+      hero={<HeroAmount label={premium[0]} value={premium[1]} />}>
+      <Notice tone="bad" message={shortfall} />
       <TileGrid>
-        {quoteAmounts(quote).map(([label, value]) => (
+        {amounts.map(([label, value]) => (
           <FigureTile key={label} label={label} value={value} />
         ))}
       </TileGrid>
       <QuoteActions quote={quote} />
       <Panel>
-        {quoteTerms(quote).map(([label, value]) => (
+        {[...terms, quotedOn(quote)].map(([label, value]) => (
           <FactLine key={label} label={label} value={value} />
         ))}
         <Txt kind="small" colour="muted">
-          {quoteCaution(quote)}
+          {caution}
         </Txt>
       </Panel>
-      <ProjectionPanel projection={quote.projection} />
+      <ProjectionPanel title={projectionTitle} projection={quote.projection} />
     </Page>
   );
 }

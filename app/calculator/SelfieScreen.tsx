@@ -9,7 +9,7 @@ export function SelfieScreen({ route }: ScreenProps<'Selfie'>) {
   return (
     <Page title="Post with selfie" subtitle="The client’s name is left out">
       {photo ? (
-        <SelfiePost photo={photo} quote={route.params.quote} onRetake={() => setPhoto(null)} />
+        <SelfiePost photo={photo} {...route.params} onRetake={() => setPhoto(null)} />
       ) : (
         <SelfieCamera onTake={setPhoto} />
       )}

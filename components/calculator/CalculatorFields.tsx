@@ -1,9 +1,10 @@
+import { View } from 'react-native';
 import { MODE_LABELS } from '@/constants/labels';
 import type { CalculatorForm } from '@/hooks/useCalculatorForm';
 import { pptFor } from '@/rules/calculator/plans';
-import { BASIS_LABELS, planTitle } from '@/rules/calculator/quote-wording';
+import { BASIS_LABELS, formatYears, planTitle, quoteWords } from '@/rules/calculator/quote-wording';
 import { BASES, type Plan } from '@/types/quote-types';
-import { ChipChoice, FactLine, Panel, TextField } from '../kit';
+import { ChipChoice, Notice, Panel, TextField } from '../kit';
 
 export const CLIENT_NAME_FIELD = {
   label: 'Client name (optional)',
@@ -11,87 +12,86 @@ export const CLIENT_NAME_FIELD = {
   autoCapitalize: 'words',
 } as const;
 
-/** Only a limited-premium plan has a PPT to choose, and each of its PPTs goes with one term. */
-function PptChoice({ draft: { plan, terms, form, change } }: { draft: CalculatorForm }) {
-  if (typeof plan.pptRule === 'string')
-    return (
-      <FactLine label="PPT" value={plan.pptRule === 'term' ? 'Same as the term' : 'One premium'} />
-    );
-  return (
-    <ChipChoice
-      label="PPT"
-      options={terms}
-      labelOf={(term) => `${pptFor(plan, term)} years`}
-      chosen={form.term}
-      onPick={(term) => change({ term })}
-    />
-  );
-}
+const YEARS_FIELD = { className: 'flex-1', keyboardType: 'number-pad', maxLength: 3 } as const;
 
-export function CalculatorFields({ plans, draft }: { plans: Plan[]; draft: CalculatorForm }) {
-  const { plan, modes, terms, form, problems, change } = draft;
-  const planOf = (planNo: number) => plans.find((other) => other.planNo === planNo)!;
-  const pickPlan = (planNo: number) =>
-    change({ planNo, term: planOf(planNo).terms.find((term) => term === form.term) ?? null });
-  const amountName =
-    form.basis === 'Premium' ? `${MODE_LABELS[form.mode]} premium` : BASIS_LABELS[form.basis];
+/** Only a limited-premium plan has a PPT to choose, and each of its PPTs goes with one term. */
+function TermFields({ draft: { plan, terms, form, problems, change } }: { draft: CalculatorForm }) {
+  const paying = plan.pptRule === 'term' ? '. PPT is the same.' : '';
   return (
     <>
-      <Panel>
-        <ChipChoice
-          label="Plan"
-          options={plans.map(({ planNo }) => planNo)}
-          labelOf={(planNo) => planTitle(planOf(planNo))}
-          chosen={plan.planNo}
-          onPick={pickPlan}
-        />
+      <View className="flex-row gap-3">
         <TextField
+          {...YEARS_FIELD}
           label="Age"
-          keyboardType="number-pad"
-          maxLength={3}
           hint={`${plan.minAge} to ${plan.maxAge}, at the nearer birthday`}
           error={problems.age}
           value={form.age}
           onChangeText={(age) => change({ age })}
         />
-        <ChipChoice
+        <TextField
+          {...YEARS_FIELD}
           label="Term in years"
-          options={terms}
-          chosen={form.term}
+          hint={formatYears(terms) + paying}
           error={problems.term}
-          onPick={(term) => change({ term })}
+          value={form.term}
+          onChangeText={(term) => change({ term })}
         />
-        <PptChoice draft={draft} />
+      </View>
+      {typeof plan.pptRule === 'object' && (
         <ChipChoice
-          label="Mode"
-          options={modes}
-          labelOf={(mode) => MODE_LABELS[mode]}
-          chosen={form.mode}
-          onPick={(mode) => change({ mode })}
+          label="PPT"
+          options={terms}
+          labelOf={(term) => `${pptFor(plan, term)} years`}
+          chosen={Number(form.term)}
+          onPick={(term) => change({ term: String(term) })}
         />
-      </Panel>
-      <Panel>
-        <ChipChoice
-          label="Calculate from"
-          options={BASES}
-          labelOf={(basis) => BASIS_LABELS[basis]}
-          chosen={form.basis}
-          onPick={(basis) => change({ basis })}
-        />
-        <TextField
-          label={`${amountName} (₹)`}
-          keyboardType="decimal-pad"
-          maxLength={20}
-          error={problems.amount}
-          value={form.amount}
-          onChangeText={(amount) => change({ amount })}
-        />
-        <TextField
-          {...CLIENT_NAME_FIELD}
-          value={form.clientName}
-          onChangeText={(clientName) => change({ clientName })}
-        />
-      </Panel>
+      )}
     </>
+  );
+}
+
+export function CalculatorFields({ plans, draft }: { plans: Plan[]; draft: CalculatorForm }) {
+  const { plan, modes, form, problems, figures, change } = draft;
+  const amountName =
+    form.basis === 'Premium' ? `${MODE_LABELS[form.mode]} premium` : BASIS_LABELS[form.basis];
+  return (
+    <Panel>
+      <ChipChoice
+        label="Plan"
+        options={plans.map(({ planNo }) => planNo)}
+        labelOf={(planNo) => planTitle({ planNo })}
+        chosen={plan.planNo}
+        onPick={(planNo) => change({ planNo })}
+      />
+      <TermFields draft={draft} />
+      <ChipChoice
+        label="Mode"
+        options={modes}
+        labelOf={(mode) => MODE_LABELS[mode]}
+        chosen={form.mode}
+        onPick={(mode) => change({ mode })}
+      />
+      <ChipChoice
+        label="Calculate from"
+        options={BASES}
+        labelOf={(basis) => BASIS_LABELS[basis]}
+        chosen={form.basis}
+        onPick={(basis) => change({ basis })}
+      />
+      <TextField
+        label={`${amountName} (₹)`}
+        keyboardType="decimal-pad"
+        maxLength={20}
+        error={problems.amount}
+        value={form.amount}
+        onChangeText={draft.typeAmount}
+      />
+      <Notice tone="warn" message={figures && quoteWords(figures).shortfall} />
+      <TextField
+        {...CLIENT_NAME_FIELD}
+        value={form.clientName}
+        onChangeText={(clientName) => change({ clientName })}
+      />
+    </Panel>
   );
 }

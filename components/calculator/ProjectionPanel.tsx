@@ -1,5 +1,5 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { PROJECTION_NOTE, PROJECTION_TITLE } from '@/rules/calculator/quote-wording';
+import { ON_SCREEN } from '@/rules/calculator/quote-wording';
 import type { ProjectedYear } from '@/types/quote-types';
 import { formatMoney } from '@/utils/format';
 import { Panel, Txt } from '../kit';
@@ -7,7 +7,7 @@ import { Panel, Txt } from '../kit';
 /** About the width of a character of a figure, so that every row gives its amounts equal room. */
 const CHARACTER_WIDTH = { body: 8, small: 6.8 };
 
-export function ProjectionPanel({ projection }: { projection: ProjectedYear[] }) {
+export function ProjectionPanel({ title, projection }: { title: string; projection: ProjectedYear[] }) {
   const { fontScale } = useWindowDimensions();
   const longest = formatMoney(projection.at(-1)?.surrender ?? 0).length;
   const kind = longest > 13 ? 'small' : 'body';
@@ -17,12 +17,12 @@ export function ProjectionPanel({ projection }: { projection: ProjectedYear[] })
     ...projection.map((row) => [row.year, formatMoney(row.surrender), formatMoney(row.loan)]),
   ];
   return (
-    <Panel title={PROJECTION_TITLE}>
+    <Panel title={title}>
       <Txt kind="small" colour="muted">
-        {PROJECTION_NOTE}
+        {ON_SCREEN.say('projectionNote')}
       </Txt>
       <ScrollView horizontal tabIndex={0} contentContainerClassName="grow">
-        <View role="table" aria-label={PROJECTION_TITLE} className="grow">
+        <View role="table" aria-label={title} className="grow">
           {rows.map((cells, index) => (
             <View key={index} role="row" className="flex-row border-b border-line py-1.5">
               {cells.map((cell, column) => (

@@ -1,51 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
-import { premiumLabel, coverLabel, quoteTitle } from '@/rules/calculator/quote-wording';
+import { View } from 'react-native';
+import { quoteWords } from '@/rules/calculator/quote-wording';
 import type { Quote } from '@/types/quote-types';
-import { formatDay, formatMoney } from '@/utils/format';
-import { CardLine, IconAction, StripeCard, Txt } from '../kit';
+import { formatDay } from '@/utils/format';
+import { CardLine, StripeCard, Tag, Tap, Txt } from '../kit';
 
-interface Props {
-  quote: Quote;
-  onDuplicate(): void;
-  onDelete(): void;
-}
+const ACTIONS = ['Rework', 'Rename', 'Duplicate', 'Delete'] as const;
+export type QuoteAction = (typeof ACTIONS)[number];
 
-export function QuoteCard({ quote, onDuplicate, onDelete }: Props) {
+export function QuoteCard({ quote, onAct }: { quote: Quote; onAct(action: QuoteAction): void }) {
   const navigation = useNavigation();
   const name = quote.clientName || 'Unnamed quote';
-  const amounts = [
-    [coverLabel(quote), quote.sumAssured],
-    [premiumLabel(quote), quote.installmentPremium],
-  ] as const;
+  const { title, cover, premium, shortfall } = quoteWords(quote);
   return (
     <StripeCard
       testID="quote-card"
-      tone="brand"
+      tone={shortfall ? 'bad' : 'brand'}
       onPress={() => navigation.navigate('Quote', { quote })}
-      actions={
-        <>
-          <IconAction icon="copy-outline" label={`Duplicate ${name}`} onPress={onDuplicate} />
-          <IconAction
-            icon="trash-outline"
-            colour="bad"
-            label={`Delete ${name}`}
-            onPress={onDelete}
-          />
-        </>
+      footer={
+        <View className="flex-row flex-wrap border-t border-line">
+          {ACTIONS.map((action) => (
+            <Tap
+              key={action}
+              role="button"
+              aria-label={`${action} ${name}`}
+              onPress={() => onAct(action)}
+              className="min-h-11 grow items-center justify-center px-1 active:opacity-60">
+              <Txt kind="label" colour={action === 'Delete' ? 'bad' : 'brand'}>
+                {action}
+              </Txt>
+            </Tap>
+          ))}
+        </View>
       }>
-      <Txt kind="heading" numberOfLines={1}>
-        {name}
-      </Txt>
+      <CardLine>
+        <Txt kind="heading" numberOfLines={1} className="flex-1">
+          {name}
+        </Txt>
+        {shortfall && <Tag label="Below the minimum" tone="bad" />}
+      </CardLine>
       <Txt kind="small" colour="muted">
-        {`${quoteTitle(quote)}\nAge ${quote.age} · term ${quote.term} · ${formatDay(quote.quotedOn)}`}
+        {`${title}\nAge ${quote.age} · term ${quote.term} · ${formatDay(quote.quotedOn)}`}
       </Txt>
-      {amounts.map(([label, amount]) => (
+      {[cover, premium].map(([label, amount]) => (
         <CardLine key={label}>
           <Txt kind="small" colour="muted" className="flex-1">
             {label}
           </Txt>
           <Txt kind="strong" isFigure>
-            {formatMoney(amount)}
+            {amount}
           </Txt>
         </CardLine>
       ))}

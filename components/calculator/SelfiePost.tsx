@@ -3,34 +3,36 @@ import { Image, View } from 'react-native';
 import { shareFile } from '@/device/file-sharing';
 import { capturePng } from '@/device/view-capture';
 import { useAction } from '@/hooks/useAction';
-import { coverLabel, premiumLabel, quoteTitle } from '@/rules/calculator/quote-wording';
-import { signatureOf } from '@/rules/messages/signature';
-import { useProfile } from '@/stores/book-store';
+import { useClientVoice } from '@/hooks/useClientVoice';
+import { quoteWords } from '@/rules/calculator/quote-wording';
+import type { Language } from '@/types/language-types';
 import type { QuoteFigures } from '@/types/quote-types';
-import { formatMoney } from '@/utils/format';
 import { ActionButton, Notice, Txt } from '../kit';
 
 interface Props {
   photo: string;
   /** The figures alone: a post is public, and the client's name stays off it. */
   quote: QuoteFigures;
+  language: Language | null;
   onRetake(): void;
 }
 
 /** The picture as it will be posted. */
-export function SelfiePost({ photo, quote, onRetake }: Props) {
+export function SelfiePost({ photo, quote, language, onRetake }: Props) {
   const post = useRef<View>(null);
   const [isDrawn, setDrawn] = useState(false);
-  const signature = signatureOf(useProfile());
+  const { voice, signature, error } = useClientVoice(language);
   const share = useAction(async () =>
     shareFile(`plan-${quote.planNo}.png`, await capturePng(post.current!), 'image/png')
   );
-  const paying = quote.mode === 'SGL' ? 'pay once' : `pay for ${quote.ppt} years`;
+  if (!voice) return <Notice tone="bad" message={error} />;
+  const { title, premium, cover, terms, shortfall } = quoteWords(quote, voice);
   const smallPrint = [
-    `${coverLabel(quote)} ${formatMoney(quote.sumAssured)}`,
-    `Age ${quote.age} · term ${quote.term} years · ${paying}`,
-    'Taxes extra. The insurer sets the premium.',
-  ];
+    cover.join(': '),
+    terms.map((term) => term.join(': ')).join(' · '),
+    shortfall,
+    voice.say('postNote'),
+  ].filter(Boolean);
   return (
     <>
       <View ref={post} collapsable={false} testID="selfie-post" className="bg-hero-to">
@@ -43,10 +45,10 @@ export function SelfiePost({ photo, quote, onRetake }: Props) {
         />
         <View className="items-center gap-1 p-4">
           <Txt kind="strong" colour="on-hero" className="text-center">
-            {`${quoteTitle(quote)}\n${premiumLabel(quote)}`}
+            {`${title}\n${premium[0]}`}
           </Txt>
           <Txt kind="hero" colour="on-hero" className="text-center">
-            {formatMoney(quote.installmentPremium)}
+            {premium[1]}
           </Txt>
           <Txt kind="small" colour="on-hero-soft" className="text-center">
             {smallPrint.join('\n')}

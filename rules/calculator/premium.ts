@@ -1,6 +1,7 @@
 import type { Paise } from '@/types/policy-types';
-import type { Plan, ProjectedYear, QuoteFigures, QuoteRequest } from '@/types/quote-types';
+import type { Plan, PlanRate, ProjectedYear, QuoteFigures, QuoteRequest } from '@/types/quote-types';
 import { STEP_MONTHS } from '../policies/installments';
+import { planName } from '../policies/plan-directory';
 import { pptFor, rateFor } from './plans';
 
 const RUPEE: Paise = 100;
@@ -54,8 +55,9 @@ export function calculateQuote(plan: Plan, request: QuoteRequest): QuoteFigures 
   const { age, term, mode, basis, inputAmount } = request;
   const perYear = 12 / STEP_MONTHS[mode];
   const { percent } = plan.modes.find((offered) => offered.mode === mode)!;
+  const { rate, isIndicative } = rateFor(plan, age, term)!;
   const tariff = {
-    times: rateFor(plan, age, term)! * percent,
+    times: rate * percent,
     over: 1000 * RUPEE * 100 * perYear * RUPEE,
   };
   const maturityPerThousand = 1000 + plan.bonusPerThousand * term;
@@ -71,7 +73,7 @@ export function calculateQuote(plan: Plan, request: QuoteRequest): QuoteFigures 
   return {
     ...request,
     planNo: plan.planNo,
-    planName: plan.name,
+    planName: planName(plan.planNo)!,
     ppt,
     sumAssured,
     installmentPremium,
@@ -79,6 +81,15 @@ export function calculateQuote(plan: Plan, request: QuoteRequest): QuoteFigures 
     bonusPerThousand: plan.bonusPerThousand,
     maturityValue: share(sumAssured, maturityPerThousand, 1000),
     projection: project(plan, term, ppt, annualPremium),
-    isIndicative: plan.isIndicative,
+    isIndicative,
   };
+}
+
+export const SAMPLE_COVER: Paise = 2_00_000_00;
+
+/** What brochures and previews compare: the yearly or single premium for one sum assured. */
+export function samplePremium(plan: Plan, rate: PlanRate) {
+  const { mode } = plan.modes[0]!;
+  const request = { ...rate, mode, basis: 'SA', inputAmount: SAMPLE_COVER } as const;
+  return calculateQuote({ ...plan, rates: [{ ...rate, isIndicative: false }] }, request).installmentPremium;
 }

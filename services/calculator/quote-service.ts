@@ -1,7 +1,9 @@
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, inArray, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { changeBook, readBook } from '@/db/connection';
 import { quotes } from '@/db/schema/quotes';
+import { planTitle } from '@/rules/calculator/quote-wording';
+import { foldLowerCase, searchWords } from '@/rules/policies/search';
 import type { Day } from '@/types/policy-types';
 import type { Quote, QuoteFigures } from '@/types/quote-types';
 import { openListing } from '@/utils/listing';
@@ -26,6 +28,9 @@ export const saveQuote = (quote: Quote) =>
 export const duplicateQuote = (quote: Quote, clientName: string) =>
   saveQuote(newQuote(quote, clientName, quote.quotedOn));
 
+export const renameQuote = ({ id }: Quote, clientName: string) =>
+  changeBook((db) => db.update(quotes).set({ clientName: clientName.trim() }).where(eq(quotes.id, id)));
+
 export const deleteQuote = (id: string) =>
   changeBook((db) => db.delete(quotes).where(eq(quotes.id, id)));
 
@@ -33,17 +38,26 @@ export const isQuoteSaved = async (id: string) =>
   (await readBook((db) => db.select({ id: quotes.id }).from(quotes).where(eq(quotes.id, id))))
     .length > 0;
 
-/** Newest first. */
-export async function listQuotes() {
-  const [size] = await readBook((db) => db.select({ count: count() }).from(quotes));
-  return openListing<Quote>('quotes', size!.count, (offset, limit) =>
+const NEWEST_FIRST = [desc(quotes.createdAt), desc(sql`rowid`)];
+
+/** The quotes whose client or plan has every word of the search, newest first. */
+export async function listQuotes(search = '') {
+  const { id, clientName, planNo } = quotes;
+  const all = await readBook((db) =>
+    db.select({ id, clientName, planNo }).from(quotes).orderBy(...NEWEST_FIRST)
+  );
+  const words = searchWords(search);
+  const ids = all.flatMap((quote) => {
+    const text = foldLowerCase(`${quote.clientName} ${planTitle(quote)}`.toLowerCase());
+    return words.every((word) => text.includes(word)) ? [quote.id] : [];
+  });
+  return openListing<Quote>(`quotes ${search}`, ids.length, (offset, limit) =>
     readBook((db) =>
       db
         .select()
         .from(quotes)
-        .orderBy(desc(quotes.createdAt), desc(sql`rowid`))
-        .limit(limit)
-        .offset(offset)
+        .where(inArray(id, ids.slice(offset, offset + limit)))
+        .orderBy(...NEWEST_FIRST)
     )
   );
 }

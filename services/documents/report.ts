@@ -42,6 +42,7 @@ tr { break-inside: avoid; }
 .figure { text-align: right; font-variant-numeric: tabular-nums; }
 td.figure { white-space: nowrap; }
 .totals td { font-weight: 700; background: ${colour['brand-tint']}; }
+.alert { margin-bottom: 8px; padding: 8px 12px; border-radius: 12px; font-weight: 700; color: ${colour.bad}; background: ${colour['bad-tint']}; }
 .lines, footer { white-space: pre-wrap; }
 footer { margin-top: 20px; font-size: 10px; }`);
 
@@ -57,6 +58,8 @@ export const reportFacts = (facts: [label: string, value: HtmlPart][]) =>
 
 /** Text that keeps its line breaks. */
 export const reportText = (text: string) => html`<p class="lines">${text}</p>`;
+
+export const reportAlert = (text: string) => html`<p class="alert">${text}</p>`;
 
 /** The one A4 template behind every PDF. */
 export function renderReport(report: Report): string {
