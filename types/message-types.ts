@@ -2,9 +2,6 @@ import type { Language } from './language-types';
 import type { Day, PolicyFacts } from './policy-types';
 import type { AgentProfile } from './profile-types';
 
-export const MESSAGE_KINDS = ['Due', 'Maturity', 'Birthday'] as const;
-export type MessageKind = (typeof MESSAGE_KINDS)[number];
-
 /** Collected is the due message of a premium that a bank or an employer hands over. */
 export const TEMPLATE_KINDS = [
   'Due',

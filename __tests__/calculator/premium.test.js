@@ -66,16 +66,16 @@ describe('the bundled rates', () => {
     const faults = PLANS.flatMap((plan) =>
       plan.rates.filter(({ age, term, rate }) => {
         const longer = plan.terms.find((other) => other > term);
-        return rateFor(plan, age + 1, term) < rate || rateFor(plan, age, longer) >= rate;
+        return rateFor(plan, age + 1, term)?.rate < rate || rateFor(plan, age, longer)?.rate >= rate;
       })
     );
     expect(faults).toEqual([]);
   });
 
   test('are interpolated in age and in 1 / term', () => {
-    expect(rateFor(planOf(714), 35, 15)).toBe(75_10);
+    expect(rateFor(planOf(714), 35, 15)?.rate).toBe(75_10);
     // 74.45 × 3/8 + 43.35 × 5/8
-    expect(rateFor(planOf(714), 30, 20)).toBe(55_01);
+    expect(rateFor(planOf(714), 30, 20)?.rate).toBe(55_01);
   });
 
   test('cover ages 18 to 50, maturing by 75', () => {
@@ -171,13 +171,13 @@ describe('surrender and loan', () => {
 describe('the form', () => {
   const read = (typed) =>
     readQuoteForm(planOf(714), {
-      ...{ age: '30', term: 25, mode: 'YLY', basis: 'SA', amount: '2,00,000' },
+      ...{ age: '30', term: '25', mode: 'YLY', basis: 'SA', amount: '2,00,000' },
       ...typed,
     });
 
   test('gives figures once it is complete, and no complaint about a blank', () => {
     expect(read({}).figures.installmentPremium).toBe(8497_00);
-    for (const blank of [{ age: ' ' }, { term: null }, { amount: '' }]) {
+    for (const blank of [{ age: ' ' }, { term: '' }, { amount: '' }]) {
       expect(read(blank)).toEqual({ terms: expect.any(Array), problems: {} });
     }
   });
@@ -187,9 +187,10 @@ describe('the form', () => {
     [{ age: '51' }, { age: 'Plan 714 takes ages 18 to 50, in whole years.' }],
     [{ age: '3.5' }, { age: 'Plan 714 takes ages 18 to 50, in whole years.' }],
     [
-      { age: '45', term: 35 },
-      { term: 'A term of 35 years is not offered at age 45. Choose another.' },
+      { age: '45', term: '35' },
+      { term: 'Age 45 takes terms of 15 to 30 years.' },
     ],
+    [{ age: '', term: 'x' }, { term: 'Plan 714 takes terms of 15 to 35 years.' }],
     [{ amount: 'lots' }, { amount: 'That is not an amount.' }],
     [{ amount: '4999' }, { amount: 'That is too small for any cover. Enter at least ₹5,000.00.' }],
     [

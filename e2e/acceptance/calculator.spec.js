@@ -1,5 +1,6 @@
 const { test, expect } = require('../support/app');
 const { amountOf, openQuote } = require('../support/calculator');
+const { pagesOf } = require('../support/paper');
 
 test('8. Calculator round trip', async ({ app }) => {
   await app.start();
@@ -25,10 +26,6 @@ test('12. Saved quote', async ({ app, page }) => {
   await app.tap(/^Asha Rao/);
   await expect(amountOf(app, 'Yearly premium (Indicative)')).toHaveText('₹8,497.00');
   const printed = await app.printed('PDF');
-  expect(printed).toMatch(/For Asha Rao[^]*Yearly premium \(Indicative\)[^]*₹8,497\.00/);
-
-  const paper = await page.context().newPage();
-  await paper.setContent(printed);
-  const pdf = (await paper.pdf({ preferCSSPageSize: true })).toString('latin1');
-  expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(1);
+  expect(printed).toMatch(/Quote for Asha Rao[^]*Yearly premium \(Indicative\)[^]*₹8,497\.00/);
+  expect(await pagesOf(page, printed)).toBe(1);
 });

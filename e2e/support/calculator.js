@@ -2,7 +2,7 @@
 async function fillCalculator(
   app,
   {
-    plan = '714 Endowment',
+    plan = '714 New Endowment',
     age = '30',
     term = '25',
     mode = 'Yearly',
@@ -12,8 +12,7 @@ async function fillCalculator(
 ) {
   await app.openTab('Calculator');
   await app.role('radio', plan).click();
-  await app.fill({ Age: age, 'Sum assured (₹)': amount, 'Client name (optional)': name });
-  await app.role('radio', term).click();
+  await app.fill({ Age: age, 'Term in years': term, 'Sum assured (₹)': amount, 'Client name (optional)': name });
   await app.role('radio', mode).click();
 }
 

@@ -42,7 +42,6 @@ export function dueItem(policy: PolicyFacts, voice: Voice, today: Day) {
   return {
     policyNo: policy.policyNo,
     assured: cleanName(policy.holderName),
-    holderName: cleanName(policy.holderName),
     plan: `${voice.plan(policy)}, ${voice.mode(policy.mode)}`,
     stage,
     fup,

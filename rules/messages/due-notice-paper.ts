@@ -18,8 +18,6 @@ export function noticePaper({
   return {
     language,
     say: voice.say,
-    words: { ...voice.bundled, totalToPay: voice.say('totalPremium') },
-    holderName: greeting(policies, voice, today),
     sample: policies.some(({ isSample }) => isSample) ? voice.say('sample') : null,
     name: greeting(policies, voice, today),
     asOf: voice.say('asOf', { date: voice.day(today) }),

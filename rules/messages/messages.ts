@@ -1,18 +1,14 @@
 import type { Language } from '@/types/language-types';
 import type {
-  Addressee,
   MessageContext,
-  MessageKind,
   Occasion,
   Outgoing,
-  TemplateKind,
 } from '@/types/message-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { formatMoney } from '@/utils/format';
 import { isFupUnknown } from '../policies/installments';
 import { statusOn } from '../policies/status';
-import { nextBirthday } from '../reminders/birthdays';
 import { signatureOf } from './signature';
 import { dueDraft, type Draft } from './due-draft';
 import { greeting, isCollected } from './due-lines';
@@ -53,7 +49,7 @@ function afterPayment(policy: PolicyFacts, voice: Voice, today: Day) {
 function draftOf(occasion: Occasion, voice: Voice, context: MessageContext): [Phrase, Draft] {
   const { policy } = occasion;
   const { today } = context;
-  const draft = (kind: TemplateKind | Phrase, values: Draft['values']): Draft => {
+  const draft = (kind: Phrase, values: Draft['values']): Draft => {
     const isUnfit = isCollected(policy) && asksToPay(voice.text(kind));
     return { template: isUnfit ? voice.bundled[kind] : voice.text(kind), values };
   };
@@ -129,24 +125,3 @@ export function wordMessage(
     email: policy.email,
   };
 }
-
-const occasionOf = (kind: MessageKind, policy: Addressee, today: Day): Occasion => ({
-  kind,
-  policy,
-  eventDate: kind === 'Maturity' ? policy.maturityDate! : nextBirthday(policy.dob ?? today, today),
-});
-
-/** @deprecated Use `wordMessage`. */
-export const composeMessage = (
-  kind: MessageKind,
-  policy: Addressee,
-  context: MessageContext,
-  channel: 'sms' | 'text'
-) => wordMessage(occasionOf(kind, policy, context.today), context)[channel];
-
-/** @deprecated Use `wordMessage`. */
-export const composeSubject = (
-  kind: MessageKind,
-  policies: readonly Addressee[],
-  context: MessageContext
-) => wordMessage(occasionOf(kind, policies[0]!, context.today), context).subject;
