@@ -54,7 +54,8 @@ export function useCalculatorForm(plans: Plan[] | undefined, start?: Quote) {
     form,
     nextStep: nextStep(form, reading),
     change,
-    typeAmount: (amount: string) => change({ amounts: { ...typed.amounts, [typed.basis]: amount } }),
+    typeAmount: (amount: string) =>
+      change({ amounts: { ...typed.amounts, [typed.basis]: amount } }),
   };
 }
 

@@ -66,7 +66,9 @@ describe('the bundled rates', () => {
     const faults = PLANS.flatMap((plan) =>
       plan.rates.filter(({ age, term, rate }) => {
         const longer = plan.terms.find((other) => other > term);
-        return rateFor(plan, age + 1, term)?.rate < rate || rateFor(plan, age, longer)?.rate >= rate;
+        return (
+          rateFor(plan, age + 1, term)?.rate < rate || rateFor(plan, age, longer)?.rate >= rate
+        );
       })
     );
     expect(faults).toEqual([]);
@@ -186,10 +188,7 @@ describe('the form', () => {
     [{ age: '17' }, { age: 'Plan 714 takes ages 18 to 50, in whole years.' }],
     [{ age: '51' }, { age: 'Plan 714 takes ages 18 to 50, in whole years.' }],
     [{ age: '3.5' }, { age: 'Plan 714 takes ages 18 to 50, in whole years.' }],
-    [
-      { age: '45', term: '35' },
-      { term: 'Age 45 takes terms of 15 to 30 years.' },
-    ],
+    [{ age: '45', term: '35' }, { term: 'Age 45 takes terms of 15 to 30 years.' }],
     [{ age: '', term: 'x' }, { term: 'Plan 714 takes terms of 15 to 35 years.' }],
     [{ amount: 'lots' }, { amount: 'That is not an amount.' }],
     [{ amount: '4999' }, { amount: 'That is too small for any cover. Enter at least ₹5,000.00.' }],

@@ -50,7 +50,9 @@ test('a saved quote and its copy keep their figures when the rates change', asyn
 
 test('the message marks each figure from the bundled plan', async () => {
   const quote = await quoteFor('Asha', { mode: 'MLY', basis: 'Premium', inputAmount: 725_00 });
-  const [heading, facts, caution, signature] = quoteMessage(quote, SIGNATURE, ENGLISH).split('\n\n');
+  const [heading, facts, caution, signature] = quoteMessage(quote, SIGNATURE, ENGLISH).split(
+    '\n\n'
+  );
   expect(heading).toBe('Quote for Asha\nPlan 714 New Endowment');
   expect(facts.split('\n')).toEqual([
     'Monthly premium (Indicative): ₹723.00',
@@ -86,8 +88,12 @@ test('the PDF holds every year, and keeps a name as text', async () => {
 
 test('a brochure shows sample premiums from the rates in use', async () => {
   const [endowment, , limited] = await listPlans();
-  expect(brochureDocument(endowment, SIGNATURE, ENGLISH)).toMatch(/2,00,000.00 \(Indicative\)[^]*₹8,497.00/);
-  expect(brochureDocument(limited, SIGNATURE, ENGLISH)).toContain('10 of 16 years, 15 of 21 years, 16 of 25 years');
+  expect(brochureDocument(endowment, SIGNATURE, ENGLISH)).toMatch(
+    /2,00,000.00 \(Indicative\)[^]*₹8,497.00/
+  );
+  expect(brochureDocument(limited, SIGNATURE, ENGLISH)).toContain(
+    '10 of 16 years, 15 of 21 years, 16 of 25 years'
+  );
   await loadRates();
   const page = brochureDocument((await listPlans())[0], SIGNATURE, ENGLISH);
   expect(page).toMatch(/18 to 50[^]*\(\* Indicative\)[^]*>\* ₹14,592.00<[^]*>₹9,800.00</);
@@ -98,15 +104,18 @@ test.each([
   [1, 'YLY', 2_00_000_00, '₹2,00,000.00'],
   [2, 'YLY', 2_00_000_00, '₹2,00,000.00'],
   [3, 'SGL', 1_00_000_00, '₹1,00,000.00'],
-])('cover below the minimum of plan %i says so wherever it goes', async (planAt, mode, least, shown) => {
-  for (const inputAmount of [least - 100, least]) {
-    const quote = await quoteFor('', { mode, inputAmount }, planAt);
-    for (const write of [quoteMessage, quoteDocument]) {
-      const warning = `cannot be bought: the minimum sum assured of this plan is ${shown}`;
-      expect(write(quote, SIGNATURE, ENGLISH).includes(warning)).toBe(inputAmount < least);
+])(
+  'cover below the minimum of plan %i says so wherever it goes',
+  async (planAt, mode, least, shown) => {
+    for (const inputAmount of [least - 100, least]) {
+      const quote = await quoteFor('', { mode, inputAmount }, planAt);
+      for (const write of [quoteMessage, quoteDocument]) {
+        const warning = `cannot be bought: the minimum sum assured of this plan is ${shown}`;
+        expect(write(quote, SIGNATURE, ENGLISH).includes(warning)).toBe(inputAmount < least);
+      }
     }
   }
-});
+);
 
 test('a maturity value reads as it was asked for, and a yearly premium shows once', async () => {
   const quote = await quoteFor('', { basis: 'Maturity', inputAmount: 5_00_000_00, term: 20 });
@@ -122,7 +131,8 @@ test('saved quotes are renamed, and found by client or plan', async () => {
   await renameQuote(quote, ' Asha Rao ');
   const found = async (search) => (await listQuotes(search)).firstPage.map((q) => q.clientName);
   expect(await found('rao ASHA')).toEqual(['Asha Rao']);
-  for (const search of ['jose', '%', '736', 'labh']) expect(await found(search)).toEqual(['José 100%']);
+  for (const search of ['jose', '%', '736', 'labh'])
+    expect(await found(search)).toEqual(['José 100%']);
   expect(await found('asha 736')).toEqual([]);
 });
 

@@ -39,16 +39,27 @@ test.each([
 
 test('one doubtful rate among many is questioned, and shown among the samples', () => {
   const plan = withRates(bundledPlan(714));
-  const rates = plan.rates.map((rate) => (rate.age === 30 && rate.term === 25 ? { ...rate, rate: 53_35 } : rate));
+  const rates = plan.rates.map((rate) =>
+    rate.age === 30 && rate.term === 25 ? { ...rate, rate: 53_35 } : rate
+  );
   const change = rateChange(plan, rates, 'add');
   expect(change).toMatchObject({ verdict: 'ask', doubtful: 1, lookalike: null });
-  expect(change.samples.filter(({ isFar }) => isFar)).toMatchObject([{ before: 8497_00, after: 10457_00 }]);
+  expect(change.samples.filter(({ isFar }) => isFar)).toMatchObject([
+    { before: 8497_00, after: 10457_00 },
+  ]);
   expect(rateDoubt(plan, change)).toContain('At age 30, term 25, the rate 53.35');
 });
 
 test('an impossible rate that is already in the book prices nothing', () => {
-  const { figures, problems } = read(withRates(bundledPlan(714), ratesOf([30, 25, 4_35])), '30', '25');
-  expect([figures, problems.term]).toEqual([undefined, expect.stringMatching(/cannot be plan 714’s/)]);
+  const { figures, problems } = read(
+    withRates(bundledPlan(714), ratesOf([30, 25, 4_35])),
+    '30',
+    '25'
+  );
+  expect([figures, problems.term]).toEqual([
+    undefined,
+    expect.stringMatching(/cannot be plan 714’s/),
+  ]);
 });
 
 test('only a quote from a loaded rate loses its mark, until the rates are removed', async () => {
@@ -56,11 +67,21 @@ test('only a quote from a loaded rate loses its mark, until the rates are remove
   await savePlanRates(714, FIRST, 'add');
   const [plan, ...others] = await listPlans();
   expect(others).toEqual(bundled.slice(1));
-  expect(read(plan, '30', '20').figures).toMatchObject({ installmentPremium: 5341_00, isIndicative: false });
+  expect(read(plan, '30', '20').figures).toMatchObject({
+    installmentPremium: 5341_00,
+    isIndicative: false,
+  });
   expect(read(plan, '31', '20').figures.isIndicative).toBe(true);
-  expect(read(plan, '40', '35').problems).toEqual({ term: 'Age 40 takes terms of 15 to 34 years.' });
-  expect(read(plan, '53', '').problems).toEqual({ age: 'The rates you loaded have none for age 53.' });
-  expect(loadedSpans(plan)).toEqual([{ ages: '30', terms: '20, 25' }, { ages: '55', terms: '12' }]);
+  expect(read(plan, '40', '35').problems).toEqual({
+    term: 'Age 40 takes terms of 15 to 34 years.',
+  });
+  expect(read(plan, '53', '').problems).toEqual({
+    age: 'The rates you loaded have none for age 53.',
+  });
+  expect(loadedSpans(plan)).toEqual([
+    { ages: '30', terms: '20, 25' },
+    { ages: '55', terms: '12' },
+  ]);
   await restoreBundledRates(714);
   expect(await listPlans()).toEqual(bundled);
 });
@@ -71,7 +92,11 @@ test.each([
 ])('a second file does what its preview says: %s', async (loading, counts, stored) => {
   await savePlanRates(714, FIRST, 'add');
   const second = ratesOf([30, 25, 44_00], [31, 25, 44_20]);
-  expect(rateChange(await endowment(), second, loading)).toMatchObject({ added: 1, changed: 1, ...counts });
+  expect(rateChange(await endowment(), second, loading)).toMatchObject({
+    added: 1,
+    changed: 1,
+    ...counts,
+  });
   await savePlanRates(714, second, loading);
   expect((await endowment()).loaded).toHaveLength(stored);
   expect((await endowment()).loaded).toEqual(expect.arrayContaining(second));

@@ -35,9 +35,15 @@ test.each([
     'a column of plans',
     'Plan,Age,Term,Rate\n715,30,20,60\n714,30,20,54.5\n714,30,25,43\n714,55,12,101.05',
   ],
-  ['plans under their titles', `Plan 715\n${OTHER}\n714 New Endowment\n${CLEAN}Table No. 914\n${OTHER}`],
+  [
+    'plans under their titles',
+    `Plan 715\n${OTHER}\n714 New Endowment\n${CLEAN}Table No. 914\n${OTHER}`,
+  ],
   ['a grid', `Age,12,20,25\n${GRID}`],
-  ['a grid with worded headings', `Plan 714 (was 914)\nAge \\ Term,Term 12,20 yrs,25 (25)\n${GRID}`],
+  [
+    'a grid with worded headings',
+    `Plan 714 (was 914)\nAge \\ Term,Term 12,20 yrs,25 (25)\n${GRID}`,
+  ],
   ['a grid with two rows of headings', `Age,Policy term,,\n,12,20,25\n${GRID}\nRates per 1000`],
   ['a grid in two blocks', 'Age,20,25\n30,54.5,43\n\nAge,12\n55,101.05'],
 ])('reads %s', async (_, content) => expect(await read(content)).toEqual(RATES));
@@ -45,16 +51,35 @@ test.each([
 test('reads the plan’s own sheet of a workbook', async () => {
   const sheets = [
     { name: 'Notes', rows: [['From the branch']] },
-    { name: '715', rows: [['Age', 20], [30, 60]] },
-    { name: 'Plan 714', rows: [['Age', 12, 20, 25], [30, null, 54.5, 43], [55, 101.05]] },
+    {
+      name: '715',
+      rows: [
+        ['Age', 20],
+        [30, 60],
+      ],
+    },
+    {
+      name: 'Plan 714',
+      rows: [
+        ['Age', 12, 20, 25],
+        [30, null, 54.5, 43],
+        [55, 101.05],
+      ],
+    },
   ];
   const workbook = Buffer.from(await writeXlsx({ sheets }));
   expect(await read(workbook, 'rates.xlsx')).toEqual(RATES);
-  await expect(read(workbook, 'rates.xlsx', 717)).rejects.toThrow('holds plan 715 and 714, not plan 717');
+  await expect(read(workbook, 'rates.xlsx', 717)).rejects.toThrow(
+    'holds plan 715 and 714, not plan 717'
+  );
 });
 
 test('a dash says that an age cannot have a term', async () => {
-  expect(await read('Age,20,25,30\n55,80,-,N/A')).toEqual([[55, 20, 80_00], [55, 25, 0], [55, 30, 0]]);
+  expect(await read('Age,20,25,30\n55,80,-,N/A')).toEqual([
+    [55, 20, 80_00],
+    [55, 25, 0],
+    [55, 30, 0],
+  ]);
 });
 
 test('reads any table, as a grid or as a list in any order, with any delimiter', async () => {
@@ -66,12 +91,17 @@ test('reads any table, as a grid or as a list in any order, with any delimiter',
   const order = fc.shuffledSubarray([0, 1, 2], { minLength: 3 });
   await fc.assert(
     fc.asyncProperty(table, order, fc.constantFrom(...',;\t|'), async (rates, columns, mark) => {
-      const list = [['Age', 'Term', 'Rate'], ...rates.map(([age, term, rate]) => [age, term, rate / 100])]
-        .map((row) => columns.map((at) => row[at]));
+      const list = [
+        ['Age', 'Term', 'Rate'],
+        ...rates.map(([age, term, rate]) => [age, term, rate / 100]),
+      ].map((row) => columns.map((at) => row[at]));
       const terms = [...new Set(rates.map(([, term]) => term))];
       const grid = [
         ['Age', ...terms],
-        ...rates.map(([age, own, rate]) => [age, ...terms.map((term) => (term === own ? rate / 100 : ''))]),
+        ...rates.map(([age, own, rate]) => [
+          age,
+          ...terms.map((term) => (term === own ? rate / 100 : '')),
+        ]),
       ];
       for (const rows of [list, grid]) {
         expect(await read(rows.map((row) => row.join(mark)).join('\n'))).toEqual([...rates].sort());
@@ -107,7 +137,9 @@ test.each(
     [CLEAN.repeat(3000), /over 10,000 rows/],
     [CLEAN.repeat(30_000), /larger than 1 MB/],
   ].map(([content, message]) => ({ content, message }))
-)('refuses with $message', ({ content, message }) => expect(read(content)).rejects.toThrow(message));
+)('refuses with $message', ({ content, message }) =>
+  expect(read(content)).rejects.toThrow(message)
+);
 
 test('a file that is named for another plan is refused', () =>
   expect(read(CLEAN, 'rates_715.csv')).rejects.toThrow('holds plan 715'));

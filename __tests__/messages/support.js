@@ -46,7 +46,10 @@ export const dueText = (change, settings) =>
 /** Every number of a text or a page, sorted. A date counts as one, with its month as a number. */
 export function figuresOf(said, language) {
   const months = bundledWording(language).months.split(' ');
-  const date = new RegExp(`(\\d\\d)\\s(${months.join('|')})(?:\\s(\\d{4}))?`, 'g');
+  const date = new RegExp(
+    `(\\d\\d)\\s(${months.join('|')})(?![\\p{L}\\p{M}])(?:\\s(\\d{4}))?`,
+    'gu'
+  );
   const text = said
     .replace(/<style>[^]*<\/style>|<[^>]*>|&#\d+;/g, ' ')
     .replace(date, (_, day, month, year = '') => `${day}/${months.indexOf(month) + 1}/${year}`);

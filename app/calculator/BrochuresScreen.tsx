@@ -48,10 +48,19 @@ export function BrochuresScreen() {
   const { voice, signature, error } = useClientVoice(language);
   return (
     <Page title="Brochures" subtitle="One A4 page a plan, with your name on it">
-<LanguageChooser label="Print in" chosen={language} onPick={setLanguage} />
-<Notice tone="bad" message={error} />
+      <LanguageChooser label="Print in" chosen={language} onPick={setLanguage} />
+      <Notice tone="bad" message={error} />
       <Loaded query={plans}>
-        {(all) => voice && all.map((plan) => <BrochurePanel key={plan.planNo} plan={plan} makePage={() => brochureDocument(plan, signature, voice)} />)}
+        {(all) =>
+          voice &&
+          all.map((plan) => (
+            <BrochurePanel
+              key={plan.planNo}
+              plan={plan}
+              makePage={() => brochureDocument(plan, signature, voice)}
+            />
+          ))
+        }
       </Loaded>
     </Page>
   );

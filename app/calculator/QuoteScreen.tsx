@@ -1,6 +1,15 @@
 import { ProjectionPanel } from '@/components/calculator/ProjectionPanel';
 import { QuoteActions } from '@/components/calculator/QuoteActions';
-import { FactLine, FigureTile, HeroAmount, Notice, Page, Panel, TileGrid, Txt } from '@/components/kit';
+import {
+  FactLine,
+  FigureTile,
+  HeroAmount,
+  Notice,
+  Page,
+  Panel,
+  TileGrid,
+  Txt,
+} from '@/components/kit';
 import { quotedOn, quoteWords } from '@/rules/calculator/quote-wording';
 import type { ScreenProps } from '@/types/route-types';
 

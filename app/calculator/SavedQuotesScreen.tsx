@@ -58,7 +58,11 @@ export function SavedQuotesScreen({ navigation }: ScreenProps<'SavedQuotes'>) {
   const act = (action: QuoteAction, quote: Quote) =>
     action === 'Rework' ? navigation.navigate('Rework', { quote }) : setAsked({ action, quote });
   const empty = search.trim() ? (
-    <BlankState icon="search-outline" title="No quote matches" hint="Try a client’s name or a plan." />
+    <BlankState
+      icon="search-outline"
+      title="No quote matches"
+      hint="Try a client’s name or a plan."
+    />
   ) : (
     <BlankState
       icon="bookmarks-outline"
@@ -88,7 +92,9 @@ export function SavedQuotesScreen({ navigation }: ScreenProps<'SavedQuotes'>) {
           <PagedList
             listing={listing}
             rowHeight={172}
-            renderRow={(quote) => <QuoteCard quote={quote} onAct={(action) => act(action, quote)} />}
+            renderRow={(quote) => (
+              <QuoteCard quote={quote} onAct={(action) => act(action, quote)} />
+            )}
             empty={empty}
           />
         )}

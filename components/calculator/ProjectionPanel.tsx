@@ -7,7 +7,13 @@ import { Panel, Txt } from '../kit';
 /** About the width of a character of a figure, so that every row gives its amounts equal room. */
 const CHARACTER_WIDTH = { body: 8, small: 6.8 };
 
-export function ProjectionPanel({ title, projection }: { title: string; projection: ProjectedYear[] }) {
+export function ProjectionPanel({
+  title,
+  projection,
+}: {
+  title: string;
+  projection: ProjectedYear[];
+}) {
   const { fontScale } = useWindowDimensions();
   const longest = formatMoney(projection.at(-1)?.surrender ?? 0).length;
   const kind = longest > 13 ? 'small' : 'body';

@@ -23,9 +23,14 @@ export function QuoteActions({ quote }: { quote: Quote }) {
   const isSaved = useBookQuery(isQuoteSaved, quote.id).data;
   const save = useAction(() => saveQuote(quote));
   const pdf = useAction(() =>
-    sharePdf(`quote-${quote.planNo}-${toIsoDay(quote.quotedOn)}`, quoteDocument(quote, signature, voice!))
+    sharePdf(
+      `quote-${quote.planNo}-${toIsoDay(quote.quotedOn)}`,
+      quoteDocument(quote, signature, voice!)
+    )
   );
-  const share = useAction(() => shareText(quoteMessage(quote, signature, voice!), voice!.say('quoteTitle')));
+  const share = useAction(() =>
+    shareText(quoteMessage(quote, signature, voice!), voice!.say('quoteTitle'))
+  );
   const copy = useAction(async () => {
     await copyText(quoteMessage(quote, signature, voice!));
     showToast('The quote is copied.');
@@ -33,7 +38,7 @@ export function QuoteActions({ quote }: { quote: Quote }) {
 
   return (
     <View className="gap-2">
-<LanguageChooser label="Share in" chosen={language} onPick={setLanguage} />
+      <LanguageChooser label="Share in" chosen={language} onPick={setLanguage} />
       <View className="flex-row gap-2">
         <ActionButton
           className="flex-1"

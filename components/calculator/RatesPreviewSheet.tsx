@@ -88,7 +88,13 @@ export function RatesPreviewSheet({ plan, rates, onClose }: Props) {
     <SlideSheet
       title={`Rates for ${planTitle(plan)}`}
       onClose={onClose}
-      footer={verdict === 'refuse' ? <ActionButton label="Keep my rates as they are" onPress={onClose} /> : footer}>
+      footer={
+        verdict === 'refuse' ? (
+          <ActionButton label="Keep my rates as they are" onPress={onClose} />
+        ) : (
+          footer
+        )
+      }>
       <Notice tone={verdict === 'refuse' ? 'bad' : 'warn'} message={rateDoubt(plan, change)} />
       <Txt kind="strong">
         {`${MODE_LABELS[plan.modes[0]!.mode]} premium for a sum assured of ${formatMoney(SAMPLE_COVER)}`}

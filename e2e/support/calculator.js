@@ -12,7 +12,12 @@ async function fillCalculator(
 ) {
   await app.openTab('Calculator');
   await app.role('radio', plan).click();
-  await app.fill({ Age: age, 'Term in years': term, 'Sum assured (₹)': amount, 'Client name (optional)': name });
+  await app.fill({
+    Age: age,
+    'Term in years': term,
+    'Sum assured (₹)': amount,
+    'Client name (optional)': name,
+  });
   await app.role('radio', mode).click();
 }
 

@@ -40,7 +40,8 @@ export const overlay = <Rate extends PlanRate>(earlier: Rate[], later: Rate[]) =
     (a, b) => rateKey(a) - rateKey(b)
   );
 
-export const offered = <Rate extends PlanRate>(rates: Rate[]) => rates.filter(({ rate }) => rate > 0);
+export const offered = <Rate extends PlanRate>(rates: Rate[]) =>
+  rates.filter(({ rate }) => rate > 0);
 
 /** The plan with the agent's rates, and with the bundled ones wherever those say nothing. */
 export function withRates(plan: BundledPlan, loaded: PlanRate[] = []): Plan {

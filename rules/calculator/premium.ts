@@ -1,5 +1,11 @@
 import type { Paise } from '@/types/policy-types';
-import type { Plan, PlanRate, ProjectedYear, QuoteFigures, QuoteRequest } from '@/types/quote-types';
+import type {
+  Plan,
+  PlanRate,
+  ProjectedYear,
+  QuoteFigures,
+  QuoteRequest,
+} from '@/types/quote-types';
 import { STEP_MONTHS } from '../policies/installments';
 import { planName } from '../policies/plan-directory';
 import { pptFor, rateFor } from './plans';
@@ -91,5 +97,6 @@ export const SAMPLE_COVER: Paise = 2_00_000_00;
 export function samplePremium(plan: Plan, rate: PlanRate) {
   const { mode } = plan.modes[0]!;
   const request = { ...rate, mode, basis: 'SA', inputAmount: SAMPLE_COVER } as const;
-  return calculateQuote({ ...plan, rates: [{ ...rate, isIndicative: false }] }, request).installmentPremium;
+  return calculateQuote({ ...plan, rates: [{ ...rate, isIndicative: false }] }, request)
+    .installmentPremium;
 }

@@ -21,7 +21,9 @@ export function formatYears(years: number[], { say } = ON_SCREEN) {
     else runs.push([year]);
   }
   return runs
-    .flatMap((run) => (run.length > 2 ? say('range', { from: run[0]!, to: run.at(-1)! }) : run.join(', ')))
+    .flatMap((run) =>
+      run.length > 2 ? say('range', { from: run[0]!, to: run.at(-1)! }) : run.join(', ')
+    )
     .join(', ');
 }
 
@@ -68,9 +70,13 @@ export function quoteWords(quote: QuoteFigures, voice = ON_SCREEN) {
     terms: [
       [say('age'), String(quote.age)],
       [say('term'), say('years', { count: quote.term })],
-      [say('premiumsPaid'), mode === 'SGL' ? say('paidOnce') : say('paidFor', { count: quote.ppt })],
+      [
+        say('premiumsPaid'),
+        mode === 'SGL' ? say('paidOnce') : say('paidFor', { count: quote.ppt }),
+      ],
     ] satisfies Fact[],
-    shortfall: sumAssured < minCover ? say('belowMinimum', { amount: formatMoney(minCover) }) : null,
+    shortfall:
+      sumAssured < minCover ? say('belowMinimum', { amount: formatMoney(minCover) }) : null,
     projectionTitle: marked(say('projectionTitle'), true, voice),
     caution: `${say('bonusNote', { amount: `₹${quote.bonusPerThousand}` })} ${premiumCaution(isIndicative, voice)}`,
   };
@@ -88,7 +94,9 @@ export function quoteMessage(quote: Quote, signature: string, voice: Voice) {
   return [
     `${name ? voice.say('quoteFor', { name }) : voice.say('quoteTitle')}\n${title}`,
     shortfall,
-    [premium, ...amounts, ...terms, quotedOn(quote, voice)].map((fact) => fact.join(': ')).join('\n'),
+    [premium, ...amounts, ...terms, quotedOn(quote, voice)]
+      .map((fact) => fact.join(': '))
+      .join('\n'),
     caution,
     signature,
   ]

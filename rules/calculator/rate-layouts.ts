@@ -38,7 +38,9 @@ const termOf = (heading: string) =>
   heading.replace(/^(?:policy )?term\W*| ?(?:\(\d+\)|\/ ?\d+)$/gi, '');
 
 function gridColumns(row: string[], ageAt: number) {
-  const columns = row.flatMap((cell, at) => (at > ageAt && cell ? [{ at, term: termOf(cell) }] : []));
+  const columns = row.flatMap((cell, at) =>
+    at > ageAt && cell ? [{ at, term: termOf(cell) }] : []
+  );
   return columns.some(({ term }) => readYears(term) instanceof Problem) ? [] : columns;
 }
 

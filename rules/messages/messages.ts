@@ -1,9 +1,5 @@
 import type { Language } from '@/types/language-types';
-import type {
-  MessageContext,
-  Occasion,
-  Outgoing,
-} from '@/types/message-types';
+import type { MessageContext, Occasion, Outgoing } from '@/types/message-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { formatMoney } from '@/utils/format';

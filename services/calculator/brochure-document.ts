@@ -49,8 +49,11 @@ function samplePremiums(plan: Plan, voice: Voice) {
 }
 
 function payingTerms(plan: Plan, { say }: Voice) {
-  if (typeof plan.pptRule === 'string') return say(plan.pptRule === 'term' ? 'wholeTerm' : 'paidOnce');
-  return plan.terms.map((term) => say('paidOfTerm', { count: pptFor(plan, term)!, term })).join(', ');
+  if (typeof plan.pptRule === 'string')
+    return say(plan.pptRule === 'term' ? 'wholeTerm' : 'paidOnce');
+  return plan.terms
+    .map((term) => say('paidOfTerm', { count: pptFor(plan, term)!, term }))
+    .join(', ');
 }
 
 export function brochureDocument(plan: Plan, signature: string, voice: Voice) {

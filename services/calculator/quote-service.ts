@@ -29,7 +29,9 @@ export const duplicateQuote = (quote: Quote, clientName: string) =>
   saveQuote(newQuote(quote, clientName, quote.quotedOn));
 
 export const renameQuote = ({ id }: Quote, clientName: string) =>
-  changeBook((db) => db.update(quotes).set({ clientName: clientName.trim() }).where(eq(quotes.id, id)));
+  changeBook((db) =>
+    db.update(quotes).set({ clientName: clientName.trim() }).where(eq(quotes.id, id))
+  );
 
 export const deleteQuote = (id: string) =>
   changeBook((db) => db.delete(quotes).where(eq(quotes.id, id)));
@@ -44,7 +46,10 @@ const NEWEST_FIRST = [desc(quotes.createdAt), desc(sql`rowid`)];
 export async function listQuotes(search = '') {
   const { id, clientName, planNo } = quotes;
   const all = await readBook((db) =>
-    db.select({ id, clientName, planNo }).from(quotes).orderBy(...NEWEST_FIRST)
+    db
+      .select({ id, clientName, planNo })
+      .from(quotes)
+      .orderBy(...NEWEST_FIRST)
   );
   const words = searchWords(search);
   const ids = all.flatMap((quote) => {
