@@ -1,13 +1,14 @@
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler, View } from 'react-native';
 import type { WebView } from 'react-native-webview';
 import { ActionButton, IconAction, Notice, Page } from '@/components/kit';
 import { OfflineNotice } from '@/components/utilities/OfflineNotice';
 import { PortalView } from '@/components/utilities/PortalView';
+import { openLink } from '@/device/links';
 import { makePdf } from '@/device/printing';
 import { capturePng } from '@/device/view-capture';
 import { useAction } from '@/hooks/useAction';
-import { hostOf, JOB_LABELS } from '@/rules/utilities/online-utilities';
+import { hostOf, isSecureAddress, JOB_LABELS } from '@/rules/utilities/online-utilities';
 import { dataUri, pictureDocument } from '@/services/documents/picture';
 import { addAttachment } from '@/services/utilities/attachment-service';
 import { useProfile } from '@/stores/book-store';
@@ -29,6 +30,19 @@ export function PortalScreen({ route }: ScreenProps<'Portal'>) {
     showToast(`Saved on policy ${policyNo}.`);
   });
   const cannotSave = hasFailed || save.isBusy;
+  // The portal's own PDFs download only in a full browser.
+  const leave = useAction(
+    () => openLink(isSecureAddress(page.url) ? page.url : portalUrl, 'No browser could be opened.'),
+    'toast'
+  );
+  useEffect(() => {
+    if (!page.canGoBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      browser.current?.goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [page.canGoBack]);
 
   return (
     <Page
@@ -63,6 +77,12 @@ export function PortalScreen({ route }: ScreenProps<'Portal'>) {
               onPress={() => save.run(true)}
             />
           </View>
+          <ActionButton
+            look="plain"
+            icon="open-outline"
+            label="Open in browser"
+            onPress={leave.run}
+          />
         </>
       }>
       <View ref={frame} collapsable={false} className="flex-1">

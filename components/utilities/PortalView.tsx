@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type RefObject } from 'react';
 import { View } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 import { isSecureAddress } from '@/rules/utilities/online-utilities';
@@ -16,31 +16,32 @@ function mayOpen(url: string) {
 
 interface Props {
   address: string;
-  ref: Ref<WebView>;
+  ref: RefObject<WebView | null>;
   onNavigate(page: WebViewNavigation): void;
   onFailed(hasFailed: boolean): void;
 }
 
 /** The in-app browser. It opens https pages only, and keeps no sign-in between visits. */
 export function PortalView({ address, ref, onNavigate, onFailed }: Props) {
-  const [visit, setVisit] = useState({ uri: address, attempt: 0 });
-  const restart = () => setVisit(({ uri, attempt }) => ({ uri, attempt: attempt + 1 }));
+  const [attempt, setAttempt] = useState(0);
+  const restart = () => setAttempt(attempt + 1);
+  // The page goes there itself, so that Back returns to it and the same link can be opened twice.
+  function openHere(url: string) {
+    if (url.startsWith('about:') || !mayOpen(url)) return;
+    ref.current?.injectJavaScript(`location.assign(${JSON.stringify(url)}); true;`);
+  }
   return (
     <WebView
-      key={visit.attempt}
+      key={attempt}
       ref={ref}
-      source={{ uri: visit.uri }}
+      source={{ uri: address }}
       incognito
       startInLoadingState
       allowsBackForwardNavigationGestures
       mixedContentMode="never"
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={({ url }) => mayOpen(url)}
-      onOpenWindow={({ nativeEvent: { targetUrl } }) =>
-        !targetUrl.startsWith('about:') &&
-        mayOpen(targetUrl) &&
-        setVisit({ ...visit, uri: targetUrl })
-      }
+      onOpenWindow={({ nativeEvent }) => openHere(nativeEvent.targetUrl)}
       onNavigationStateChange={onNavigate}
       onLoad={() => onFailed(false)}
       onError={() => onFailed(true)}
