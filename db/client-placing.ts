@@ -29,7 +29,7 @@ const [c, p] = [clients, policies];
 
 /** Past this many changed clients, working out every family is quicker than finding whom they reach. */
 const FEW_CLIENTS = 500;
-const PACE_EVERY = 250;
+const KEYS_AT_ONCE = 250;
 
 const isIn = (column: unknown, values: readonly (string | number)[]) =>
   sql`${column} in ${valueList(values)}`;
@@ -39,6 +39,7 @@ const hasClients = async (db: Db) =>
 
 /** The clients who have one of these names or ids, with all their namesakes and policies. */
 async function readNamesakes(db: Db, keys: Set<string>, ids: readonly number[]) {
+  const pace = pacer();
   const known: StoredClient[] = [];
   const holders: PlacedHolder[] = [];
   if (!(await hasClients(db))) return { known, holders };
@@ -51,15 +52,21 @@ async function readNamesakes(db: Db, keys: Set<string>, ids: readonly number[]) 
     keys.add(row[0]);
     if (row[1]) (JSON.parse(row[1]) as string[]).forEach((key) => keys.add(key));
   }
-  for (const chunk of chunksOf([...keys], BULK_ROWS / 2)) {
-    (await readKnownClients(db, isIn(c.personKey, chunk))).forEach((client) => known.push(client));
-  }
-  for (const chunk of chunksOf(known, BULK_ROWS)) {
-    const where = isIn(
-      p.clientId,
-      chunk.map(({ id }) => id)
-    );
-    (await readHolders(db, where)).forEach((holder) => holders.push(holder));
+  // A policy may have been renamed or moved since its client's keys were written.
+  for (let wanted = [...keys]; wanted.length > 0;) {
+    const more: string[] = [];
+    for (const chunk of chunksOf(wanted, KEYS_AT_ONCE)) {
+      const found = await readKnownClients(db, isIn(c.personKey, chunk));
+      found.forEach((client) => known.push(client));
+      const foundIds = found.map(({ id }) => id);
+      for (const holder of found[0] ? await readHolders(db, isIn(p.clientId, foundIds)) : []) {
+        holders.push(holder);
+        if (!keys.has(holder.key)) more.push(holder.key);
+        keys.add(holder.key);
+      }
+      await pace(0);
+    }
+    wanted = more;
   }
   return { known, holders };
 }
@@ -110,7 +117,7 @@ export async function regroupClients(
   const unplaced = new Map(known);
   let count = 0;
   for (const key of holderSets.keys()) {
-    if (++count % PACE_EVERY === 0) await pace(0);
+    if (++count % KEYS_AT_ONCE === 0) await pace(0);
     for (const placed of placeHolders(holderSets.get(key)!, clientSets.get(key) ?? [], placing)) {
       const { client } = placed;
       const was = known.get(client.id);
@@ -160,9 +167,8 @@ export async function regroupClients(
 
 /** Places the policies that meet `where` again, as they are stored. */
 async function regroupPolicies(db: Db, where: SQL) {
-  const arriving = await readHolders(db, where);
-  if (arriving.length === 0) return;
-  await regroupClients(db, [...new Set(arriving.map(({ clientId }) => clientId!))], { arriving });
+  const rows = await readTuples<[number]>(db, [p.clientId], sql`from ${p} where ${where}`);
+  if (rows.length > 0) await regroupClients(db, [...new Set(rows.map((row) => row[0]))]);
 }
 
 /** Call it after changing these policies' names or details in any way but `writeWithClients`. */

@@ -1,22 +1,15 @@
 import { and, desc, eq, gt, or, sql } from 'drizzle-orm';
 import { TYPED_FLAGS } from '@/rules/clients/details';
 import { DETAILS, type Client, type ClientDetails } from '@/types/client-types';
-import type { PolicyFacts } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { valueList } from './bulk';
-import { regroupClients, writeWithClients } from './client-placing';
+import { regroupClients } from './client-placing';
 import { pinPolicies } from './client-rows';
 import type { Db } from './connection';
 import { clients } from './schema/clients';
 import { policies } from './schema/policies';
 
 export { settleClients } from './client-placing';
-
-export async function clientsFor(db: Db, facts: readonly PolicyFacts[]) {
-  let found: number[] = [];
-  await writeWithClients(db, facts, async (ids) => (found = ids));
-  return found;
-}
 
 const c = clients;
 

@@ -13,7 +13,6 @@ import type {
 } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { valueList } from './bulk';
-import { typeClientDetails } from './client-table';
 import type { Db } from './connection';
 import { policyColumns, storedColumns } from './policy-sql';
 import { readTerms } from './policy-terms';
@@ -69,7 +68,6 @@ export async function editPolicy(db: Db, id: string, change: Partial<StoredPolic
     .update(policies)
     .set({ ...change, ...derived, isHandEdited: true, updatedAt: Date.now() })
     .where(eq(policies.id, id));
-  await typeClientDetails(db, stored.clientId, change);
 }
 
 /** Brings every policy's stored commission in line with the rates. Call it when they change. */

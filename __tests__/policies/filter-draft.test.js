@@ -9,6 +9,8 @@ test('a filter reads back from its own draft', () => {
       matTo: anyDay(),
       saMin: fc.nat(),
       premMax: fc.nat(),
+      fupPeriod: fc.constant('nextYear'),
+      payers: fc.constant(['bank']),
       modes: fc.constant(['MLY']),
     },
     { requiredKeys: [] }
@@ -31,12 +33,16 @@ test('reversed and unreadable ranges are errors on their own fields', () => {
   expect(errors).toEqual({
     fupTo: 'This is before the start date.',
     saMax: 'This is below the minimum.',
-    docFrom: 'Enter a date as dd/mm/yyyy.',
+    docFrom: '31/02/2020 is not a day in the calendar.',
     premMin: 'This is not an amount.',
   });
 });
 
 test('each active part is named and can be removed alone', () => {
+  expect(filterParts({ plans: [736, 999], docPeriod: 'lastMonth' })).toEqual([
+    { label: '736 Jeevan Labh, Plan 999', without: { docPeriod: 'lastMonth' } },
+    { label: 'DOC last month', without: { plans: [736, 999] } },
+  ]);
   expect(filterParts({ saMin: 0, fupFrom: 20270101, fupTo: 20270131 })).toEqual([
     { label: 'FUP 01 Jan 2027 to 31 Jan 2027', without: { saMin: 0 } },
     { label: 'Sum assured from ₹0', without: { fupFrom: 20270101, fupTo: 20270131 } },

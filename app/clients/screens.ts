@@ -1,3 +1,7 @@
+import { ClientScreen } from './ClientScreen';
+import { ClientsScreen } from './ClientsScreen';
+import { FindPhonesScreen } from './FindPhonesScreen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +12,8 @@ declare global {
   }
 }
 
-export const clientScreens = {};
+export const clientScreens = {
+  Client: ClientScreen,
+  Clients: ClientsScreen,
+  FindPhones: FindPhonesScreen,
+};

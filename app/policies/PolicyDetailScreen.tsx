@@ -1,49 +1,61 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ClientCard } from '@/components/clients/ClientCard';
+import { DetailsPanel } from '@/components/clients/DetailsPanel';
 import { DueActions } from '@/components/due/DueActions';
-import { SharesPanel } from '@/components/due/SharesPanel';
+import { HistoryPanel } from '@/components/due/HistoryPanel';
 import {
   ActionButton,
   AskSheet,
   BlankState,
-  HeroAmount,
   IconAction,
   Loaded,
+  MenuGroup,
+  MenuRow,
   Page,
-  Tag,
-  Txt,
 } from '@/components/kit';
-import { HolderPanel } from '@/components/policies/HolderPanel';
 import { InstallmentsPanel } from '@/components/policies/InstallmentsPanel';
 import { NotesPanel } from '@/components/policies/NotesPanel';
-import { PolicyCard } from '@/components/policies/PolicyCard';
+import { PolicyGroup } from '@/components/policies/PolicyGroup';
+import { PolicyHero } from '@/components/policies/PolicyHero';
 import { TermsPanel } from '@/components/policies/TermsPanel';
-import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
-import { STATUS_TONES } from '@/constants/theme';
-import { openLink } from '@/device/links';
-import { useAction } from '@/hooks/useAction';
+import { SavedResultsLine } from '@/components/utilities/SavedResultsLine';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { formatFupLine } from '@/rules/policies/policy-text';
+import { formatPlan } from '@/rules/policies/policy-text';
 import { deletePolicy, loadPolicyDetail } from '@/services/policies/policy-service';
 import { useToday } from '@/stores/book-store';
 import type { Policy } from '@/types/policy-types';
 import type { ScreenProps } from '@/types/route-types';
-import { AgentError } from '@/utils/errors';
-import { formatMoney } from '@/utils/format';
 
-function PolicyHero({ policy }: { policy: Policy }) {
+function PolicyBody({ policy, others }: { policy: Policy; others: Policy[] }) {
+  const navigation = useNavigation();
+  const { id, clientId } = policy;
   return (
-    <View className="gap-2">
-      <HeroAmount
-        label={`${MODE_LABELS[policy.mode]} premium`}
-        value={formatMoney(policy.installmentPremium)}
-        note={formatFupLine(policy)}
-      />
-      <View className="flex-row justify-center gap-2">
-        <Tag label={STATUS_LABELS[policy.status]} tone={STATUS_TONES[policy.status]} />
-        {policy.isSample && <Tag label="Sample" tone="muted" />}
-      </View>
-    </View>
+    <>
+      <ClientCard clientId={clientId} name={policy.holderName} phone={policy.phone} />
+      <DueActions policy={policy} />
+      <MenuGroup>
+        <MenuRow
+          icon="people-outline"
+          label="Client and family"
+          hint="All their policies, and the family statement"
+          onPress={() => navigation.dispatch(StackActions.push('Client', { id: clientId }))}
+        />
+        <MenuRow
+          icon="globe-outline"
+          label="Online utilities"
+          hint="Status, statement, revival and loan"
+          onPress={() => navigation.navigate('Utilities', { policyId: id })}
+        />
+      </MenuGroup>
+      <SavedResultsLine policyId={id} />
+      <TermsPanel policy={policy} />
+      <DetailsPanel title="Holder" client={{ ...policy, id: clientId }} />
+      <InstallmentsPanel policy={policy} />
+      <HistoryPanel clientId={clientId} policyNo={policy.policyNo} />
+      <NotesPanel policy={policy} />
+      <PolicyGroup title="Other policies of this client" policies={others} />
+    </>
   );
 }
 
@@ -52,16 +64,11 @@ export function PolicyDetailScreen({ navigation, route }: ScreenProps<'PolicyDet
   const detail = useBookQuery(loadPolicyDetail, id, useToday());
   const policy = detail.data?.policy;
   const [isDeleting, setDeleting] = useState(false);
-  const call = useAction(async () => {
-    if (!policy?.phone)
-      throw new AgentError('This policy has no phone number. Add one under Edit.');
-    await openLink(`tel:${policy.phone}`, 'No app here can make a call.');
-  }, 'toast');
 
   return (
     <Page
       title={policy?.holderName ?? 'Policy'}
-      subtitle={policy?.policyNo}
+      subtitle={policy && `${policy.policyNo} · ${formatPlan(policy)}`}
       hero={policy && <PolicyHero policy={policy} />}
       actions={
         policy && (
@@ -77,30 +84,7 @@ export function PolicyDetailScreen({ navigation, route }: ScreenProps<'PolicyDet
         {(found) =>
           found ? (
             <>
-              <DueActions policy={found.policy} />
-              <View className="flex-row gap-2">
-                <ActionButton look="outlined" icon="call-outline" label="Call" onPress={call.run} />
-                <ActionButton
-                  className="flex-1"
-                  look="outlined"
-                  icon="globe-outline"
-                  label="Online utilities"
-                  onPress={() => navigation.navigate('Utilities', { policyId: id })}
-                />
-              </View>
-              <TermsPanel policy={found.policy} />
-              <HolderPanel policy={found.policy} />
-              <InstallmentsPanel policy={found.policy} />
-              <SharesPanel policyId={id} />
-              <NotesPanel policy={found.policy} />
-              {found.others.length > 0 && (
-                <Txt role="heading" aria-level={2} kind="heading">
-                  Other policies of this holder
-                </Txt>
-              )}
-              {found.others.map((other) => (
-                <PolicyCard key={other.id} policy={other} />
-              ))}
+              <PolicyBody {...found} />
               <ActionButton
                 look="danger"
                 icon="trash-outline"

@@ -1,14 +1,17 @@
-import { Controller, type Control } from 'react-hook-form';
+import { Controller, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { FIELD_LABELS } from '@/constants/fields';
-import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
+import { MODE_LABELS, PAYER_LABELS, STATUS_LABELS } from '@/constants/labels';
+import { planName } from '@/rules/policies/plan-directory';
 import type { Field, PolicyCells } from '@/types/import-types';
-import { MODES, STATUSES, type PolicyFacts } from '@/types/policy-types';
-import { ChipChoice, DayField, FormField, Panel } from '../kit';
+import { MODES, PAYERS, STATUSES, type PolicyFacts } from '@/types/policy-types';
+import { PhoneField } from '../clients/PhoneField';
+import { ChipChoice, DayField, FormField, Panel, Txt } from '../kit';
 
 const STATED = ['', ...STATUSES.filter((status) => status !== 'InForce')] as const;
 
 export function PolicyFields({ control }: { control: Control<PolicyCells, unknown, PolicyFacts> }) {
+  const planNo = useWatch({ control, name: 'planNo' });
   const field = (name: Field, isOptional = false) => ({
     control,
     name,
@@ -40,15 +43,21 @@ export function PolicyFields({ control }: { control: Control<PolicyCells, unknow
         <FormField {...field('policyNo')} inputMode="numeric" />
         <FormField {...field('holderName')} autoCapitalize="words" autoCorrect={false} />
         <View className="flex-row gap-2">
-          <FormField {...field('planNo')} inputMode="numeric" className="flex-1" />
+          <FormField
+            {...field('planNo')}
+            inputMode="numeric"
+            className="flex-1"
+            hint={planName(Number(planNo)) ?? undefined}
+          />
           <FormField {...field('term')} inputMode="numeric" className="flex-1" />
         </View>
         <FormField
           {...field('ppt', true)}
           inputMode="numeric"
-          hint="Years of paying. Blank means the whole term."
+          hint="Years of paying. Blank follows the plan."
         />
         {chips('mode', MODES, (mode) => MODE_LABELS[mode])}
+        {chips('paidBy', PAYERS, (payer) => PAYER_LABELS[payer])}
         <FormField
           {...field('installmentPremium')}
           inputMode="decimal"
@@ -63,14 +72,15 @@ export function PolicyFields({ control }: { control: Control<PolicyCells, unknow
         <FormField
           {...field('maturityDate', true)}
           as={DayField}
-          hint="Blank means DOC plus the term."
+          hint="Blank follows the plan and term."
         />
         {chips('statedStatus', STATED, (status) =>
           status ? STATUS_LABELS[status] : 'From the dates'
         )}
       </Panel>
       <Panel title="Holder">
-        <FormField {...field('phone', true)} inputMode="tel" />
+        <Txt colour="muted">These hold for all this client’s policies.</Txt>
+        <FormField {...field('phone', true)} as={PhoneField} />
         <FormField
           {...field('email', true)}
           inputMode="email"
@@ -78,6 +88,12 @@ export function PolicyFields({ control }: { control: Control<PolicyCells, unknow
           autoCorrect={false}
         />
         <FormField {...field('dob', true)} as={DayField} />
+        <FormField
+          {...field('familyCode', true)}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          hint="Clients who share one are a family."
+        />
       </Panel>
     </>
   );

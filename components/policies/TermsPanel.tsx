@@ -11,6 +11,7 @@ const LINES: [Field, GlyphName][] = [
   ['term', 'hourglass-outline'],
   ['ppt', 'timer-outline'],
   ['mode', 'repeat-outline'],
+  ['paidBy', 'card-outline'],
   ['sumAssured', 'shield-checkmark-outline'],
   ['installmentPremium', 'cash-outline'],
   ['doc', 'play-circle-outline'],
@@ -34,6 +35,12 @@ export function TermsPanel({ policy }: { policy: Policy }) {
         label="Commission at FUP"
         value={formatMoney(policy.commission)}
       />
+      {policy.familyCode !== null && (
+        <FactLine icon="people-outline" label={FIELD_LABELS.familyCode} value={policy.familyCode} />
+      )}
+      {Object.entries(policy.details ?? {}).map(([heading, value]) => (
+        <FactLine key={heading} icon="reader-outline" label={heading} value={value} />
+      ))}
       {policy.changeFlag !== 'None' && (
         <FactLine icon="sync-outline" label="At the last sync" value={policy.changeFlag} />
       )}

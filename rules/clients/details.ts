@@ -1,5 +1,5 @@
 import { FIELD_LABELS } from '@/constants/fields';
-import type { ClientDetails, Detail } from '@/types/client-types';
+import { DETAILS, type ClientDetails, type Detail } from '@/types/client-types';
 import type { Day } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { formatDay, formatPhone } from '@/utils/format';
@@ -13,6 +13,14 @@ export const TYPED_FLAGS = {
 } as const;
 
 export type TypedFlags = Record<(typeof TYPED_FLAGS)[Detail], boolean>;
+
+export const changedDetails = (
+  before: ClientDetails,
+  after: ClientDetails
+): Partial<ClientDetails> =>
+  Object.fromEntries(
+    DETAILS.filter((name) => before[name] !== after[name]).map((name) => [name, after[name]])
+  );
 
 export function formatDetail(detail: Detail, value: ClientDetails[Detail]): string | null {
   if (value === null) return null;

@@ -2,7 +2,7 @@ import { MODE_LABELS, PAYER_LABELS, PERIOD_LABELS, STATUS_LABELS } from '@/const
 import type { PolicyFilter } from '@/types/query-types';
 import { formatDay, formatDecimal, formatMoney, formatTypedDay } from '@/utils/format';
 import { readAmount } from '../import/cells/amounts';
-import { NOT_A_DAY, readFullDay } from '../import/cells/dates';
+import { readFullDay, whyNotADay } from '../import/cells/dates';
 import { Problem } from '../import/cells/problem';
 import { FILTER_RANGES, type Bound, type FilterRange } from './filter';
 import { formatPlanName } from './policy-text';
@@ -38,7 +38,7 @@ export function readDraft(draft: FilterDraft) {
       const text = draft[bound]?.trim();
       if (!text) continue;
       const value = period ? readFullDay(text) : readAmount(text);
-      if (value === null) errors[bound] = NOT_A_DAY;
+      if (value === null) errors[bound] = whyNotADay(text);
       else if (value instanceof Problem) errors[bound] = `This ${value.why}.`;
       else filter[bound] = value;
     }

@@ -1,4 +1,10 @@
-import { FULLY_PAID, MODE_LABELS, NOT_KNOWN, STATUS_LABELS } from '@/constants/labels';
+import {
+  FULLY_PAID,
+  MODE_LABELS,
+  NOT_KNOWN,
+  PAYER_LABELS,
+  STATUS_LABELS,
+} from '@/constants/labels';
 import type { Field } from '@/types/import-types';
 import type { Day, Paise, PolicyFacts } from '@/types/policy-types';
 import { formatCounted, formatDay, formatMoment, formatMoney, formatPhone } from '@/utils/format';
@@ -56,6 +62,8 @@ export function formatField(policy: PolicyFacts, field: Field): string | null {
       return formatPlanName(policy.planNo);
     case 'phone':
       return formatPhone(policy.phone!);
+    case 'paidBy':
+      return PAYER_LABELS[policy.paidBy];
     case 'mode':
       return MODE_LABELS[policy.mode];
     case 'statedStatus':

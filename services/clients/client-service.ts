@@ -1,6 +1,13 @@
+import { eq } from 'drizzle-orm';
+import { regroupClients } from '@/db/client-placing';
 import { needClient, readFamily, sayOfClients, typeClientDetails } from '@/db/client-table';
 import { changeBook, readBook } from '@/db/connection';
-import { mobilesOf } from '@/rules/clients/details';
+import { storedColumns } from '@/db/policy-sql';
+import { editPolicy } from '@/db/policy-table';
+import { policies } from '@/db/schema/policies';
+import { changedDetails, mobilesOf } from '@/rules/clients/details';
+import { typedAfter } from '@/rules/policies/typed-fields';
+import type { ClientDetails } from '@/types/client-types';
 import type { PhoneContact } from '@/types/contact-types';
 import type { Language } from '@/types/profile-types';
 
@@ -16,6 +23,22 @@ export const setClientPhone = (id: number, phone: string | null, contact?: Phone
   changeBook(async (db) => {
     await typeClientDetails(db, id, { phone });
     if (contact) await sayOfClients(db, [id], linkTo(contact));
+  });
+
+/** Saves those of a client's details that the agent changed. A new name goes on all their policies. */
+export const saveClient = (id: number, typed: ClientDetails & { name: string }) =>
+  changeBook(async (db) => {
+    const client = await needClient(db, id);
+    if (typed.name !== client.name) {
+      await sayOfClients(db, [id], { name: typed.name });
+      const own = await db.select(storedColumns).from(policies).where(eq(policies.clientId, id));
+      for (const policy of own) {
+        const change = { holderName: typed.name };
+        await editPolicy(db, policy.id, { ...change, typed: typedAfter(policy, change) });
+      }
+      await regroupClients(db, [id], { keep: id });
+    }
+    await typeClientDetails(db, id, changedDetails(client, typed));
   });
 
 /** Null follows the agent's setting. */

@@ -1,0 +1,49 @@
+import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { readFamily } from '@/db/client-table';
+import { readBook, type Db } from '@/db/connection';
+import { inFamilySql, policyColumns, statusSql } from '@/db/policy-sql';
+import { clients } from '@/db/schema/clients';
+import { policies } from '@/db/schema/policies';
+import { familyFigures } from '@/rules/clients/family-figures';
+import { OWING_STATUSES } from '@/rules/policies/status';
+import type { Day, Policy } from '@/types/policy-types';
+
+const [c, p] = [clients, policies];
+
+/** Those that owe soonest come first. */
+export const readFamilyPolicies = (db: Db, id: number, today: Day): Promise<Policy[]> =>
+  db
+    .select(policyColumns(today))
+    .from(p)
+    .where(inFamilySql(id))
+    .orderBy(
+      notInArray(statusSql(today), [...OWING_STATUSES]),
+      sql`${p.fup} nulls last`,
+      p.policyNo
+    );
+
+/** Null once the client has no policy, or has been joined to another. */
+export const loadClientPage = (id: number, today: Day, leadDays: number) =>
+  readBook(async (db) => {
+    const [client, ...relatives] = await readFamily(db, id);
+    if (client?.id !== id) return null;
+    const all = await readFamilyPolicies(db, id, today);
+    const filePhones = await db
+      .selectDistinct({ phone: p.phone })
+      .from(p)
+      .where(eq(p.clientId, id));
+    const isTyped = (await db.$count(c, and(eq(c.id, id), c.isPhoneTyped))) > 0;
+    return {
+      client,
+      relatives,
+      policies: all,
+      ownPolicies: all.filter(({ clientId }) => clientId === id),
+      figures: familyFigures(all, today, leadDays),
+      /** Other numbers that files give for this client, until the agent has settled on one. */
+      otherPhones: filePhones.flatMap(({ phone }) =>
+        isTyped || phone === null || phone === client.phone ? [] : phone
+      ),
+    };
+  });
+
+export type ClientPage = NonNullable<Awaited<ReturnType<typeof loadClientPage>>>;
