@@ -12,6 +12,7 @@ import { DueCard } from './DueCard';
 import { DueExportSheet } from './DueExportSheet';
 import { DueTotalsHero, LapsedTotalsHero } from './DueTotalsHero';
 import { DueViewBar } from './DueViewBar';
+import { DueViewSheet } from './DueViewSheet';
 import { NoDues } from './NoDues';
 import { useDueSheets } from './useDueSheets';
 
@@ -26,7 +27,8 @@ export function DueListPage({ initial }: { initial: DueView }) {
   const dues = useBookQuery(listDues, view, today, leadDays);
   const count = dues.data?.totals.count ?? 0;
   const { act, sheet } = useDueSheets();
-  const [isExporting, setExporting] = useState(false);
+  const [open, setOpen] = useState<'filters' | 'export' | null>(null);
+  const close = () => setOpen(null);
   const Hero = view.list === 'Due' ? DueTotalsHero : LapsedTotalsHero;
 
   return (
@@ -40,7 +42,7 @@ export function DueListPage({ initial }: { initial: DueView }) {
           label="Export this list"
           colour="on-hero"
           disabled={count === 0}
-          onPress={() => setExporting(true)}
+          onPress={() => setOpen('export')}
         />
       }
       hero={
@@ -50,7 +52,7 @@ export function DueListPage({ initial }: { initial: DueView }) {
         </>
       }>
       {view.list === 'Due' && (
-        <View className="px-4 pt-3">
+        <View className="px-4 pb-1 pt-3">
           <CountTabs
             tabs={DUE_SEGMENTS.map((key) => ({
               key,
@@ -62,26 +64,32 @@ export function DueListPage({ initial }: { initial: DueView }) {
           />
         </View>
       )}
-      <DueViewBar
-        view={view}
-        count={count}
-        onChange={change}
-        onRound={() => navigation.navigate('DueRound', view)}
-      />
       <Loaded query={dues}>
         {({ listing, view: shown }) => (
           <PagedList
             listing={listing}
             rowHeight={156}
+            header={
+              listing.count > 0 || shown.filters.length > 0 ? (
+                <DueViewBar
+                  view={view}
+                  count={count}
+                  onChange={change}
+                  onRound={() => navigation.navigate('DueRound', view)}
+                  onFilter={() => setOpen('filters')}
+                />
+              ) : undefined
+            }
             renderRow={(row) => <DueCard row={row} today={today} onAct={act} />}
             empty={<NoDues view={shown} onShowAll={() => setTyped(wholeList(view.list))} />}
           />
         )}
       </Loaded>
       {sheet}
-      {isExporting && (
-        <DueExportSheet view={view} count={count} onClose={() => setExporting(false)} />
+      {open === 'filters' && (
+        <DueViewSheet view={view} count={count} onChange={change} onClose={close} />
       )}
+      {open === 'export' && <DueExportSheet view={view} count={count} onClose={close} />}
     </Page>
   );
 }

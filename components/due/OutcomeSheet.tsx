@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
-import { canBeChased, takesPremiums } from '@/rules/due/dues';
+import { canBeChased, dueOf, takesPremiums } from '@/rules/due/dues';
 import { dropCall, endCall, recordNoAnswer, recordPromise } from '@/services/due/outcome-service';
 import { removeActivity } from '@/services/messages/activity-service';
 import { useToday } from '@/stores/book-store';
 import { showToast } from '@/stores/toast-store';
 import type { ChasedPolicy } from '@/types/due-types';
 import type { Day } from '@/types/policy-types';
-import { formatDay } from '@/utils/format';
+import { formatDay, formatMoney } from '@/utils/format';
 import { ActionButton, Notice, SlideSheet, Txt, type GlyphName } from '../kit';
 import { DueTags } from './DueTags';
 import { MarkPaidSheet } from './MarkPaidSheet';
@@ -49,7 +49,12 @@ export function OutcomeSheet({ clientId, name, policy, isCall, onClose }: Props)
     <SlideSheet title={isCall ? 'How did the call go?' : 'Outcome'} onClose={close}>
       {policy ? <PolicyHeading policy={policy} /> : <Txt kind="heading">{name}</Txt>}
       {policy && (
-        <View className="flex-row flex-wrap gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {policy.status === 'InForce' && policy.fup !== null && (
+            <Txt kind="title" colour="brand" isFigure>
+              {formatMoney(dueOf(policy, today).total)}
+            </Txt>
+          )}
           <DueTags policy={policy} today={today} />
         </View>
       )}

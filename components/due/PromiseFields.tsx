@@ -13,7 +13,9 @@ export function PromiseFields({ onPromise }: { onPromise(day: Day): Promise<unkn
   const today = useToday();
   const [typed, setTyped] = useState('');
   const typedDay = readPromiseDay(typed, today);
+  const [tried, setTried] = useState('');
   const save = useAction(async (day: Day | null) => {
+    setTried(typed);
     if (day === null)
       throw new AgentError('Enter a date as dd/mm/yyyy, or just its day, such as 15.');
     await onPromise(day);
@@ -32,7 +34,7 @@ export function PromiseFields({ onPromise }: { onPromise(day: Day): Promise<unkn
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => save.run(typedDay)}
-        error={save.error}
+        error={typed === tried ? save.error : null}
       />
       {typed !== '' && (
         <ActionButton
