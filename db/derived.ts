@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { withFup } from '@/rules/policies/installments';
 import { chunksOf } from '@/utils/pacing';
 import { BULK_ROWS, readOrdered } from './bulk';
-import { settleClients } from './client-table';
+import { settleClients } from './client-placing';
 import type { Db } from './connection';
 import { derivedColumns, readRateCard } from './policy-table';
 import { policies } from './schema/policies';
