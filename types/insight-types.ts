@@ -1,14 +1,22 @@
-import type { Day, DayRange, Month, Paise, Policy, PremiumTerms } from './policy-types';
+import type { ChasedPolicy } from './due-types';
+import type { Day, DayRange, Month, Paise, Policy, PremiumTerms, Status } from './policy-types';
 import type { PolicyFilter } from './query-types';
 
-export const PRESETS = ['thisYear', 'lastYear', 'quarter', 'twelveMonths', 'allTime'] as const;
+export const PRESETS = [
+  'thisYear',
+  'lastYear',
+  'calendarYear',
+  'quarter',
+  'twelveMonths',
+  'allTime',
+] as const;
 export type Preset = (typeof PRESETS)[number];
 
 /** A preset moves with the calendar and the book; a range stays as typed. */
 export type Period = Preset | DayRange;
 
-/** The month table's columns, in order. */
-export const COLUMNS = [
+/** Every figure, in the order of the CSV's columns. */
+export const MEASURES = [
   'newPolicies',
   'sumAssured',
   'renewals',
@@ -17,28 +25,61 @@ export const COLUMNS = [
   'commission',
   'unpaidRenewals',
   'unpaidRenewalPremium',
+  'firstYearCommission',
+  'renewalCommission',
+  'estimatedCommission',
+  'commissionReceived',
+  'expectedCommission',
+  'paidAnniversaries',
+  'paidAnniversaryPremium',
+  'unpaidAnniversaries',
+  'unpaidAnniversaryPremium',
+  'withoutSumAssured',
 ] as const;
-export type Column = (typeof COLUMNS)[number];
+export type Measure = (typeof MEASURES)[number];
 
-/** The columns, and the two figures that only the graph and the footnote show. */
-export type Measure = Column | 'firstYearCommission' | 'withoutSumAssured';
-
-/** Counts, or paise. */
+/** Counts, or paise. Only the measures that were asked for are there. */
 export type Figures = Record<Measure, number>;
+
+export const INSIGHT_VIEWS = ['business', 'collection', 'commission'] as const;
+export type InsightView = (typeof INSIGHT_VIEWS)[number];
+
+/** What a bill's row says of an installment. A reversal has negative amounts. */
+export interface BilledAmounts {
+  dueDate: Day;
+  paidOn: Day;
+  premium: Paise;
+  commission: Paise;
+}
 
 export interface InsightPolicy extends PremiumTerms {
   sumAssured: Paise | null;
-  /** The last day on which an unpaid installment still counts as owed. */
-  owedUntil: Day;
+  status: Status;
+  /** The row that decides each billed installment, oldest first. */
+  receipts: readonly BilledAmounts[];
+}
+
+/** How many of some months' bills are in the book. */
+export interface BillCover {
+  held: number;
+  /** Two for each month that has ended or has a bill. */
+  wanted: number;
+  /** Some rows came from a file with no title, which could be any part of a month. */
+  hasUntitled: boolean;
+}
+
+export interface Summed {
+  range: DayRange;
+  figures: Figures;
+  /** Null unless the commission received was asked for. */
+  bills: BillCover | null;
 }
 
 /** A month or a financial year, cut to the chosen range. */
-export interface PeriodRow {
+export interface PeriodRow extends Summed {
   /** The month, or the April that opens the year. */
   month: Month;
-  range: DayRange;
   isPart: boolean;
-  figures: Figures;
 }
 
 export interface InsightTable {
@@ -48,11 +89,14 @@ export interface InsightTable {
   months: PeriodRow[];
   /** Null unless the range is long enough to fold. */
   years: PeriodRow[] | null;
-  totals: Figures;
-  /** The part of the range that has passed, and the same dates a year earlier. Null before it starts. */
-  comparison: Record<'soFar' | 'yearEarlier', { range: DayRange; figures: Figures }> | null;
-  /** The policies that the filter lets through, whatever their dates. */
-  book: { policies: number; withoutSumAssured: number };
+  total: Summed;
+  /** The part of the range that has passed. Null before it starts. */
+  soFar: Summed | null;
+  /** The dates of `soFar` a year earlier. Null where the two would overlap. */
+  yearEarlier: Summed | null;
+  /** No policy passes the filter, whatever its dates, and no bill adds to the table. */
+  isEmpty: boolean;
+  hasSamples: boolean;
 }
 
 /** Names one figure of the table. */
@@ -60,13 +104,31 @@ export interface FigureAddress {
   measure: Measure;
   range: DayRange;
   filter: PolicyFilter;
+  /** Of the new policies, only each client's first, which counts lives. */
+  isOnePerClient?: boolean;
+}
+
+export interface FigureEntry {
+  date: Day;
+  policyYear: number;
+  /** Money, even behind a count. */
+  amount: Paise;
+  /** The amount is a bill's, and not worked out from the book. */
+  isBilled: boolean;
 }
 
 /** What one policy adds to a figure. */
 export interface Contribution {
-  policy: Policy;
+  /** Behind a figure of unpaid premiums, it comes with what the log says of it. */
+  policy: Policy | ChasedPolicy;
   /** In the figure's own unit. */
   share: number;
-  /** Its installments, or for a new policy its start. `amount` is money even behind a count. */
-  entries: { date: Day; policyYear: number; amount: Paise }[];
+  /** Its installments, oldest first, or for a new policy its start. */
+  entries: FigureEntry[];
 }
+
+export const TARGETS = ['policies', 'lives', 'firstYearPremium', 'firstYearCommission'] as const;
+export type Target = (typeof TARGETS)[number];
+
+/** Counts, or paise. Null where the agent has set none. */
+export type Targets = Record<Target, number | null>;

@@ -1,40 +1,31 @@
 import fc from 'fast-check';
 import { layOutTable } from '@/components/insight/table-layout';
-import { COLUMNS } from '@/types/insight-types';
+import { isMoney, VIEWS } from '@/rules/insight/measures';
+import { MEASURES } from '@/types/insight-types';
+import { sum } from './support';
 
-const tableOf = (figureOf) => ({
-  totals: Object.fromEntries(COLUMNS.map((column, index) => [column, figureOf(index)])),
-  months: Array(12),
-});
+function layOut(columns, figureOf, width, fontScale) {
+  const total = { figures: Object.fromEntries(MEASURES.map((name) => [name, figureOf(name)])) };
+  return layOutTable({ total, months: Array(12).fill(total) }, columns, width, fontScale);
+}
 
-test('an ordinary year shows four columns at a time on the smallest phone', () => {
-  const totals = [
-    68, 4_01_75_000_00, 1047, 94_12_345_00, 53_00_000_00, 18_00_000_00, 340, 36_00_000_00,
-  ];
-  const { columns, pageStarts } = layOutTable(
-    tableOf((index) => totals[index]),
-    320,
-    1
-  );
-  expect(pageStarts).toHaveLength(2);
-  expect(columns.slice(0, 4).reduce((sum, { width }) => sum + width, 0)).toBeCloseTo(pageStarts[1]);
-});
+const anyView = fc.constantFrom(...Object.values(VIEWS).map(({ columns }) => columns));
 
-test('no column is split between two pages, whatever the figures, screen and text size', () =>
+test('every view fits one line of the smallest phone, up to the largest book’s year', () =>
   fc.assert(
-    fc.property(
-      fc.array(fc.nat(99_99_999), { minLength: 8, maxLength: 8 }),
-      fc.integer({ min: 320, max: 1000 }),
-      fc.constantFrom(0.85, 1, 1.3, 2),
-      (totals, width, fontScale) => {
-        const { columns, pageStarts } = layOutTable(
-          tableOf((index) => totals[index]),
-          width,
-          fontScale
-        );
-        let edge = 0;
-        const edges = columns.map((column) => Math.round((edge += column.width)));
-        expect([0, ...edges]).toEqual(expect.arrayContaining(pageStarts));
+    fc.property(anyView, fc.nat(99_999), fc.nat(99_00_00_000_00), (columns, count, paise) => {
+      const layout = layOut(columns, (name) => (isMoney(name) ? paise : count), 320, 1);
+      expect(layout.monthWidth + sum(layout.columns.map(({ width }) => width))).toBeLessThan(320);
+    })
+  ));
+
+test('with large text a row runs on to more lines, and never off the screen', () =>
+  fc.assert(
+    fc.property(anyView, fc.nat(99_99_999), fc.constantFrom(1.3, 2), (columns, value, scale) => {
+      const { monthWidth, columns: laid } = layOut(columns, () => value, 320, scale);
+      for (const { width } of laid) {
+        expect(width).toBeGreaterThanOrEqual(52 * scale - 1);
+        expect(monthWidth + width).toBeLessThan(320);
       }
-    )
+    })
   ));

@@ -1,12 +1,17 @@
 import fc from 'fast-check';
-import { bandsProblem, typedBandOf, typedRates } from '@/rules/insight/rate-bands';
+import { bandsProblem, typedBandOf, typedRates, withOffer } from '@/rules/insight/rate-bands';
+import { BAND_YEARS, bandOf, makeRateCard } from '@/rules/policies/commission';
 import { listRateTables, resetRates, saveRates } from '@/services/insight/rate-service';
 import { bookOf, dueOn, dues } from '../due/support';
 import { allPolicies } from '../support/book';
 
 const band = (fromYear, toYear, basisPoints = 500) => ({ fromYear, toYear, basisPoints });
 const read = (typed) =>
-  typedRates.safeParse({ planNo: null, bands: [{ ...typedBandOf(band(1, null)), ...typed }] });
+  typedRates.safeParse({
+    planNo: null,
+    soldFrom: '',
+    bands: [{ ...typedBandOf(band(1, null)), ...typed }],
+  });
 
 test('bands are accepted exactly when every year has one rate', () => {
   const year = fc.integer({ min: 1, max: 4 });
@@ -58,8 +63,54 @@ test('the due total and each policy’s stored commission follow the rates at on
   await expect(saveRates(own, true)).rejects.toThrow('already has its own rates');
   await saveRates({ planNo: null, bands: [band(1, null, 625)] });
   expect(await figures()).toEqual([62_50, 20_00, 82_50]);
-  await resetRates(715);
+  await resetRates({ planNo: 715 });
   expect(await figures()).toEqual([62_50, 62_50, 125_00]);
-  await resetRates(null);
+  await resetRates({ planNo: null });
   expect(await figures()).toEqual([50_00, 50_00, 100_00]);
+});
+
+test('a plan’s later rates are for the policies sold from that day', async () => {
+  await bookOf(
+    ['09/01/2020', '10/01/2020'].map((DOC) => ({ DOC, FUP: DOC.replace('2020', '2027') }))
+  );
+  await saveRates({ planNo: 714, soldFrom: 20200110, bands: [band(1, null, 100)] }, true);
+  expect((await allPolicies()).map(({ commission }) => commission)).toEqual([450_00, 90_00]);
+});
+
+test('taking an offer changes its own years and dates of sale, and no other', () => {
+  const defaults = [band(1, 2, 2500), band(3, 5, 750), band(6, null, 500)];
+  const days = [20200101, 20220101, 20240101];
+  const anyOffer = fc
+    .record({
+      planNo: fc.constant(714),
+      band: fc.constantFrom(...Object.keys(BAND_YEARS)),
+      basisPoints: fc.constantFrom(350, 500, 750),
+      soldFrom: fc.constantFrom(null, ...days),
+      soldBefore: fc.constantFrom(null, ...days),
+    })
+    .filter(({ soldFrom, soldBefore }) => soldFrom < (soldBefore ?? Infinity));
+  const cardOf = (tables) =>
+    makeRateCard(
+      [{ planNo: null, bands: defaults }, ...tables].flatMap(({ bands, ...table }) =>
+        bands.map((rate) => ({ ...rate, ...table }))
+      )
+    );
+  fc.assert(
+    fc.property(fc.array(anyOffer, { maxLength: 4 }), anyOffer, (earlier, offer) => {
+      const tables = earlier.reduce((held, taken) => withOffer(held, defaults, taken), []);
+      const taken = withOffer(tables, defaults, offer);
+      const [before, after] = [cardOf(tables), cardOf(taken)];
+      for (const { bands } of taken) expect(bandsProblem(bands)).toBeNull();
+      for (const doc of [20191231, ...days])
+        for (let year = 1; year <= 7; year++) {
+          const isOffered =
+            bandOf(year) === offer.band &&
+            doc >= offer.soldFrom &&
+            doc < (offer.soldBefore ?? Infinity);
+          expect(after(714, year, doc)).toBe(
+            isOffered ? offer.basisPoints : before(714, year, doc)
+          );
+        }
+    })
+  );
 });

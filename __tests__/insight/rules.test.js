@@ -8,6 +8,7 @@ test.each([
   ['thisYear', 20270331, 20260401, 20270331],
   ['thisYear', 20270401, 20270401, 20280331],
   ['lastYear', 20270106, 20250401, 20260331],
+  ['calendarYear', 20270106, 20270101, 20271231],
   ['quarter', 20270106, 20270101, 20270331],
   ['quarter', 20270630, 20270401, 20270630],
   ['twelveMonths', 20270106, 20260201, 20270131],
@@ -41,6 +42,7 @@ test('a month or a year that the range cuts is a part', () => {
 
 test.each([
   [84_986_50, 9_99_999_00, '84,987 ₹'],
+  [-172_50, 500_00, '-173 ₹'],
   [40, 100_00, '<1 ₹'],
   [9_65_403_19, 10_00_000_00, '9.65 ₹ lakh'],
   [499_00, 10_00_000_00, '<0.01 ₹ lakh'],
@@ -91,6 +93,15 @@ test('the graph needs two months above zero, and leaves off empty months to come
   expect(plotted(5, 0, 0, 0, 0)).toBeUndefined();
   expect(plotted(5, 7, 0, 0, 0)).toEqual([5, 7, 0]);
   expect(plotted(5, 0, 0, 7, 0)).toEqual([5, 0, 0, 7]);
+});
+
+test('the graph’s line leaves out a month that is not over, or that the range cuts', () => {
+  const months = splitRange({ from: 20261010, to: 20270331 }, 'month').map((row) => ({
+    ...row,
+    figures: { sumAssured: row.range.from < 20270201 ? 5 : 0 },
+  }));
+  const points = plotSeries({ months, today: 20270106 }, 'sumAssured');
+  expect(points.map(({ isWhole }) => isWhole)).toEqual([false, true, true, false]);
 });
 
 test('the axis reaches the largest figure in round steps', () =>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { RatesSheet, ratesTitle } from '@/components/insight/RatesSheet';
+import { RatesSheet } from '@/components/insight/RatesSheet';
 import { ActionButton, AskSheet, FactLine, Loaded, Page, Panel, Txt } from '@/components/kit';
 import { useBookQuery } from '@/hooks/useBookQuery';
-import { formatPercent, formatYears } from '@/rules/insight/rate-bands';
-import { listRateTables, resetRates, type RateTable } from '@/services/insight/rate-service';
+import { formatPercent, formatYears, tableTitle, type RateTable } from '@/rules/insight/rate-bands';
+import { listRateTables, resetRates } from '@/services/insight/rate-service';
 
 export function CommissionRatesScreen() {
   const query = useBookQuery(listRateTables);
@@ -16,12 +16,13 @@ export function CommissionRatesScreen() {
         {(tables) => (
           <>
             <Txt colour="muted">
-              Each installment earns the rate of its own policy year. Every commission figure in the
-              app follows these rates, past months included.
+              Each installment earns the rate of its own policy year. A rate that the insurer’s due
+              list gives for a policy wins over these, and commission that is on a bill never
+              changes.
             </Txt>
             {tables.map((table) => (
-              <View key={table.planNo} role="group" aria-label={ratesTitle(table.planNo)}>
-                <Panel title={ratesTitle(table.planNo)}>
+              <View key={tableTitle(table)} role="group" aria-label={tableTitle(table)}>
+                <Panel title={tableTitle(table)}>
                   {table.bands.map(({ fromYear, toYear, basisPoints }) => (
                     <FactLine
                       key={fromYear}
@@ -65,11 +66,13 @@ export function CommissionRatesScreen() {
                 confirmLabel: 'Reset',
               }
             : {
-                title: `Remove the rates of plan ${resetting.planNo}?`,
-                message: 'Its policies will earn the default rates.',
+                title: `Remove the rates of ${tableTitle(resetting)}?`,
+                message: resetting.soldFrom
+                  ? 'These policies will earn the plan’s earlier rates, or the default ones.'
+                  : 'Its policies will earn the default rates.',
                 confirmLabel: 'Remove',
               })}
-          onConfirm={() => resetRates(resetting.planNo)}
+          onConfirm={() => resetRates(resetting)}
           onClose={() => setResetting(null)}
         />
       )}

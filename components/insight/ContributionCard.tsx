@@ -1,37 +1,38 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { STATUS_TONES } from '@/constants/theme';
-import { isOfStarts, isOfUnpaid } from '@/rules/insight/measures';
+import { formatChase } from '@/rules/due/activity-text';
+import { takesPremiums } from '@/rules/due/dues';
+import { isEarned, isOfStarts, needsOf } from '@/rules/insight/measures';
 import { formatRange } from '@/rules/insight/wording';
 import { formatField, formatPlan } from '@/rules/policies/policy-text';
-import type { Contribution, FigureAddress } from '@/types/insight-types';
-import { monthOf } from '@/utils/days';
+import { useToday } from '@/stores/book-store';
+import type { ChasedPolicy } from '@/types/due-types';
+import type { Contribution, Measure } from '@/types/insight-types';
 import { formatCounted, formatDay, formatMoney } from '@/utils/format';
-import { CardLine, IconAction, SlideSheet, StripeCard, Tag, Txt } from '../kit';
+import { CardAction, CardActions } from '../due/CardActions';
+import type { OnDueAct } from '../due/useDueSheets';
+import { SlideSheet, Txt } from '../kit';
+import { AmountLine, PolicyAmountsCard } from './CardParts';
 
 const MOST_LINES = 4;
 
-function AmountLine({ name, amount, isSum }: { name: string; amount: string; isSum?: boolean }) {
-  return (
-    <CardLine>
-      <Txt colour="muted" isFigure className="shrink">
-        {name}
-      </Txt>
-      <Txt kind={isSum ? 'strong' : 'body'} isFigure>
-        {amount}
-      </Txt>
-    </CardLine>
-  );
-}
+const ACTS = [
+  { act: 'Share', icon: 'share-social', label: 'Share' },
+  { act: 'Call', icon: 'call', label: 'Call' },
+  { act: 'MarkPaid', icon: 'checkmark-circle-outline', label: 'Mark paid' },
+] as const;
 
 type Entries = Contribution['entries'];
 
-const installmentLines = (entries: Entries) =>
-  entries.map(({ date, policyYear, amount }) => (
+const installmentLines = (measure: Measure, entries: Entries) =>
+  entries.map(({ date, policyYear, amount, isBilled }) => (
     <AmountLine
       key={date}
-      name={`${formatDay(date)} · Year ${policyYear}`}
+      name={
+        needsOf([measure]).anniversaries
+          ? `${formatDay(date)} · Yearly`
+          : `${formatDay(date)} · Year ${policyYear}${isEarned(measure) && !isBilled ? ' · est.' : ''}`
+      }
       amount={formatMoney(amount)}
       isSum={entries.length === 1}
     />
@@ -47,74 +48,68 @@ const sumLine = (entries: Entries) => (
 
 /** All of a policy's installments behind a figure, where its card has no room for them. */
 export function InstallmentsSheet({
+  measure,
   contribution: { policy, entries },
   onClose,
 }: {
+  measure: Measure;
   contribution: Contribution;
   onClose(): void;
 }) {
   return (
     <SlideSheet title={policy.holderName} onClose={onClose} footer={sumLine(entries)}>
-      {installmentLines(entries)}
+      {installmentLines(measure, entries)}
     </SlideSheet>
   );
 }
 
-interface Props {
-  figure: FigureAddress;
-  contribution: Contribution;
-  onList(contribution: Contribution): void;
-  onQuote(policyId: string): void;
+function ChaseActions({ policy, onAct }: { policy: ChasedPolicy; onAct: OnDueAct }) {
+  return ACTS.map(({ act, ...action }) => (
+    <CardAction
+      key={act}
+      {...action}
+      spoken={`${action.label}: ${policy.holderName}`}
+      onPress={() => onAct(act, policy)}
+    />
+  ));
 }
 
-export function ContributionCard({
-  figure: { measure, range },
-  contribution,
-  onList,
-  onQuote,
-}: Props) {
-  const navigation = useNavigation();
+interface Props {
+  measure: Measure;
+  contribution: Contribution;
+  onList(contribution: Contribution): void;
+  onAct: OnDueAct;
+}
+
+export function ContributionCard({ measure, contribution, onList, onAct }: Props) {
+  const today = useToday();
   const { policy, entries } = contribution;
-  const tone = STATUS_TONES[policy.status];
   const isLong = entries.length > MOST_LINES;
-  const canQuote = isOfUnpaid(measure);
-  // Either every card of a list has a button or none has, so that their amounts line up.
-  const mayBeLong = !isOfStarts(measure) && monthOf(range.to) - monthOf(range.from) >= MOST_LINES;
-  const canList = canQuote ? isLong : mayBeLong;
+  const chased = 'lastSent' in policy && takesPremiums(policy) ? policy : null;
+  const contact = chased && formatChase(chased, today);
   return (
-    <StripeCard
+    <PolicyAmountsCard
       testID="contribution"
-      tone={tone}
-      onPress={() => navigation.dispatch(StackActions.push('PolicyDetail', { id: policy.id }))}
-      actions={
-        (canQuote || canList) && (
-          <>
-            {canQuote && (
-              <IconAction
-                icon="share-social-outline"
-                label={`Quote for ${policy.holderName}`}
-                onPress={() => onQuote(policy.id)}
-              />
-            )}
-            {canList && (
-              <IconAction
+      policyId={policy.id}
+      name={policy.holderName}
+      tag={STATUS_LABELS[policy.status]}
+      tone={STATUS_TONES[policy.status]}
+      details={`${policy.policyNo} · ${formatPlan(policy)} · ${MODE_LABELS[policy.mode]}`}
+      footer={
+        (chased || isLong) && (
+          <CardActions>
+            {chased && <ChaseActions policy={chased} onAct={onAct} />}
+            {isLong && (
+              <CardAction
                 icon="list-outline"
-                label={`Installments of ${policy.holderName}`}
+                label="Installments"
+                spoken={`Installments of ${policy.holderName}`}
                 onPress={() => onList(contribution)}
               />
             )}
-          </>
+          </CardActions>
         )
       }>
-      <View className="flex-row items-center gap-1">
-        <Txt kind="heading" numberOfLines={1} className="flex-1">
-          {policy.holderName}
-        </Txt>
-        <Tag label={STATUS_LABELS[policy.status]} tone={tone} />
-      </View>
-      <Txt kind="small" colour="muted" isFigure>
-        {`${policy.policyNo} · Plan ${formatPlan(policy)} · ${MODE_LABELS[policy.mode]}`}
-      </Txt>
       {isOfStarts(measure) ? (
         <AmountLine
           isSum
@@ -128,11 +123,16 @@ export function ContributionCard({
               {formatRange({ from: entries[0]!.date, to: entries.at(-1)!.date })}
             </Txt>
           ) : (
-            installmentLines(entries)
+            installmentLines(measure, entries)
           )}
           {entries.length > 1 && sumLine(entries)}
         </>
       )}
-    </StripeCard>
+      {contact && (
+        <Txt kind="small" colour={chased.lastSent ? 'good' : 'muted'}>
+          {[contact.shared, contact.since].filter(Boolean).join(' · ')}
+        </Txt>
+      )}
+    </PolicyAmountsCard>
   );
 }

@@ -4,6 +4,7 @@ import { MODE_LABELS } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatFilter } from '@/rules/insight/wording';
 import { filterParts } from '@/rules/policies/filter-draft';
+import { formatPlanName } from '@/rules/policies/policy-text';
 import { listPlanNumbers } from '@/services/policies/policy-list-service';
 import { listSavedFilters } from '@/services/policies/saved-filter-service';
 import { MODES } from '@/types/policy-types';
@@ -61,6 +62,7 @@ function NarrowSheet({ filter, onChange, onClose }: Props & { onClose(): void })
               <ChipChoice
                 label="Plan"
                 options={[...new Set([...plans, ...(draft.plans ?? [])])]}
+                labelOf={formatPlanName}
                 chosen={draft.plans ?? []}
                 onPick={(plan) => setDraft({ ...draft, plans: toggled(draft.plans, plan) })}
               />

@@ -1,25 +1,16 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useLinkedScroll } from '@/hooks/useLinkedScroll';
+import type { OpenFigure } from '@/hooks/useOpenFigure';
+import { VIEWS } from '@/rules/insight/measures';
 import { financialYearStart } from '@/rules/insight/periods';
-import type { InsightTable } from '@/types/insight-types';
+import type { ViewTable } from '@/services/insight/table-service';
 import type { Month } from '@/types/policy-types';
 import { toggled } from '@/utils/lists';
-import { layOutTable } from './table-layout';
-import { TableHeader } from './TableHeader';
-import { RowFigures, RowName, type OpenFigure, type RowProps } from './TableRows';
+import { Txt } from '../kit';
+import { layOutTable, type TableLayout } from './table-layout';
+import { TableRow } from './TableRow';
 
-interface Props {
-  table: InsightTable;
-  onOpen: OpenFigure;
-  /** Scrolls away above the header. */
-  children: ReactNode;
-}
-
-function visibleRows(
-  { months, years }: InsightTable,
-  openYears: Month[]
-): Pick<RowProps, 'kind' | 'row'>[] {
+function visibleRows({ months, years }: ViewTable, openYears: Month[]) {
   const monthRows = months.map((row) => ({ kind: 'month' as const, row }));
   return (
     years?.flatMap((year) => [
@@ -31,61 +22,60 @@ function visibleRows(
   );
 }
 
-const AS_TALL_AS_NEEDED = { flexGrow: 0 };
+function Headings({ title, layout }: { title: string; layout: TableLayout }) {
+  return (
+    <View testID="table-header" className="flex-row border-y border-line bg-field py-1.5">
+      <Txt kind="label" className="pl-2" style={{ width: layout.monthWidth }}>
+        {title}
+      </Txt>
+      <View className="flex-1 flex-row flex-wrap">
+        {layout.columns.map(({ measure, heading, width, unit }) => (
+          <Txt key={measure} kind="label" className="text-right" style={{ width }}>
+            {heading}
+            {unit ? <Txt kind="small" colour="muted">{`\n${unit}`}</Txt> : null}
+          </Txt>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const HEADER_INDEX = [1];
 
-/**
- * The month column is outside the sideways scrolling and the totals are outside the upright
- * scrolling, so both stay in view on any platform.
- */
-export function MonthTable({ table, onOpen, children }: Props) {
-  const { totals, range, today } = table;
+interface Props {
+  table: ViewTable;
+  onOpen: OpenFigure;
+  /** These scroll with the rows. */
+  above: ReactNode;
+  below: ReactNode;
+}
+
+/** One view's columns, month by month. The headings and the totals stay in sight. */
+export function MonthTable({ table, onOpen, above, below }: Props) {
   const { width, fontScale } = useWindowDimensions();
-  const layout = useMemo(() => layOutTable(table, width, fontScale), [table, width, fontScale]);
+  const layout = useMemo(
+    () => layOutTable(table, VIEWS[table.view].columns, width, fontScale),
+    [table, width, fontScale]
+  );
   const [openYears, setOpenYears] = useState<Month[]>([]);
-  const scrolling = useLinkedScroll();
-  const rows = visibleRows(table, openYears).map((line) => ({ ...line, layout, today }));
-  const total: RowProps = {
-    kind: 'total',
-    row: { month: 0, range, isPart: false, figures: totals },
-    layout,
-    today,
-  };
+  const toggle = useCallback((year: Month) => setOpenYears((open) => toggled(open, year)), []);
+  const shared = { layout, today: table.today, onOpen };
   return (
     <>
-      <ScrollView testID="month-table" style={AS_TALL_AS_NEEDED} stickyHeaderIndices={HEADER_INDEX}>
-        <View>{children}</View>
-        <TableHeader title={table.years ? 'Year' : 'Month'} layout={layout} scrolling={scrolling} />
-        <View className="flex-row">
-          <View>
-            {rows.map((line) => (
-              <RowName
-                key={line.kind + line.row.month}
-                {...line}
-                isOpen={openYears.includes(line.row.month)}
-                onToggle={
-                  line.kind === 'year'
-                    ? () => setOpenYears(toggled(openYears, line.row.month))
-                    : undefined
-                }
-              />
-            ))}
-          </View>
-          <ScrollView {...scrolling.link('rows')} snapToOffsets={layout.pageStarts}>
-            <View>
-              {rows.map((line) => (
-                <RowFigures key={line.kind + line.row.month} {...line} onOpen={onOpen} />
-              ))}
-            </View>
-          </ScrollView>
-        </View>
+      <ScrollView testID="month-table" stickyHeaderIndices={HEADER_INDEX}>
+        <View>{above}</View>
+        <Headings title={table.years ? 'Year' : 'Month'} layout={layout} />
+        {visibleRows(table, openYears).map(({ kind, row }) => (
+          <TableRow
+            key={kind + row.month}
+            {...{ kind, row, ...shared }}
+            isOpen={kind === 'year' && openYears.includes(row.month)}
+            onToggle={toggle}
+          />
+        ))}
+        {below}
       </ScrollView>
-      <View className="flex-row border-t border-accent bg-brand-tint">
-        <RowName {...total} />
-        <ScrollView {...scrolling.link('totals')} snapToOffsets={layout.pageStarts}>
-          <RowFigures {...total} onOpen={onOpen} />
-        </ScrollView>
-      </View>
+      <TableRow kind="total" row={{ ...table.total, month: 0, isPart: false }} {...shared} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { usePalette } from '@/hooks/usePalette';
-import { axisStep } from '@/rules/insight/plot';
+import { axisStep, type PlotPoint } from '@/rules/insight/plot';
 import { formatInUnit, unitFor } from '@/rules/insight/wording';
-import type { Month, Paise } from '@/types/policy-types';
+import type { Month } from '@/types/policy-types';
 import { formatMonth } from '@/utils/format';
 import { Txt } from '../kit';
 
@@ -15,14 +15,19 @@ const AXIS_WIDTH = 56;
 const LABEL_WIDTH = 36;
 const MOST_DOTS = 24;
 
-/** The whole range in the screen's width, with as many months named as have room. */
-export function MonthlyLine({
-  name,
-  points,
-}: {
+interface Props {
   name: string;
-  points: { month: Month; value: Paise }[];
-}) {
+  points: PlotPoint[];
+  /** The index of the point to mark. */
+  chosen: number;
+  onChoose(index: number): void;
+}
+
+/**
+ * The whole range in the screen's width. Months are named from the last, as many as have room, and
+ * one that is not whole is a dot off the line.
+ */
+export function MonthlyLine({ name, points, chosen, onChoose }: Props) {
   const palette = usePalette();
   const width = useWindowDimensions().width - MARGINS - AXIS_WIDTH;
   const spacing = (width - LABEL_WIDTH) / (points.length - 1);
@@ -53,33 +58,61 @@ export function MonthlyLine({
       <Txt kind="label" colour="muted">
         {unit.name}
       </Txt>
-      <LineChart
-        data={points.map(({ month, value }, index) => ({
-          value: value / step,
-          labelComponent: () => index % namedEvery === 0 && monthLabel(month),
-        }))}
-        width={width}
-        height={HEIGHT}
-        spacing={spacing}
-        initialSpacing={LABEL_WIDTH / 2}
-        endSpacing={0}
-        disableScroll
-        maxValue={sections}
-        noOfSections={sections}
-        yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, index) =>
-          formatInUnit(index * step, unit).replace(/\.00$/, '')
-        )}
-        yAxisLabelWidth={AXIS_WIDTH}
-        yAxisTextStyle={axisText}
-        yAxisThickness={0}
-        xAxisTextNumberOfLines={2}
-        xAxisColor={palette.muted}
-        rulesType="solid"
-        rulesColor={palette.line}
-        color={palette.accent}
-        dataPointsColor={palette.brand}
-        hideDataPoints={points.length > MOST_DOTS}
-      />
+      <View>
+        <LineChart
+          data={points.map(({ month, value }, index) => ({
+            value: value / step,
+            labelComponent: () =>
+              (points.length - 1 - index) % namedEvery === 0 && monthLabel(month),
+          }))}
+          startIndex={Math.max(
+            0,
+            points.findIndex(({ isWhole }) => isWhole)
+          )}
+          endIndex={Math.max(
+            0,
+            points.findLastIndex(({ isWhole }) => isWhole)
+          )}
+          data2={points.map(({ value, isWhole }, index) => ({
+            value: value / step,
+            hideDataPoint: isWhole && index !== chosen,
+            dataPointColor: isWhole ? palette.brand : palette.warn,
+            dataPointRadius: index === chosen ? 6 : 3,
+          }))}
+          color1={palette.accent}
+          color2="transparent"
+          width={width}
+          height={HEIGHT}
+          spacing={spacing}
+          initialSpacing={LABEL_WIDTH / 2}
+          endSpacing={0}
+          disableScroll
+          maxValue={sections}
+          noOfSections={sections}
+          yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, index) =>
+            formatInUnit(index * step, unit).replace(/\.00$/, '')
+          )}
+          yAxisLabelWidth={AXIS_WIDTH}
+          yAxisTextStyle={axisText}
+          yAxisThickness={0}
+          xAxisTextNumberOfLines={2}
+          xAxisColor={palette.muted}
+          rulesType="solid"
+          rulesColor={palette.line}
+          dataPointsColor={palette.brand}
+          hideDataPoints1={points.length > MOST_DOTS}
+        />
+        <View
+          testID="plot-area"
+          className="absolute inset-y-0 right-0"
+          style={{ left: AXIS_WIDTH }}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) => {
+            const index = Math.round((nativeEvent.locationX - LABEL_WIDTH / 2) / spacing);
+            onChoose(Math.min(Math.max(index, 0), points.length - 1));
+          }}
+        />
+      </View>
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { PRESET_LABELS } from '@/constants/insight-labels';
-import { NOT_A_DAY, readFullDay } from '@/rules/import/cells/dates';
-import { rangeProblem } from '@/rules/insight/periods';
+import { readFullDay, whyNotADay } from '@/rules/import/cells/dates';
+import { presetRange, rangeProblem } from '@/rules/insight/periods';
 import { periodLabel } from '@/rules/insight/wording';
+import { useToday } from '@/stores/book-store';
 import { PRESETS, type Period, type Preset } from '@/types/insight-types';
 import type { DayRange } from '@/types/policy-types';
 import { formatTypedDay } from '@/utils/format';
@@ -17,10 +18,9 @@ interface Props {
 }
 
 function PeriodSheet({ period, range, onChange, onClose }: Props & { onClose(): void }) {
-  const [first] = useState({
-    from: range ? formatTypedDay(range.from) : '',
-    to: range ? formatTypedDay(range.to) : '',
-  });
+  const today = useToday();
+  const { from, to } = range ?? (typeof period === 'string' ? presetRange(period, today) : period);
+  const [first] = useState({ from: formatTypedDay(from), to: formatTypedDay(to) });
   const [typed, setTyped] = useState(first);
   const [errors, setErrors] = useState<Partial<typeof typed>>({});
   const [isLeaving, setLeaving] = useState(false);
@@ -31,7 +31,10 @@ function PeriodSheet({ period, range, onChange, onClose }: Props & { onClose(): 
   function applyTyped() {
     const [from, to] = [readFullDay(typed.from), readFullDay(typed.to)];
     if (from === null || to === null)
-      return setErrors({ from: from ? undefined : NOT_A_DAY, to: to ? undefined : NOT_A_DAY });
+      return setErrors({
+        from: from ? undefined : whyNotADay(typed.from),
+        to: to ? undefined : whyNotADay(typed.to),
+      });
     const problem = rangeProblem({ from, to });
     return problem ? setErrors({ to: problem }) : choose({ from, to });
   }

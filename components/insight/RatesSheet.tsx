@@ -1,20 +1,34 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useFieldArray, useForm } from 'react-hook-form';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
-import { MOST_BANDS, typedBandOf, typedRates } from '@/rules/insight/rate-bands';
-import { saveRates, type RateTable } from '@/services/insight/rate-service';
-import { ActionButton, DiscardSheet, FormField, IconAction, Notice, SlideSheet, Txt } from '../kit';
+import {
+  MOST_BANDS,
+  tableTitle,
+  typedBandOf,
+  typedRates,
+  type RateTable,
+} from '@/rules/insight/rate-bands';
+import { planName } from '@/rules/policies/plan-directory';
+import { saveRates } from '@/services/insight/rate-service';
+import { formatTypedDay } from '@/utils/format';
+import {
+  ActionButton,
+  DayField,
+  DiscardSheet,
+  FormField,
+  IconAction,
+  Notice,
+  SlideSheet,
+  Txt,
+} from '../kit';
 
 const COLUMNS = [
   { name: 'fromYear', label: 'From year', keyboardType: 'number-pad' },
   { name: 'toYear', label: 'To year', keyboardType: 'number-pad', placeholder: 'onward' },
   { name: 'percent', label: 'Rate %', keyboardType: 'decimal-pad' },
 ] as const;
-
-export const ratesTitle = (planNo: number | null) =>
-  planNo === null ? 'Default rates' : `Plan ${planNo}`;
 
 interface Props {
   table: RateTable;
@@ -28,11 +42,13 @@ export function RatesSheet({ table, isNew, onClose }: Props) {
     resolver: zodResolver(typedRates),
     defaultValues: {
       planNo: isNew ? '' : (table.planNo?.toString() ?? null),
+      soldFrom: isNew || !table.soldFrom ? '' : formatTypedDay(table.soldFrom),
       bands: table.bands.map(typedBandOf),
     },
   });
   const { isDirty, errors } = formState;
   const rows = useFieldArray({ control, name: 'bands' });
+  const planNo = useWatch({ control, name: 'planNo' });
   const [isLeaving, setLeaving] = useState(false);
   const save = useAction(() => handleSubmit((rates) => saveRates(rates, isNew).then(onClose))());
   const addRow = () => {
@@ -41,7 +57,7 @@ export function RatesSheet({ table, isNew, onClose }: Props) {
   };
   return (
     <SlideSheet
-      title={isNew ? 'Rates for a plan' : ratesTitle(table.planNo)}
+      title={isNew ? 'Rates for a plan' : tableTitle(table)}
       onClose={isDirty ? () => setLeaving(true) : onClose}
       footer={
         <>
@@ -50,7 +66,22 @@ export function RatesSheet({ table, isNew, onClose }: Props) {
         </>
       }>
       {isNew && (
-        <FormField control={control} name="planNo" label="Plan number" keyboardType="number-pad" />
+        <>
+          <FormField
+            control={control}
+            name="planNo"
+            label="Plan number"
+            keyboardType="number-pad"
+            hint={planName(Number(planNo)) ?? undefined}
+          />
+          <FormField
+            control={control}
+            name="soldFrom"
+            as={DayField}
+            label="Sold from"
+            hint="Leave it empty unless the plan’s rates changed on a date."
+          />
+        </>
       )}
       {rows.fields.map(({ id }, index) => {
         const problems = COLUMNS.flatMap(

@@ -1,31 +1,26 @@
+import { MEASURE_LABELS, SHORT_LABELS } from '@/constants/insight-labels';
 import { isMoney } from '@/rules/insight/measures';
 import { formatInUnit, unitFor } from '@/rules/insight/wording';
-import { COLUMNS, type Column, type InsightTable } from '@/types/insight-types';
+import type { InsightTable, Measure } from '@/types/insight-types';
 import { formatCount } from '@/utils/format';
 
-// The header, the rows and the totals scroll apart, so their widths are worked out, not measured.
+// The header, the rows and the totals are drawn apart, so their widths are worked out, not measured.
 
-const MONTH_WIDTH = 74;
+const MONTH_WIDTH = 70;
 const ROW_HEIGHT = 44;
-const PADDING = 8;
-const DIGIT_WIDTH = 8.6;
-const MARK_WIDTH = 4;
-const COLUMNS_IN_VIEW = 4;
-
-/** The longest word of each heading, which may reach into the padding of the column before it. */
-const HEADING_WIDTHS: Record<Column, number> = {
-  newPolicies: 52,
-  sumAssured: 52,
-  renewals: 58,
-  renewalPremium: 56,
-  firstYearPremium: 63,
-  commission: 73,
-  unpaidRenewals: 55,
-  unpaidRenewalPremium: 55,
+const PADDING = 6;
+/** The widths of a digit, and of a comma or a point, at the two sizes of text. */
+const SIZES = {
+  body: { digit: 8.6, mark: 4 },
+  small: { digit: 7.3, mark: 3.4 },
 };
+/** Of a heading's longest word, which may reach into the padding of the column before it. */
+const LETTER_WIDTH = 6.2;
+const LEAST_WIDTH = 52;
 
 export interface ColumnLayout {
-  column: Column;
+  measure: Measure;
+  heading: string;
   unit: string;
   width: number;
   format(value: number): string;
@@ -33,51 +28,55 @@ export interface ColumnLayout {
 
 export type TableLayout = ReturnType<typeof layOutTable>;
 
-const widthOf = (columns: ColumnLayout[]) => columns.reduce((sum, { width }) => sum + width, 0);
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-function stretched(columns: ColumnLayout[], room: number) {
-  const spare = Math.max(0, room - widthOf(columns)) / columns.length;
-  return columns.map((layout) => ({ ...layout, width: layout.width + spare }));
+/** Premiums and commissions that stand side by side share a unit, so that they compare at a glance. */
+function describeColumns({ total, months }: InsightTable, measures: Measure[]) {
+  const largestOf = (measure: Measure) =>
+    Math.max(...[total, ...months].map(({ figures }) => Math.abs(figures[measure])));
+  const alike = measures.filter((measure) => isMoney(measure) && measure !== 'sumAssured');
+  return measures.map((measure) => {
+    const largest = Math.max(...(alike.includes(measure) ? alike : [measure]).map(largestOf));
+    const unit = isMoney(measure) ? unitFor(largest, largest / months.length) : null;
+    const format = (value: number) => (unit ? formatInUnit(value, unit) : formatCount(value));
+    const heading = SHORT_LABELS[measure] ?? MEASURE_LABELS[measure].replace(' ', '\n');
+    return { measure, heading, unit: unit?.name ?? '', format, widest: format(largestOf(measure)) };
+  });
 }
 
-/** Four columns a page, or fewer where long figures or large text would be cut at the edge. */
-function paged(columns: ColumnLayout[], room: number) {
-  const pages: ColumnLayout[][] = [];
-  for (const column of columns) {
-    const page = pages.at(-1);
-    if (page && page.length < COLUMNS_IN_VIEW && widthOf(page) + column.width <= room)
-      page.push(column);
-    else pages.push([column]);
-  }
-  return pages;
-}
-
-/** Four columns fill a phone and four more are a swipe away. A total is its column's widest figure. */
+/**
+ * Nothing scrolls sideways. Long figures take the smaller text, and where even that is too wide, as
+ * with large fonts, a row runs on to a second line.
+ */
 export function layOutTable(
-  { totals, months }: InsightTable,
+  table: InsightTable,
+  measures: Measure[],
   screenWidth: number,
   fontScale: number
 ) {
   const scale = Math.max(1, fontScale);
-  const columns = COLUMNS.map((column): ColumnLayout => {
-    const unit = isMoney(column) ? unitFor(totals[column], totals[column] / months.length) : null;
-    const format = (value: number) => (unit ? formatInUnit(value, unit) : formatCount(value));
-    const widest = format(totals[column]);
-    const digits = widest.replace(/\D/g, '').length;
-    const figureWidth = digits * DIGIT_WIDTH + (widest.length - digits) * MARK_WIDTH;
-    const width = Math.ceil(
-      Math.max(HEADING_WIDTHS[column] * scale, figureWidth * scale + PADDING)
-    );
-    return { column, unit: unit?.name ?? '', width, format };
-  });
   const monthWidth = Math.ceil(MONTH_WIDTH * scale);
-  const room = screenWidth - monthWidth;
-  const pages = widthOf(columns) <= room ? [columns] : paged(columns, room);
+  const room = screenWidth - monthWidth - PADDING;
+  const described = describeColumns(table, measures);
+  const widthsAt = (size: keyof typeof SIZES) =>
+    described.map(({ heading, widest }) => {
+      const digits = widest.replace(/\D/g, '').length;
+      const figure = digits * SIZES[size].digit + (widest.length - digits) * SIZES[size].mark;
+      const word = Math.max(...heading.split('\n').map(({ length }) => length)) * LETTER_WIDTH;
+      return Math.max(Math.max(word, LEAST_WIDTH) * scale, figure * scale + PADDING);
+    });
+
+  const size: keyof typeof SIZES = sum(widthsAt('body')) <= room ? 'body' : 'small';
+  const needed = widthsAt(size);
+  const spare = (room - sum(needed)) / needed.length;
+  const across = Math.max(...needed) * 2 <= room ? 2 : 1;
   return {
-    columns: pages.flatMap((page) => stretched(page, room)),
+    size,
     monthWidth,
     rowHeight: Math.ceil(ROW_HEIGHT * scale),
-    /** The offsets at which only whole columns are in view. */
-    pageStarts: pages.map((_, index) => index * room),
+    columns: described.map(({ widest, ...column }, index): ColumnLayout => ({
+      ...column,
+      width: Math.floor(spare >= 0 ? needed[index]! + spare : room / across),
+    })),
   };
 }

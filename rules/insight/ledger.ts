@@ -1,6 +1,7 @@
 import type { Figures, Measure } from '@/types/insight-types';
 import type { Day, DayRange } from '@/types/policy-types';
-import { AMOUNT, COMMISSION, COUNT, KINDS, MEASURES, PARTS, type EntryVisit } from './measures';
+import type { EntryVisit } from './entries';
+import { AMOUNT, COMMISSION, COUNT, DEFINITIONS, KINDS, PARTS } from './measures';
 
 const DAY_CELLS = KINDS * PARTS;
 
@@ -21,15 +22,16 @@ export function openLedger(span: DayRange) {
     cells[at + COMMISSION]! += commission;
   };
 
-  function figuresOf({ from, to }: DayRange) {
+  function figuresOf({ from, to }: DayRange, measures: readonly Measure[]) {
     const start = (placeOf(from) - first) * DAY_CELLS;
     const end = (placeOf(to) - first + 1) * DAY_CELLS;
     const figures = {} as Figures;
-    for (const [measure, { kinds, part }] of Object.entries(MEASURES)) {
+    for (const measure of measures) {
+      const { kinds, part } = DEFINITIONS[measure];
       let sum = 0;
       for (const kind of kinds)
         for (let at = start + kind * PARTS + part; at < end; at += DAY_CELLS) sum += cells[at]!;
-      figures[measure as Measure] = sum;
+      figures[measure] = sum;
     }
     return figures;
   }

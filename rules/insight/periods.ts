@@ -20,6 +20,9 @@ export const calendarMonth = (today: Day, shift = 0) => monthsFrom(monthOf(today
 export const financialYear = (today: Day, shift = 0) =>
   monthsFrom(financialYearStart(monthOf(today)) + shift * 12, 12);
 
+/** January to December of this year. */
+export const calendarYear = (today: Day) => monthsFrom(monthOf(today) - (monthOf(today) % 12), 12);
+
 /** All time is whole financial years, from the one that holds the book's first DOC to this one. */
 export function presetRange(preset: Preset, today: Day, firstDoc: Day = today): DayRange {
   const month = monthOf(today);
@@ -28,6 +31,8 @@ export function presetRange(preset: Preset, today: Day, firstDoc: Day = today): 
       return financialYear(today);
     case 'lastYear':
       return financialYear(today, -1);
+    case 'calendarYear':
+      return calendarYear(today);
     case 'quarter':
       return monthsFrom(month - (month % 3), 3);
     case 'twelveMonths':
@@ -51,11 +56,14 @@ export function rangeProblem({ from, to }: DayRange): string | null {
 export const passedPart = ({ from, to }: DayRange, today: Day): DayRange | null =>
   from > today ? null : { from, to: Math.min(to, today) };
 
-/** The same dates a year before. A range to the end of February takes in a leap day. */
-export const yearEarlier = ({ from, to }: DayRange): DayRange => ({
-  from: addMonths(from, -12),
-  to: dayIn(monthOf(to) - 12, isMonthEnd(to) ? 31 : dateOf(to)),
-});
+/**
+ * The same dates a year before, or null for a range of over a year, which they would overlap. A range
+ * to the end of February takes in a leap day.
+ */
+export function yearEarlier({ from, to }: DayRange): DayRange | null {
+  const end = dayIn(monthOf(to) - 12, isMonthEnd(to) ? 31 : dateOf(to));
+  return end < from ? { from: addMonths(from, -12), to: end } : null;
+}
 
 /** Cuts a range into its months, or its financial years. The first and last may be parts. */
 export function splitRange(range: DayRange, unit: 'month' | 'year') {

@@ -1,17 +1,68 @@
-import { PRESET_LABELS } from '@/constants/insight-labels';
-import type { InsightTable, Measure, Period } from '@/types/insight-types';
+import { MEASURE_LABELS, MEASURE_MEANINGS, PRESET_LABELS } from '@/constants/insight-labels';
+import type { Bill } from '@/types/bill-types';
+import type {
+  BillCover,
+  FigureAddress,
+  InsightTable,
+  Measure,
+  Period,
+  Summed,
+} from '@/types/insight-types';
 import type { DayRange, Month, Paise } from '@/types/policy-types';
 import type { PolicyFilter } from '@/types/query-types';
 import { monthOf } from '@/utils/days';
-import { formatCount, formatDay, formatMoney, formatMonth } from '@/utils/format';
+import { formatCount, formatCounted, formatDay, formatMoney, formatMonth } from '@/utils/format';
 import { filterParts } from '../policies/filter-draft';
 import { formatPolicies } from '../policies/policy-text';
 import { percentChange } from './comparison';
 import { isMoney } from './measures';
 import { calendarMonth } from './periods';
+import { hasBill } from './receipts';
 
-export const formatFigure = (measure: Measure, value: number) =>
-  isMoney(measure) ? formatMoney(value) : formatCount(value);
+export const NO_BILL = 'no bill';
+
+/** Null for the commission received in dates with no bill, which is unknown and not zero. */
+export const knownFigure = (measure: Measure, { figures, bills }: Summed) =>
+  measure === 'commissionReceived' && !hasBill(bills) ? null : figures[measure];
+
+export function formatFigure(measure: Measure, value: number | null) {
+  if (value === null) return NO_BILL;
+  return isMoney(measure) ? formatMoney(value) : formatCount(value);
+}
+
+/** Why the commission received may be short, in a cell's few letters, or null. */
+export function coverNote(bills: BillCover | null) {
+  if (!bills || !hasBill(bills) || bills.held === bills.wanted) return null;
+  return bills.hasUntitled ? 'no title' : `${bills.held} of ${bills.wanted}`;
+}
+
+/** Which bills a figure of commission received rests on. */
+export function formatCover({ held, wanted, hasUntitled }: BillCover) {
+  const titled = held === wanted ? formatCounted(held, 'bill') : `${held} of ${wanted} bills`;
+  if (!hasUntitled) return held === 0 ? 'No bill imported' : titled;
+  return held === 0 ? 'A bill with no title' : `${titled}, and one with no title`;
+}
+
+export function formatEstimated(estimated: Paise, total: Paise) {
+  if (estimated === 0) return total === 0 ? 'Nothing was paid' : 'All of it is from bills';
+  return `${estimated === total ? 'All' : formatMoney(estimated)} of it is estimated from rates`;
+}
+
+export function billName({ month, batch }: Bill) {
+  if (month === null) return 'Bill with no title';
+  return `${formatMonth(month)}${batch === null ? '' : `, ${batch === 1 ? '1st' : '2nd'} bill`}`;
+}
+
+export const figureName = ({ measure, isOnePerClient }: FigureAddress) =>
+  isOnePerClient ? 'Lives' : MEASURE_LABELS[measure];
+
+export const figureMeaning = ({ measure, isOnePerClient }: FigureAddress) =>
+  isOnePerClient
+    ? 'Clients with a new policy in these dates, each shown once, by their first.'
+    : MEASURE_MEANINGS[measure];
+
+export const formatShare = (percent: number | null) =>
+  percent === null ? 'None due' : `${percent}%`;
 
 export const formatRange = ({ from, to }: DayRange) => `${formatDay(from)} to ${formatDay(to)}`;
 
@@ -47,11 +98,20 @@ export function formatChange(now: number, before: number) {
   return `${now > before ? '+' : '−'}${digits}%`;
 }
 
-export function missingSumNote({ book, totals }: InsightTable) {
-  const missing = book.withoutSumAssured;
-  if (missing === 0) return 'Every policy has a sum assured.';
-  const inRange = totals.withoutSumAssured === 0 ? 'none' : formatCount(totals.withoutSumAssured);
-  return `${formatPolicies(missing)} ${missing === 1 ? 'has' : 'have'} no sum assured (${inRange} in these dates).`;
+/** One figure so far against a year earlier. Income compares only where no bill is missing. */
+export function changeOf(measure: Measure, { soFar, yearEarlier }: InsightTable) {
+  if (!soFar || !yearEarlier) return null;
+  const [now, before] = [knownFigure(measure, soFar), knownFigure(measure, yearEarlier)];
+  const lacksBills =
+    measure === 'commissionReceived' && (coverNote(soFar.bills) ?? coverNote(yearEarlier.bills));
+  const change = now === null || before === null || lacksBills ? null : formatChange(now, before);
+  return { now, before, change };
+}
+
+export function missingSumNote({ total }: InsightTable) {
+  const missing = total.figures.withoutSumAssured;
+  if (missing === 0) return null;
+  return `${formatPolicies(missing)} in these dates ${missing === 1 ? 'has' : 'have'} no sum assured`;
 }
 
 export interface MoneyUnit {
@@ -72,8 +132,9 @@ export function unitFor(largest: Paise, typicalMonth: Paise = largest): MoneyUni
   return typicalMonth < CRORE.paise && largest < 100 * CRORE.paise ? LAKH : CRORE;
 }
 
-/** Whole rupees, or lakh and crore to two places. An amount above zero never reads as zero. */
-export function formatInUnit(amount: Paise, unit: MoneyUnit) {
+/** Whole rupees, or lakh and crore to two places. Only zero reads as zero. */
+export function formatInUnit(amount: Paise, unit: MoneyUnit): string {
+  if (amount < 0) return `-${formatInUnit(-amount, unit)}`;
   const isWhole = unit === RUPEES;
   const steps = Math.round(amount / (isWhole ? unit.paise : unit.paise / 100));
   const write = (value: number) => (isWhole ? formatCount(value) : formatMoney(value, ''));

@@ -12,13 +12,10 @@ import { OWING_STATUSES } from './status';
 /** The rate, in hundredths of a percent, in a policy year, for a plan sold on `doc`. */
 export type RateCard = (planNo: number, policyYear: number, doc: Day) => number;
 
-/** With `soldFrom`, it is for the plan's policies whose DOC is that day or later. */
-export type DatedRate = CommissionRate & { soldFrom?: Day | null };
-
 /** A plan's own rates win over the defaults, and of those the latest that had begun by DOC. */
-export function makeRateCard(rates: readonly DatedRate[]): RateCard {
+export function makeRateCard(rates: readonly CommissionRate[]): RateCard {
   const latestFirst = [...rates].sort((a, b) => (b.soldFrom ?? 0) - (a.soldFrom ?? 0));
-  const known = new Map<number, DatedRate[][]>();
+  const known = new Map<number, CommissionRate[][]>();
   const find = (planNo: number | null, year: number) =>
     latestFirst.filter(
       (rate) => rate.planNo === planNo && rate.fromYear <= year && year <= (rate.toYear ?? year)
@@ -36,6 +33,12 @@ export function makeRateCard(rates: readonly DatedRate[]): RateCard {
 /** The insurer sets one rate for year 1, one for years 2 and 3, and one from year 4 on. */
 export const bandOf = (policyYear: number): keyof InsurerRates =>
   policyYear === 1 ? 'firstYearRate' : policyYear <= 3 ? 'earlyRate' : 'laterRate';
+
+export const BAND_YEARS = {
+  firstYearRate: { fromYear: 1, toYear: 1 },
+  earlyRate: { fromYear: 2, toYear: 3 },
+  laterRate: { fromYear: 4, toYear: null },
+};
 
 /** The insurer's own rate for a policy wins over the rate card's. */
 export const rateFor = (

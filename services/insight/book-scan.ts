@@ -1,129 +1,141 @@
-import { and, between, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, gte, lte, or, sql, type SQL } from 'drizzle-orm';
 import { readTuples } from '@/db/bulk';
 import type { Db } from '@/db/connection';
 import { statusSql } from '@/db/policy-sql';
 import { policies } from '@/db/schema/policies';
-import { lastOwedDay } from '@/rules/insight/measures';
+import type { Walk } from '@/rules/insight/entries';
+import { fupOrSettled } from '@/rules/policies/installments';
 import type { InsightPolicy } from '@/types/insight-types';
-import { MODES, STATUSES, type Day, type DayRange, type Paise } from '@/types/policy-types';
+import { MODES, STATUSES, type Day, type Paise } from '@/types/policy-types';
 import { pacer } from '@/utils/pacing';
+import { pause } from '@/utils/pause';
+import { groupReceipts, NO_RECEIPTS, readReceipts, unusualSql } from './receipt-reads';
 
 const CHUNK_POLICIES = 10_000;
+/** A policy brings several receipts for each year. */
+const CHUNK_WITH_RECEIPTS = 2000;
 const QUERY_HEAD_START_MS = 2;
 const POLICIES_BETWEEN_PAUSES = 250;
 const LAST_POLICY_NO = 999_999_999;
+/** Adding this to a day adds a year. */
+const YEAR = 10_000;
 
+/** Writing values out is most of a scan's cost, so the last five are read only where needed. */
 type Tuple = [
+  policyNo: number,
   doc: Day,
-  fup: Day | null,
+  statedFup: Day | null,
   premium: Paise,
   sumAssured: Paise | null,
-  planNo: number,
   ppt: number,
   mode: number,
   status: number,
-  policyNo: number,
-  statedFup: Day | null,
+  planNo: number,
   firstYearRate: number | null,
   earlyRate: number | null,
   laterRate: number | null,
 ];
 
+const p = policies;
+
 const indexIn = (values: readonly string[], value: SQL) =>
   sql`case ${value} ${sql.raw(values.map((name, index) => `when '${name}' then ${index}`).join(' '))} end`;
 
-/** Every `CHUNK_POLICIES`th number. Real numbers cluster, so equal steps would not share the work. */
-async function readChunkStarts(db: Db) {
-  const { policyNo } = policies;
+const columnsFor = ({ range, needs, today }: Walk) => [
+  p.policyNo,
+  p.doc,
+  p.statedFup,
+  p.installmentPremium,
+  sql`iif(${p.doc} >= ${range.from}, ${p.sumAssured}, 0)`,
+  p.ppt,
+  indexIn(MODES, sql`${p.mode}`),
+  ...(needs.commission || needs.unpaid || needs.anniversaries
+    ? [indexIn(STATUSES, statusSql(today))]
+    : []),
+  ...(needs.commission ? [p.planNo, p.firstYearRate, p.earlyRate, p.laterRate] : []),
+];
+
+/** Leaves out policies that can have no entry. No installment falls after DOC plus the PPT. */
+const canMatterSql = ({ range: { from, to }, needs }: Walk) =>
+  and(
+    lte(p.doc, to),
+    needs.renewals
+      ? gte(sql`${p.doc} + ${p.ppt} * ${YEAR}`, from)
+      : or(
+          gte(p.doc, needs.firstYear || needs.anniversaries ? from - YEAR : from),
+          needs.unpaid ? lte(p.fup, to) : undefined
+        )
+  );
+
+/** Every `size`th number. Real numbers cluster, so equal steps would not share the work. */
+async function readChunkStarts(db: Db, size: number) {
   const rows = await db.values<[number]>(sql`
     with recursive starts(number) as (
-      select min(${policyNo}) from ${policies}
+      select min(${p.policyNo}) from ${p}
       union all
-      select (select ${policyNo} from ${policies} where ${policyNo} >= number order by 1 limit 1 offset ${CHUNK_POLICIES})
+      select (select ${p.policyNo} from ${p} where ${p.policyNo} >= number order by 1 limit 1 offset ${size})
       from starts where number is not null
     ) select number from starts where number is not null`);
   return rows.map(([number]) => number);
 }
 
 /**
- * Visits each policy that meets `where` and can have an entry in `span`. `visit` is handed the same
- * object every time. This returns once the book is read, so that the caller can let go of it;
- * `visited` settles after the last visit.
+ * Visits each policy that meets `where` and can have an entry in the walk. `visit` is handed the same
+ * object every time. Without `needs.commission`, it has only the receipts that change a premium.
  */
 export async function scanBook(
   db: Db,
-  span: DayRange,
+  walk: Walk,
   where: SQL | undefined,
-  today: Day,
   visit: (policy: InsightPolicy, policyNo: number) => void
 ) {
-  const p = policies;
-  const columns = [
-    p.doc,
-    p.fup,
-    p.installmentPremium,
-    sql`iif(${p.doc} >= ${span.from}, ${p.sumAssured}, 0)`,
-    p.planNo,
-    p.ppt,
-    indexIn(MODES, sql`${p.mode}`),
-    indexIn(STATUSES, statusSql(today)),
-    p.policyNo,
-    p.statedFup,
-    p.firstYearRate,
-    p.earlyRate,
-    p.laterRate,
-  ];
-  // Adding 10,000 to a day adds a year, and no installment falls after DOC plus the PPT.
-  const canMatter = and(
-    lte(p.doc, span.to),
-    gte(sql`${p.doc} + ${p.ppt} * 10000`, span.from),
-    where
-  );
-  const owedUntil = STATUSES.map((status) => lastOwedDay(status, today));
+  const { needs, range } = walk;
+  const columns = columnsFor(walk);
+  const hasPaid = needs.firstYear || needs.renewals || needs.anniversaries;
   const policy = {} as InsightPolicy;
   const pace = pacer();
 
-  function visitSome(tuples: Tuple[], start: number) {
-    const end = Math.min(tuples.length, start + POLICIES_BETWEEN_PAUSES);
-    for (let index = start; index < end; index++) {
+  async function readChunk(start: number, end: number) {
+    const chosen = and(between(sql`${p.policyNo}`, start, end), canMatterSql(walk), where)!;
+    const tuples = await readTuples<Tuple>(db, columns, sql`from ${p} where ${chosen}`);
+    const billed = needs.commission ? chosen : and(chosen, unusualSql(range))!;
+    return { tuples, rows: hasPaid ? await readReceipts(db, billed, range) : [] };
+  }
+
+  async function visitChunk({ tuples, rows }: Awaited<ReturnType<typeof readChunk>>) {
+    // The next query needs this thread until it is prepared. Then SQLite reads while this sums.
+    await pause(QUERY_HEAD_START_MS);
+    const receipts = groupReceipts(rows);
+    for (let index = 0; index < tuples.length; index++) {
+      if (index % POLICIES_BETWEEN_PAUSES === 0) await pace(0);
       // Destructuring would run an iterator for every row on Hermes.
       const tuple = tuples[index]!;
-      policy.doc = tuple[0];
-      policy.fup = tuple[1];
-      policy.installmentPremium = tuple[2];
-      policy.sumAssured = tuple[3];
-      policy.planNo = tuple[4];
+      policy.doc = tuple[1];
+      policy.statedFup = tuple[2];
+      policy.installmentPremium = tuple[3];
+      policy.sumAssured = tuple[4];
       policy.ppt = tuple[5];
       policy.mode = MODES[tuple[6]]!;
-      policy.owedUntil = owedUntil[tuple[7]]!;
-      policy.statedFup = tuple[9];
-      policy.firstYearRate = tuple[10];
-      policy.earlyRate = tuple[11];
-      policy.laterRate = tuple[12];
-      visit(policy, tuple[8]);
+      policy.fup = fupOrSettled(policy, tuple[2]);
+      policy.receipts = receipts.get(tuple[0]) ?? NO_RECEIPTS;
+      if (tuple.length > 7) policy.status = STATUSES[tuple[7]]!;
+      if (needs.commission) {
+        policy.planNo = tuple[8];
+        policy.firstYearRate = tuple[9];
+        policy.earlyRate = tuple[10];
+        policy.laterRate = tuple[11];
+      }
+      visit(policy, tuple[0]);
     }
   }
 
-  async function visitChunk(tuples: Tuple[]) {
-    // The next query needs this thread until it is prepared. Then SQLite reads while this sums.
-    await new Promise((resume) => setTimeout(resume, QUERY_HEAD_START_MS));
-    for (let start = 0; start < tuples.length; start += POLICIES_BETWEEN_PAUSES) {
-      visitSome(tuples, start);
-      await pace(0);
-    }
-  }
-
-  const starts = await readChunkStarts(db);
-  let visited = Promise.resolve();
+  const isHeavy = needs.commission && needs.renewals;
+  const starts = await readChunkStarts(db, isHeavy ? CHUNK_WITH_RECEIPTS : CHUNK_POLICIES);
+  let visited: Promise<void> | undefined;
   for (const [index, start] of starts.entries()) {
     const end = (starts[index + 1] ?? LAST_POLICY_NO + 1) - 1;
-    const inChunk = between(sql`${p.policyNo}`, start, end);
-    const tuples = await readTuples<Tuple>(
-      db,
-      columns,
-      sql`from ${p} where ${and(inChunk, canMatter)}`
-    );
-    visited = visited.then(() => visitChunk(tuples));
+    const [chunk] = await Promise.all([readChunk(start, end), visited]);
+    visited = visitChunk(chunk);
   }
-  return { visited };
+  await visited;
 }

@@ -1,121 +1,143 @@
-import { MEASURE_LABELS, MEASURE_MEANINGS, RENEWAL_NOTE } from '@/constants/insight-labels';
-import { collectedPercent } from '@/rules/insight/comparison';
-import { isMoney } from '@/rules/insight/measures';
+import { MEASURE_LABELS, VIEW_LABELS, VIEW_NOTES } from '@/constants/insight-labels';
+import { collectedPercent, persistency } from '@/rules/insight/comparison';
+import { isMoney, VIEWS } from '@/rules/insight/measures';
 import {
-  formatChange,
+  changeOf,
+  coverNote,
+  formatCover,
+  formatEstimated,
   formatFigure,
   formatFilter,
   formatFinancialYear,
   formatRange,
   formatScope,
+  formatShare,
+  knownFigure,
   missingSumNote,
+  NO_BILL,
 } from '@/rules/insight/wording';
-import { COLUMNS, type Figures, type InsightTable, type PeriodRow } from '@/types/insight-types';
-import type { Month } from '@/types/policy-types';
+import {
+  INSIGHT_VIEWS,
+  MEASURES,
+  type InsightTable,
+  type InsightView,
+  type Measure,
+  type PeriodRow,
+  type Summed,
+} from '@/types/insight-types';
+import type { DayRange, Month } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
-import { csvFile } from '@/utils/csv';
 import { toIsoDay } from '@/utils/days';
-import { formatDay, formatDecimal, formatMonth, formatTypedDay } from '@/utils/format';
-import { renderReport, reportTable } from '../documents/report';
+import { formatDay, formatMonth } from '@/utils/format';
+import { renderReport, reportFacts, reportTable, reportText } from '../documents/report';
+import { csvBody, csvHead, kickerOf, pdfTable, type Column } from './document-parts';
 
-export const insightFileName = ({ range }: InsightTable) =>
-  `business-insight-${toIsoDay(range.from)}-to-${toIsoDay(range.to)}`;
+export const rangeFileName = (name: string, { from, to }: DayRange) =>
+  `${name.toLowerCase().replaceAll(' ', '-')}-${toIsoDay(from)}-to-${toIsoDay(to)}`;
 
-const rowName = (row: PeriodRow, format: (month: Month) => string) =>
-  `${format(row.month)}${row.isPart ? ' (part)' : ''}`;
+type NamedRow = Summed & { name: string };
 
-/** Every month, however long the range, to the paisa. */
-export function insightAsCsv({ months, range, totals, filter }: InsightTable) {
-  const line = (name: string, { range, figures }: Pick<PeriodRow, 'range' | 'figures'>) => [
-    name,
-    formatTypedDay(range.from),
-    formatTypedDay(range.to),
-    ...COLUMNS.map((column) =>
-      isMoney(column) ? formatDecimal(figures[column]) : figures[column]
-    ),
+const named = (rows: PeriodRow[], format: (month: Month) => string): NamedRow[] =>
+  rows.map((row) => ({ ...row, name: `${format(row.month)}${row.isPart ? ' (part)' : ''}` }));
+
+const figureColumn = (measure: Measure): Column<NamedRow> => ({
+  title: MEASURE_LABELS[measure],
+  kind: isMoney(measure) ? 'money' : 'count',
+  of: (row) => knownFigure(measure, row) ?? NO_BILL,
+});
+
+/** Every figure for every month, however long the range, to the paisa. */
+export function insightAsCsv({ months, total, filter, hasSamples }: InsightTable) {
+  const columns: Column<NamedRow>[] = [
+    { title: 'Month', of: ({ name }) => name },
+    { title: 'From', kind: 'day', of: ({ range }) => range.from },
+    { title: 'To', kind: 'day', of: ({ range }) => range.to },
+    ...MEASURES.map(figureColumn),
+    { title: 'Bills', of: ({ bills }) => bills && formatCover(bills) },
   ];
-  const narrowing = formatFilter(filter);
-  return csvFile([
-    ['Month', 'From', 'To', ...COLUMNS.map((column) => MEASURE_LABELS[column])],
-    ...months.map((row) => line(rowName(row, formatMonth), row)),
-    line(narrowing ? `Total (${narrowing})` : 'Total', { range, figures: totals }),
+  const scope = [hasSamples && 'Sample book', formatFilter(filter)].filter(Boolean).join(' · ');
+  const totalRow = { ...total, name: scope ? `Total (${scope})` : 'Total' };
+  return csvHead(columns) + csvBody(columns, [...named(months, formatMonth), totalRow]);
+}
+
+/** What a view says beside its table. */
+function factsOf(view: InsightView, { total: { figures, bills }, soFar }: InsightTable) {
+  if (view === 'business') return null;
+  if (view === 'commission')
+    return reportFacts([
+      ['Commission', formatEstimated(figures.estimatedCommission, figures.commission)],
+      [MEASURE_LABELS.commissionReceived, bills && formatCover(bills)],
+    ]);
+  const { byCount, byPremium } = persistency(figures);
+  return reportFacts([
+    ['Renewal premium collected so far', formatShare(soFar && collectedPercent(soFar.figures))],
+    ['Persistency by count', formatShare(byCount)],
+    ['Persistency by premium', formatShare(byPremium)],
   ]);
 }
 
-/** Eight exact figures are wider than A4, so each table comes in two halves. */
-const HALVES = [
-  { title: 'New policies and renewals', columns: COLUMNS.slice(0, 4) },
-  { title: 'First year, commission and unpaid renewals', columns: COLUMNS.slice(4) },
-];
-
-const tableSections = (
-  unit: string,
-  rows: PeriodRow[],
-  format: (month: Month) => string,
-  totals: Figures
-) =>
-  HALVES.map(({ title, columns }) => {
-    const cells = (figures: Figures) =>
-      columns.map((column) => formatFigure(column, figures[column]));
-    return {
-      heading: `${title}, by ${unit.toLowerCase()}`,
-      body: reportTable({
-        columns: [
-          { title: unit },
-          ...columns.map((column) => ({ title: MEASURE_LABELS[column], isFigure: true })),
-        ],
-        rows: rows.map((row) => [rowName(row, format), ...cells(row.figures)]),
-        totals: ['Total', ...cells(totals)],
-      }),
-    };
-  });
-
-function comparisonSection({ soFar, yearEarlier }: NonNullable<InsightTable['comparison']>) {
-  const collected = (figures: Figures) => {
-    const percent = collectedPercent(figures);
-    return percent === null ? '—' : `${percent}%`;
-  };
+function viewSection(view: InsightView, table: InsightTable) {
+  const tableOf = (unit: string, rows: NamedRow[]) =>
+    pdfTable<NamedRow>(
+      [
+        { title: unit, of: ({ name }) => name },
+        ...VIEWS[view].columns.map(figureColumn),
+        ...(view === 'commission'
+          ? [{ title: 'Bills', of: ({ bills }: NamedRow) => coverNote(bills) }]
+          : []),
+      ],
+      rows,
+      false,
+      { ...table.total, name: 'Total' }
+    );
   return {
-    heading: 'So far, against a year earlier',
-    body: reportTable({
-      columns: [
-        { title: 'Figure' },
-        ...[formatRange(soFar.range), formatRange(yearEarlier.range), 'Change'].map((title) => ({
-          title,
-          isFigure: true,
-        })),
-      ],
-      rows: [
-        ...COLUMNS.map((column) => {
-          const [now, before] = [soFar.figures[column], yearEarlier.figures[column]];
-          return [
-            MEASURE_LABELS[column],
-            formatFigure(column, now),
-            formatFigure(column, before),
-            formatChange(now, before) ?? '—',
-          ];
-        }),
-        ['Renewal premium collected', collected(soFar.figures), collected(yearEarlier.figures), ''],
-      ],
-    }),
+    heading: VIEW_LABELS[view],
+    body: [
+      table.years && tableOf('Financial year', named(table.years, formatFinancialYear)),
+      tableOf('Month', named(table.months, formatMonth)),
+      factsOf(view, table),
+      reportText(VIEW_NOTES[view]),
+    ],
   };
 }
 
-export function insightAsReport(table: InsightTable, { name, agentCode }: AgentProfile) {
-  const { months, years, totals, comparison, today } = table;
+const HEADLINES: Measure[] = [
+  ...VIEWS.business.columns,
+  'firstYearPremium',
+  'unpaidRenewalPremium',
+  'commission',
+  'commissionReceived',
+];
+
+function comparisonSections(table: InsightTable) {
+  const { soFar, yearEarlier } = table;
+  if (!soFar || !yearEarlier) return [];
+  const titles = [formatRange(soFar.range), formatRange(yearEarlier.range), 'Change'];
+  const body = reportTable({
+    columns: [{ title: 'Figure' }, ...titles.map((title) => ({ title, isFigure: true }))],
+    rows: HEADLINES.map((measure) => {
+      const { now, before, change } = changeOf(measure, table)!;
+      const figures = [now, before].map((value) => formatFigure(measure, value));
+      return [MEASURE_LABELS[measure], ...figures, change ?? '—'];
+    }),
+  });
+  return [{ heading: 'So far, against a year earlier', body }];
+}
+
+export function insightAsReport(table: InsightTable, profile: AgentProfile) {
+  const missing = missingSumNote(table);
   return renderReport({
-    kicker: `${name} · ${agentCode}`,
+    kicker: kickerOf(profile, table.hasSamples),
     title: 'Business insight',
     subtitle: formatScope(table),
-    tiles: COLUMNS.map((column) => ({
-      label: MEASURE_LABELS[column],
-      value: formatFigure(column, totals[column]),
+    tiles: HEADLINES.map((measure) => ({
+      label: MEASURE_LABELS[measure],
+      value: formatFigure(measure, knownFigure(measure, table.total)),
     })),
     sections: [
-      ...(years ? tableSections('Financial year', years, formatFinancialYear, totals) : []),
-      ...tableSections('Month', months, formatMonth, totals),
-      ...(comparison ? [comparisonSection(comparison)] : []),
+      ...INSIGHT_VIEWS.map((view) => viewSection(view, table)),
+      ...comparisonSections(table),
     ],
-    footnote: `${RENEWAL_NOTE} ${missingSumNote(table)}\n${MEASURE_LABELS.unpaidRenewals}: ${MEASURE_MEANINGS.unpaidRenewals.toLowerCase()}\nAs the book stood on ${formatDay(today)}.`,
+    footnote: `${missing ? `${missing}. ` : ''}As the book stood on ${formatDay(table.today)}.`,
   });
 }

@@ -1,0 +1,82 @@
+import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '@/db/connection';
+import { policies } from '@/db/schema/policies';
+import { receipts } from '@/db/schema/statements';
+import { decidingReceipts } from '@/rules/insight/receipts';
+import { STEP_MONTHS } from '@/rules/policies/installments';
+import type { BillRow } from '@/types/bill-types';
+import type { BilledAmounts } from '@/types/insight-types';
+import type { Day, DayRange, Paise } from '@/types/policy-types';
+import { addMonths, dayIn, monthOf } from '@/utils/days';
+
+const [p, r] = [policies, receipts];
+
+export const NO_RECEIPTS: readonly BilledAmounts[] = [];
+
+/** A receipt can stand for an installment due up to a year before its own date. */
+const isNearSql = ({ from, to }: DayRange) =>
+  and(
+    eq(r.policyNo, p.policyNo),
+    between(r.dueDate, dayIn(monthOf(from), 1), dayIn(monthOf(addMonths(to, 11)), 31))
+  );
+
+const stepSql = sql`case ${p.mode} ${sql.raw(
+  Object.entries(STEP_MONTHS)
+    .map(([mode, step]) => `when '${mode}' then ${step}`)
+    .join(' ')
+)} end`;
+
+/**
+ * The policies whose receipts say something other than the book: another premium, a month off the
+ * schedule, or a payment where FUP is not known. Every other receipt changes only the commission.
+ */
+export const unusualSql = (range: DayRange) =>
+  sql`exists (select 1 from ${r} where ${isNearSql(range)} and (
+    abs(${r.premium}) <> ${p.installmentPremium} or ${p.statedFup} is null
+    or (${r.dueDate} / 100 % 100 - ${p.doc} / 100 % 100) % ${stepSql} <> 0))`;
+
+type Tuple = [policyNo: number, dueDate: Day, paidOn: Day, premium: Paise, commission: Paise];
+
+/** The rows that bear on `range`, of the policies that meet `where`, in `groupReceipts`' order. */
+export async function readReceipts(db: Db, where: SQL, range: DayRange) {
+  // The order is the index's own, and an aggregate keeps the order of its subquery.
+  const [row] = await db.values<[string]>(sql`
+    select json_group_array(json_array(policy_no, due_date, paid_on, premium, commission)) from (
+      select ${r.policyNo}, ${r.dueDate}, ${r.paidOn}, ${r.premium}, ${r.commission}
+      from ${p} cross join ${r} where ${and(where, isNearSql(range))}
+      order by ${p.policyNo}, ${r.dueDate}, ${r.paidOn})`);
+  return JSON.parse(row![0]) as Tuple[];
+}
+
+/** The row that decides each installment, by policy number. */
+export function groupReceipts(rows: Tuple[]) {
+  const byPolicy = new Map<number, BilledAmounts[]>();
+  let own: BilledAmounts[] = [];
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index]!;
+    own.push({ dueDate: row[1], paidOn: row[2], premium: row[3], commission: row[4] });
+    if (rows[index + 1]?.[0] === row[0]) continue;
+    byPolicy.set(row[0], decidingReceipts(own));
+    own = [];
+  }
+  return byPolicy;
+}
+
+const { policyNo, dueDate, paidOn, premium, commission, month } = getTableColumns(r);
+
+/** The columns of a `BillRow`, for receipts with their policies left-joined. */
+export const billRowColumns = {
+  policyNo,
+  dueDate,
+  paidOn,
+  premium,
+  commission,
+  month,
+  policyId: p.id,
+  holderName: sql<BillRow['holderName']>`coalesce(${p.holderName}, ${r.holderName})`,
+  planNo: sql<BillRow['planNo']>`coalesce(${p.planNo}, ${r.planNo})`,
+  repaidOn: sql<BillRow['repaidOn']>`iif(${premium} < 0, (
+    select min(again.paid_on) from receipts again
+    where again.policy_no = ${policyNo} and again.due_date = ${dueDate}
+      and again.paid_on > ${paidOn} and again.premium > 0), null)`,
+};
