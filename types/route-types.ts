@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DueView } from './due-types';
 import type { PolicyCells } from './import-types';
-import type { DayRange } from './policy-types';
 
 export type TabRoutes = {
   Home: undefined;
@@ -26,7 +25,7 @@ declare global {
       Templates: undefined;
       Lapsed: undefined;
       Outbox: undefined;
-      Insight: { range: DayRange } | undefined;
+      Insight: undefined;
       Plotter: undefined;
       SavedQuotes: undefined;
       Brochures: undefined;

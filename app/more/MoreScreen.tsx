@@ -12,6 +12,8 @@ const GROUPS = [
       ['PremiumDue', 'wallet-outline', 'Premium due'],
       ['Lapsed', 'alert-circle-outline', 'Lapsed policies'],
       ['Insight', 'stats-chart-outline', 'Business insight'],
+      ['Bills', 'receipt-outline', 'Check my bill'],
+      ['Targets', 'flag-outline', 'Targets'],
       ['Plotter', 'trending-up-outline', 'NB plotter'],
     ],
   },
