@@ -1,5 +1,6 @@
 import type { GroupKey } from '@/components/import/plan-groups';
 import { ChangesScreen } from './ChangesScreen';
+import { CorrectedPptsScreen } from './CorrectedPptsScreen';
 import { ImportRowsScreen } from './ImportRowsScreen';
 import { ImportScreen } from './ImportScreen';
 
@@ -7,6 +8,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       ImportRows: { group: GroupKey };
+      CorrectedPpts: undefined;
     }
   }
 }
@@ -15,4 +17,5 @@ export const importScreens = {
   Import: ImportScreen,
   ImportRows: ImportRowsScreen,
   Changes: ChangesScreen,
+  CorrectedPpts: CorrectedPptsScreen,
 };

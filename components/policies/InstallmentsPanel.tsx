@@ -1,6 +1,10 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useBookQuery } from '@/hooks/useBookQuery';
 import { takesPremiums } from '@/rules/due/dues';
-import { paidInstallments, unpaidInstallments } from '@/rules/policies/installments';
+import { installmentNotes } from '@/rules/import/sync/installment-notes';
+import { isFupUnknown, paidInstallments, unpaidInstallments } from '@/rules/policies/installments';
+import { loadEvidence } from '@/services/policies/payment-service';
 import { useToday } from '@/stores/book-store';
 import type { Policy } from '@/types/policy-types';
 import { formatDay, formatMoney } from '@/utils/format';
@@ -11,6 +15,8 @@ const MORE_SHOWN = 24;
 
 export function InstallmentsPanel({ policy }: { policy: Policy }) {
   const today = useToday();
+  const evidence = useBookQuery(loadEvidence, policy.policyNo).data;
+  const noteOf = useMemo(() => evidence && installmentNotes(evidence), [evidence]);
   const lists = {
     coming: takesPremiums(policy) ? unpaidInstallments(policy) : [],
     paid: paidInstallments(policy).reverse(),
@@ -28,23 +34,42 @@ export function InstallmentsPanel({ policy }: { policy: Policy }) {
         chosen={tab}
         onPick={setTab}
       />
-      {rows.slice(0, shown).map(({ date, policyYear }) => {
+      {rows.slice(0, shown).map((installment) => {
+        const { date, policyYear } = installment;
         const isLate = tab === 'coming' && date < today;
+        const { text, premium, received } = noteOf?.(installment, tab === 'paid') ?? {};
         return (
-          <CardLine key={date}>
-            <Txt
-              colour={isLate ? 'bad' : 'ink'}
-              isFigure
-              className="shrink">{`${formatDay(date)} · year ${policyYear}${isLate ? ' · late' : ''}`}</Txt>
-            <Txt kind="strong" isFigure>
-              {formatMoney(policy.installmentPremium)}
-            </Txt>
-          </CardLine>
+          <View key={date} testID="installment">
+            <CardLine>
+              <Txt
+                colour={isLate ? 'bad' : 'ink'}
+                isFigure
+                className="shrink">{`${formatDay(date)} · year ${policyYear}${isLate ? ' · late' : ''}`}</Txt>
+              <Txt kind="strong" isFigure>
+                {formatMoney(premium ?? policy.installmentPremium)}
+              </Txt>
+            </CardLine>
+            {text ? (
+              <Txt kind="small" colour={tab === 'paid' ? 'muted' : 'warn'}>
+                {text}
+              </Txt>
+            ) : null}
+            {received ? (
+              <Txt kind="small" colour={received > 0 ? 'good' : 'bad'} isFigure>
+                {`Commission ${received > 0 ? 'received' : 'taken back'}: ${formatMoney(Math.abs(received))}`}
+              </Txt>
+            ) : null}
+          </View>
         );
       })}
       {rows.length === 0 && (
         <Txt colour="muted">
           {tab === 'coming' ? 'No more premiums fall due.' : 'None has been paid yet.'}
+        </Txt>
+      )}
+      {isFupUnknown(policy) && (
+        <Txt kind="small" colour="muted">
+          Its FUP is not known, so only the first installment counts as paid.
         </Txt>
       )}
       {rows.length > shown && (

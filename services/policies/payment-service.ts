@@ -1,5 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { changeBook, readBook, type Db } from '@/db/connection';
+import { noEvidence, readEvidence, readStatements } from '@/db/evidence-table';
 import { editPolicy, readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
 import { payments } from '@/db/schema/payments';
@@ -93,4 +94,11 @@ export const undoPayment = ({ id, policyId }: { id: number; policyId: string }) 
       statedStatus: payment.statedBefore,
     });
     await db.delete(payments).where(eq(payments.id, id));
+  });
+
+/** All that lists, bills, files and the agent have said of a policy's payments. */
+export const loadEvidence = (policyNo: string) =>
+  readBook(async (db) => {
+    const number = Number(policyNo);
+    return (await readEvidence(db, [number], await readStatements(db))).get(number) ?? noEvidence();
   });
