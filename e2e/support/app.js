@@ -74,9 +74,17 @@ class App {
     await this.pickFile('Choose a file', content, name);
   }
 
+  /** On the summary: answers "day first" if the file's dates leave that open. */
+  async answerDayFirst() {
+    await this.button('Confirm import').waitFor();
+    const question = this.role('radiogroup', /^Which day is/);
+    if ((await question.count()) > 0) await question.getByRole('radio').first().click();
+  }
+
   /** From any tab, a whole import that ends on the Policies tab. */
   async importFile(content, name) {
     await this.chooseImport(content, name);
+    await this.answerDayFirst();
     await this.tap('Confirm import');
     await this.tap('Done');
   }
