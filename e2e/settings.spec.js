@@ -34,13 +34,19 @@ test('Settings refuses bad values, asks before losing typing, and keeps what is 
   const saved = {
     'Your name': 'Meera Nair',
     'Reminder lead days': '30',
+    'Survival benefit lead days': '120',
     'Alert time': '07:30',
     'Portal address': 'https://portal.example/login',
     'Enquiry number': '56767877',
     'Loan enquiry': 'LOAN {policyNo}',
   };
   await app.fill({ ...saved, 'Alert time': '7.30' });
-  await app.role('radio', 'Hindi').click();
+  // Another screen saves the profile while this typing waits.
+  await app.tap('Message templates');
+  await app.tap(/^Write to clients in/);
+  await app.role('radio', /Hindi/).click();
+  await app.tap('Accept and use Hindi');
+  await app.tap('Back');
   await app.role('switch', 'Auto-SMS').click();
   await app.tap('Save');
   await expect(app.text('Settings saved.')).toBeVisible();
@@ -52,6 +58,22 @@ test('Settings refuses bad values, asks before losing typing, and keeps what is 
   for (const [name, value] of Object.entries(saved)) {
     await expect(app.field(name)).toHaveValue(value);
   }
-  await expect(app.role('radio', 'Hindi')).toBeChecked();
+  await expect(app.button(/^Message language.*Hindi/)).toBeVisible();
   await expect(app.role('switch', 'Auto-SMS')).toBeChecked();
+});
+
+test('onboarding can go back without losing typing, and a double tap skips no step', async ({ app, page }) => {
+  await page.goto('/');
+  await app.button('I am an insurance agent').waitFor();
+  await app.audit('onboarding-welcome');
+  await app.tap('I am an insurance agent');
+  await app.fill({ 'Agent code': 'A1', 'Your name': 'Meera Nair', 'Contact line': '90000 00000' });
+  await app.audit('onboarding-profile');
+  await app.tap('Back');
+  await app.tap('I am an insurance agent');
+  await app.button('Continue').dblclick({ delay: 60 });
+  await app.audit('onboarding-alerts');
+  await expect(app.role('heading', 'Daily alert')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.field('Your name')).toHaveValue('Meera Nair');
 });
