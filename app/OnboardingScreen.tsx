@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { RestoreButton } from '@/components/backup/RestoreButton';
 import { ActionButton, Notice, Txt } from '@/components/kit';
 import { AlertPreview } from '@/components/onboarding/AlertPreview';
@@ -40,8 +41,10 @@ export function OnboardingScreen() {
             <RestoreButton look="plain" />
           </>
         }>
-        <WelcomePoints />
-        <Txt kind="small" colour="muted" className="mt-auto text-center">
+        <View className="grow justify-center gap-6">
+<WelcomePoints />
+</View>
+        <Txt kind="small" colour="muted" className="text-center">
           For life-insurance agents and corporate agents, not for policyholders.
         </Txt>
       </OnboardingFrame>
@@ -78,11 +81,12 @@ export function OnboardingScreen() {
           <ActionButton look="plain" label="Not now" onPress={() => finish.run(false)} />
         </>
       }>
+<View className="grow justify-center gap-4">
       <AlertPreview />
       <Txt colour="muted" className="text-center">
         It counts the day’s dues, promises, maturities and birthdays. It never shows a client’s
         name.
-      </Txt>
+      </Txt></View>
     </OnboardingFrame>
   );
 }

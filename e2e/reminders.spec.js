@@ -150,6 +150,7 @@ test('an early greeting says so, asks for a phone and can be edited', async ({ a
   await app.tap('WhatsApp');
   await app.field(/phone|mobile/i).fill(Phone);
   await app.tap(/^Save/);
+  await expect(app.button('Change phone')).toBeVisible();
   await app.tap('WhatsApp');
   await expect.poll(() => links(app)).toEqual([expect.stringMatching(/919000012345.*Saturday$/)]);
   await app.audit('forward-birthday');
@@ -224,6 +225,8 @@ test('at the alert time the job runs, and a tap on the alert opens Reminders', a
   await app.openTab('Reminders');
   await app.tap('Allow notifications');
   await app.importFile(BOOK);
+  // The job waits a second after a change.
+  await page.clock.runFor(2000);
   await app.openTab('Reminders');
   await app.tap('3 SMS waiting for you');
   await expect(app.role('tab', 'Queued 3')).toBeVisible();

@@ -42,7 +42,7 @@ test('9. Lapse', async ({ app }) => {
   await app.openTab('Home');
   await app.tap(/^Lapsed 1/);
   // One installment of ₹9,000 in policy year 7, at 5%.
-  await expect(app.id('lapsed-card')).toHaveText([/^Client 01.*8 months unpaid₹450\.00 lost/]);
+  await expect(app.id('lapsed-card')).toHaveText([/^Client 01.*8 months unpaid₹450\.00 lost/s]);
   await expect(app.text('₹450.00')).toBeVisible();
   await app.audit('lapsed');
   await app.tap('Invite Client 01 to revive');
