@@ -23,6 +23,8 @@ import { policies } from './schema/policies';
 // The SMS queue is not stored either: it is the reminders of the job's latest run, less what the log
 // shows as dealt with. So a missed run is caught up, a repeated one adds nothing, and a sync writes nothing.
 
+const NO_SMS = sql`(select 0 as policy_no, '' as kind, 0 as event_date, 0 as tries, '' as list where false)`;
+
 /** A client who has just paid is left in peace, though the next premium may be near. */
 function wasMarkedPaidLatelySql(today: Day) {
   const { from, to } = quietRange(today);
@@ -39,6 +41,7 @@ function wasMarkedPaidLatelySql(today: Day) {
  * `list`. `runDay` is the latest day whose alert time has come.
  */
 export function unsentSmsSql(profile: AgentProfile, today: Day, runDay: Day, search = '') {
+  if (!profile.autoSms) return NO_SMS;
   const dues = dueSource(today, addDays(runDay, profile.leadDays));
   const sources = [
     narrowed(dues, sql`not ${wasMarkedPaidLatelySql(today)}`),
@@ -46,11 +49,10 @@ export function unsentSmsSql(profile: AgentProfile, today: Day, runDay: Day, sea
   ].map((source) => narrowed(source, searchSql(search)));
   if (runDay === today) sources.push(birthdaySource([today], today, search));
 
-  const hasFailed = and(isAutoSmsSql, eq(activity.delivery, 'Failed'))!;
+  const hasFailed = eq(activity.delivery, 'Failed');
   const isSinceRun = gte(activity.at, alertMoment(runDay, profile.alertTime).getTime());
-  const isOn = sql.raw(String(profile.autoSms));
   return remindersSql(
-    sources.map((source) => narrowed(source, isOn, isLiveSql(today), mayAutoSmsSql(source, today))),
+    sources.map((source) => narrowed(source, isLiveSql(today), mayAutoSmsSql(source, today))),
     (source) => {
       const tries = countActivitySql(source, hasFailed);
       return sql`${tries} as tries, case

@@ -35,9 +35,12 @@ export const dueSource = (today: Day, horizon: Day): ReminderSource => ({
   where: isDueSql(today, horizon),
 });
 
+// The plus keeps SQLite on the policy's index, and off that of the kind.
+const isDoneSql = sql`+${activity.kind} = 'Done'`;
+
 const untilDone = (source: ReminderSource): ReminderSource => ({
   ...source,
-  where: and(source.where, not(hasActivitySql(source, eq(activity.kind, 'Done'))))!,
+  where: and(source.where, not(hasActivitySql(source, isDoneSql)))!,
 });
 
 export const maturitySource = (from: Day, to: Day) =>

@@ -83,6 +83,17 @@ describe('the queue', () => {
     expect(await counts()).toEqual({ ...NOTHING, Queued: 2 });
   });
 
+  test('costs each reminder only index look-ups, however long the log grows', async () => {
+    await load([DUE, BIRTHDAY]);
+    const query = jest.spyOn(driver, 'query');
+    await sendQueuedSms(NOW);
+    const [statement, params] = query.mock.calls.find(([text]) => text.includes('as tries'));
+    const plan = await driver.query(`explain query plan ${statement}`, params);
+    const steps = plan.map((step) => step[3]).filter((step) => /^\w+ (activity|payments)\b/.test(step));
+    expect(steps.length).toBeGreaterThan(0);
+    expect(steps.filter((step) => !/\((policy_no|client_id)=/.test(step))).toEqual([]);
+  });
+
   test('leaves out the sample book', async () => {
     await addSampleBook(TODAY);
     expect(await counts()).toEqual(NOTHING);

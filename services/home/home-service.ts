@@ -19,8 +19,7 @@ export async function loadHome(today: Day, leadDays: number) {
       db
         .select({
           policies: count(),
-          samples: countWhereSql(eq(policies.isSample, true)),
-          changed: countWhereSql(ne(policies.changeFlag, 'None')),
+          samples: db.$count(policies, sql`${policies.isSample}`),
           lapsed: countWhereSql(eq(statusSql(today), 'Lapsed')),
           newPolicies: countWhereSql(isNew),
           newSumAssured: sql<Paise>`total(${policies.sumAssured}) filter (where ${isNew})`,
@@ -33,3 +32,5 @@ export async function loadHome(today: Day, leadDays: number) {
 }
 
 export type HomeFigures = Awaited<ReturnType<typeof loadHome>>;
+
+export const countChanged = () => readBook((db) => db.$count(policies, ne(policies.changeFlag, 'None')));
