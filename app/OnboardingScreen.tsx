@@ -42,8 +42,8 @@ export function OnboardingScreen() {
           </>
         }>
         <View className="grow justify-center gap-6">
-<WelcomePoints />
-</View>
+          <WelcomePoints />
+        </View>
         <Txt kind="small" colour="muted" className="text-center">
           For life-insurance agents and corporate agents, not for policyholders.
         </Txt>
@@ -81,12 +81,13 @@ export function OnboardingScreen() {
           <ActionButton look="plain" label="Not now" onPress={() => finish.run(false)} />
         </>
       }>
-<View className="grow justify-center gap-4">
-      <AlertPreview />
-      <Txt colour="muted" className="text-center">
-        It counts the day’s dues, promises, maturities and birthdays. It never shows a client’s
-        name.
-      </Txt></View>
+      <View className="grow justify-center gap-4">
+        <AlertPreview />
+        <Txt colour="muted" className="text-center">
+          It counts the day’s dues, promises, maturities and birthdays. It never shows a client’s
+          name.
+        </Txt>
+      </View>
     </OnboardingFrame>
   );
 }

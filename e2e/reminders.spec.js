@@ -83,7 +83,9 @@ const links = async (app) => (await app.openedLinks()).map(decodeURIComponent);
 
 test('Home lists today’s people, each two taps from WhatsApp', async ({ app }) => {
   await app.start();
-  await app.importFile(csvOf([{ Phone, FUP: '09/12/2026' }, ...Array(6).fill({ FUP: '06/01/2027' }), {}]));
+  await app.importFile(
+    csvOf([{ Phone, FUP: '09/12/2026' }, ...Array(6).fill({ FUP: '06/01/2027' }), {}])
+  );
   await app.openTab('Home');
   await expect(app.id('today-row')).toHaveCount(5);
   await app.tap('See all 7');

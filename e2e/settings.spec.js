@@ -62,7 +62,10 @@ test('Settings refuses bad values, asks before losing typing, and keeps what is 
   await expect(app.role('switch', 'Auto-SMS')).toBeChecked();
 });
 
-test('onboarding can go back without losing typing, and a double tap skips no step', async ({ app, page }) => {
+test('onboarding can go back without losing typing, and a double tap skips no step', async ({
+  app,
+  page,
+}) => {
   await page.goto('/');
   await app.button('I am an insurance agent').waitFor();
   await app.audit('onboarding-welcome');

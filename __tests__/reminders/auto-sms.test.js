@@ -89,7 +89,9 @@ describe('the queue', () => {
     await sendQueuedSms(NOW);
     const [statement, params] = query.mock.calls.find(([text]) => text.includes('as tries'));
     const plan = await driver.query(`explain query plan ${statement}`, params);
-    const steps = plan.map((step) => step[3]).filter((step) => /^\w+ (activity|payments)\b/.test(step));
+    const steps = plan
+      .map((step) => step[3])
+      .filter((step) => /^\w+ (activity|payments)\b/.test(step));
     expect(steps.length).toBeGreaterThan(0);
     expect(steps.filter((step) => !/\((policy_no|client_id)=/.test(step))).toEqual([]);
   });

@@ -9,7 +9,8 @@ export const Phone = '9000012345';
 export const DUE = { Phone, FUP: '10/01/2027' };
 export const BIRTHDAY = { Phone, DOB: '06/01/1980', 'Holder Name': 'Asha Rao' };
 
-export const load = (rows) => importFile(csvOf(rows));
+/** The birth date shows the import that days come first. */
+export const load = (rows) => importFile(csvOf(rows.map((row) => ({ DOB: '25/05/1980', ...row }))));
 
 /** The outbox as it stands at a moment, with the alert time at 09:00. */
 export const outboxAt = (now = NOW, list = 'Queued', search = '') =>

@@ -33,4 +33,5 @@ export async function loadHome(today: Day, leadDays: number) {
 
 export type HomeFigures = Awaited<ReturnType<typeof loadHome>>;
 
-export const countChanged = () => readBook((db) => db.$count(policies, ne(policies.changeFlag, 'None')));
+export const countChanged = () =>
+  readBook((db) => db.$count(policies, ne(policies.changeFlag, 'None')));
