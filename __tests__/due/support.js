@@ -10,7 +10,12 @@ import { saveProfile } from '@/services/settings/profile-service';
 import { toDate } from '@/utils/days';
 import { allPolicies, csvOf, freshBook, importFile, TODAY } from '../support/book';
 
-export const AGENT = { name: 'Sample Agent', signature: '90000 00000', language: 'en' };
+export const AGENT = {
+  agentCode: 'A1',
+  name: 'Sample Agent',
+  signature: '90000 00000',
+  language: 'en',
+};
 export const ALL = wholeList('Due');
 
 /** Columns for a policy in its eighth year whose FUP, written dd/mm/yyyy, is also a due date. */

@@ -9,13 +9,13 @@ import { policies } from '@/db/schema/policies';
 import { dueLetter } from '@/rules/due/due-letter';
 import { canBeChased } from '@/rules/due/dues';
 import { wordNotice } from '@/rules/messages/due-notice';
-import { wordMessage } from '@/rules/messages/messages';
 import { unpaidInstallments, withFup } from '@/rules/policies/installments';
 import type { Letter } from '@/types/activity-types';
 import type { ChasedPolicy, DueNotice } from '@/types/due-types';
 import type { Day } from '@/types/policy-types';
 import { LAST_DAY } from '@/utils/days';
 import { readTemplates } from '../messages/template-service';
+import { readLetter } from '../reminders/letter-service';
 import { readChased, readChasedPolicy } from './chased-policies';
 import { listSql } from './due-entries';
 
@@ -92,10 +92,8 @@ export async function composeThanks(
     .map(({ date }) => date)
     .filter((date) => date < (policy.fup ?? LAST_DAY));
   if (paid.length === 0) return null;
-  const context = { profile: await readProfile(db), templates: await readTemplates(db), today };
-  const { language, ...message } = wordMessage({ kind: 'Thanks', policy, paid }, context);
-  const { clientId, policyNo, holderName, installmentPremium } = policy;
+  const { clientId, policyNo, installmentPremium } = policy;
   const amount = paid.length * installmentPremium;
-  const about = [{ clientId, policyNo, event: 'Thanks' as const, eventDate: fupBefore, amount }];
-  return { clientId, name: holderName, language, message, about };
+  const about = { clientId, policyNo, event: 'Thanks' as const, eventDate: fupBefore, amount };
+  return readLetter(db, { kind: 'Thanks', policy, paid }, about, today);
 }
