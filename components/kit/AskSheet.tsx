@@ -13,6 +13,8 @@ interface Props {
   onConfirm(): unknown;
   onClose(): void;
   cancelLabel?: string;
+  /** `filled` where confirming loses nothing. */
+  look?: 'danger' | 'filled';
   children?: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function AskSheet({
   onConfirm,
   onClose,
   cancelLabel = 'Cancel',
+  look = 'danger',
   children,
 }: Props) {
   const confirm = useAction(async () => {
@@ -38,7 +41,7 @@ export function AskSheet({
         <>
           <Notice tone="bad" message={confirm.error} />
           <ActionButton
-            look="danger"
+            look={look}
             label={confirmLabel}
             isBusy={confirm.isBusy}
             onPress={confirm.run}

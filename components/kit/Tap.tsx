@@ -25,6 +25,7 @@ export function TapShield() {
   return (
     <View
       collapsable={false}
+      className="web:select-none"
       style={{ position: 'absolute', left, top, width: size, height: size }}
     />
   );
