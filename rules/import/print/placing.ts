@@ -1,5 +1,5 @@
 import { distance, textOf, type Line, type Phrase, type Span, type Word } from './lines';
-import { AMOUNT, ANY, DATE, expectationOf, POLICY_NO, shapeOf, WORDS } from './shapes';
+import { AMOUNT, ANY, DATE, expectationOf, MODE, POLICY_NO, shapeOf, WORDS } from './shapes';
 
 export interface Column extends Span {
   heading: string;
@@ -21,13 +21,12 @@ export const columnOf = ({ text, left, right }: Word): Column => ({
 });
 
 /** A name that ends just where the next cell begins. */
-const RUN_ON =
-  /^(\D*[^\d\s/.-]\.?)(\d\d[-/.]\d\d[-/.]\d{2,4}|\d{9}|\d{2,3}[-/]\d\d(?:[-/]\d\d)?|\d[\d,]*\.\d\d)$/;
+const RUN_ON = /^(\D{3,}[^\d\s/.-]\.?)(\d[\d,./-]*|[YHQM]ly)$/;
 
 function addWord(tokens: Token[], word: Word, startsPhrase: boolean) {
   const { text, left, right } = word;
   const shape = shapeOf(text);
-  const [, name, value] = (shape === 0 && RUN_ON.exec(text)) || [];
+  const [, name, value] = ((shape === 0 || text.endsWith('ly'))  && RUN_ON.exec(text)) || [];
   if (!name || !value) return void tokens.push({ text, left, right, shape, startsPhrase });
   const cut = left + ((right - left) * name.length) / text.length;
   tokens.push(
@@ -53,12 +52,14 @@ const COST = {
   unknownColumn: 0.3,
   /** Of two tokens in one cell, and of parting two that are only a space apart. */
   joinAcrossGap: 7,
-  joinValues: 2,
-  partPhrase: 2,
+  joinValues: 6,
+joinWords: 1,
+ partWords: 2.5,
+ partValues: 0.3,
   skipNeeded: 3,
   skipOptional: 0.2,
-  perEmAway: 0.3,
-  mostAway: 2.5,
+  perEmAway: 0.15,
+ mostAway: 1.5,
 };
 
 function costOfPlace(token: Token, column: Column, em: number) {
@@ -66,7 +67,7 @@ function costOfPlace(token: Token, column: Column, em: number) {
   if (away <= 0) return 0;
   // Amounts are set to the right, where they can end nearer to the next heading than to their own.
   const isBefore = token.shape & AMOUNT && token.right < column.left;
-  return Math.min(COST.mostAway, (isBefore ? 1.5 : 0) + away * COST.perEmAway);
+  return Math.min(COST.mostAway, (isBefore ? 0.8 : 0) + away * COST.perEmAway);
 }
 
 /**
@@ -80,6 +81,8 @@ export function placeTokens(tokens: Token[], columns: Column[], em: number): num
   let costs: number[] = [];
   tokens.forEach((token, index) => {
     const next: number[] = [];
+const isWords = token.shape & (tokens[index - 1]?.shape ?? 0) & WORDS;
+const parting = token.startsPhrase ? 0 : isWords ? COST.partWords : COST.partValues;
     // The cheapest way to have finished with every column before this one.
     let [entry, entryFrom] = [index === 0 ? 0 : Infinity, -1];
     for (let at = 0; at < width; at++) {
@@ -95,12 +98,10 @@ export function placeTokens(tokens: Token[], columns: Column[], em: number): num
         before +
         (token.startsPhrase
           ? COST.joinAcrossGap
-          : column.shape & WORDS && token.shape & WORDS
-            ? 0
-            : COST.joinValues);
+          : column.shape & WORDS && token.shape & WORDS ? 0 : column.shape & (WORDS | MODE) ? COST.joinWords : COST.joinValues);
       const start =
         entry < join
-          ? entry + (token.startsPhrase ? 0 : COST.partPhrase) + costOfPlace(token, column, em)
+          ? entry + parting + costOfPlace(token, column, em)
           : Infinity;
       next.push(fit + Math.min(join, start));
       cameFrom[index * width + at] = start < join ? entryFrom : at;
@@ -135,7 +136,7 @@ export function widen(columns: Column[], phrases: Phrase[]) {
   });
 }
 
-const NOTE = /^\W*(?:(?:grand|sub|page|net)[ -]?)?totals?\b|page ?no|[a-z] ?:(?: |$)/i;
+const NOTE = /^\W*(?:(?:grand|sub|page|net)[ -]?)?totals?\b|(?:grand|page) ?total|page ?no|[a-z] ?:(?: |$)/i;
 
 export const isNote = (text: string) => NOTE.test(text);
 

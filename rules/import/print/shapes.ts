@@ -11,7 +11,7 @@ const COUNT = 4;
 export const AMOUNT = 8;
 const PLAN = 16;
 const PHONE = 32;
-const MODE = 64;
+export const MODE = 64;
 const FLAG = 128;
 export const WORDS = 256;
 const EMAIL = 512;
@@ -36,7 +36,8 @@ const SHAPES: [RegExp, number][] = [
 
 const shapeOfPattern = remembering((pattern) => {
   const shape = SHAPES.reduce((bits, [test, bit]) => (test.test(pattern) ? bits | bit : bits), 0);
-  if (!(shape & WORDS) || readPaying(pattern) instanceof Problem) return shape;
+  if (shape === (FLAG | WORDS)) return FLAG;
+if (shape === ANY || !(shape & WORDS) || readPaying(pattern) instanceof Problem) return shape;
   // An initial can be M or Y, but nobody is called Qly.
   return pattern.length > 2 ? MODE : shape | MODE;
 });
@@ -71,7 +72,8 @@ const EXPECTED: Partial<Record<Field | StatementColumn, number>> = {
   paidOn: DATE,
   commission: AMOUNT,
 };
-const OFTEN_EMPTY = 'dob phone email ppt sumAssured maturityDate statedStatus flag tax'.split(' ');
+/** A name that wraps can leave the main line of its row empty. */
+const OFTEN_EMPTY = 'holderName dob phone email ppt sumAssured maturityDate statedStatus flag tax'.split(' ');
 
 /** What the values under a heading look like, and whether every row has one. */
 export function expectationOf(heading: string) {

@@ -30,7 +30,7 @@ const BATCH = /\b(1st|2nd|first|second|I|II) ?batch|batch[ :]*(1|2|first|second)
 const AMOUNT = /(?:-|−|\(-\) ?)?\d[\d,.]*(?<![,.])(?:-(?![\d ]))?|\([\d,.]+\)/g;
 
 export const isFooter = (line: string) => /page ?no/i.test(line);
-export const isGrandTotal = (line: string) => /^\W*grand ?total/i.test(line);
+export const isGrandTotal = (line: string) => /\bgrand ?total/i.test(line);
 
 export const lineOf = (row: string[]) =>
   row.filter(Boolean).join(' ').replace(/\s+/g, ' ').slice(0, 400);
