@@ -44,8 +44,8 @@ export const FIELD_HEADINGS: Record<Field, string> = {
   sumAssured: 'sumassured sumass sumassd sumasrd basicsumassured basicsa bsa sa suminsured',
   installmentPremium:
     'installmentpremium instalmentpremium instprem instpremium instlprem installmentprem instalmentprem modalpremium premium premiumamount premiumamt premamt prem installment instalment installmentamount instalmentamount',
-  doc: 'doc dateofcommencement commencementdate dateofcomm dtofcomm commdate commencement policystartdate startdate',
-  fup: 'fup fupdate fupmonth firstunpaidpremium firstunpaidpremiumdate firstunpaid nextduedate nextdue nextpremiumdue nextpremiumdate nextpremiumduedate premiumduedate duedate',
+  doc: 'doc dateofcommencement commencementdate dateofcomm dtofcomm commdate commencement policystartdate startdate riskdate riskdt dateofrisk',
+  fup: 'fup fupdate fupmonth firstunpaidpremium firstunpaidpremiumdate firstunpaid nextduedate nextdue nextpremiumdue nextpremiumdate nextpremiumduedate premiumduedate duedate duedt',
   maturityDate: 'maturitydate dateofmaturity matdate maturitydt matdt dom maturity',
   statedStatus: 'status policystatus polstatus',
   paidBy: 'paidby paidthrough paymentmethod paymethod',
@@ -53,21 +53,34 @@ export const FIELD_HEADINGS: Record<Field, string> = {
 };
 
 /** Headings that are known to hold none of the fields, so the agent is not asked about them. */
-export const OTHER_HEADINGS = 'premiumtax premiumdue planname file row reason cbo';
+export const OTHER_HEADINGS = ' premiumdue planname file row reason cbo';
 
 /** The columns of the insurer's due list and commission bill that are no field of a policy. */
 export const STATEMENT_HEADINGS = {
   serial: 'sno sn srno slno serialno sr sl',
   flag: 'flg flag',
   dueCount: 'due dues noofdues duecount noofinst noofinstallments noofinstalments',
-  tax: 'gst',
+  tax: 'gst premiumtax',
   totalPremium: 'totprem totalprem totpremium totalpremium',
   estimatedCommission:
     'estcom estcomn estcomm estcommn estcommission estimatedcomn estimatedcommission',
-  dueDate: 'duedt duedate premiumduedate premduedate',
+  dueDate: 'duedt duedate premiumduedate',
   riskDate: 'riskdate riskdt dateofrisk',
   paidOn: 'adjdate adjdt adjustmentdate dateofadjustment adjustedon',
   commission: 'commn comn comm commission commissionamount commamt',
+};
+
+export const STATEMENT_LABELS: Record<keyof typeof STATEMENT_HEADINGS, string> = {
+  serial: 'Serial number',
+  flag: 'Flag',
+  dueCount: 'Installments due',
+  tax: 'For the total',
+  totalPremium: 'For the total',
+  estimatedCommission: 'Commission',
+  dueDate: 'Due date',
+  riskDate: 'DOC',
+  paidOn: 'Paid on',
+  commission: 'Commission',
 };
 
 /** The last of the app's own columns in each file that it writes. Those after it are details. */

@@ -16,5 +16,4 @@ export const IMPORT_LIMITS = {
   unpackedBytes: 100 * MB,
   zipEntries: 200,
   zipDepth: 5,
-  zip: { entries: 200, unpackedBytes: 100 * MB },
 };

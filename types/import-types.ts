@@ -40,38 +40,6 @@ export interface RowNote extends RowPlace {
 export interface RejectedRow extends RowNote {
   /** Ready to be mended and imported again. */
   cells: PolicyCells;
-  details?: Record<string, string> | null;
+  details: Record<string, string> | null;
   original: string;
-}
-
-export const OUTCOMES = ['new', 'paid', 'olderFup', 'edited', 'unchanged'] as const;
-export type Outcome = (typeof OUTCOMES)[number];
-
-export interface PolicyChange {
-  outcome: Outcome;
-  before: PolicyFacts | undefined;
-  /** The policy if the file is believed. For `olderFup`, see `factsToSave`. */
-  after: PolicyFacts;
-}
-
-export interface AcceptedRow extends RowPlace, PolicyChange {}
-
-/** What an import would do. Nothing is written until it is committed. */
-export interface ImportPlan {
-  fileName: string;
-  layouts: TableLayout[];
-  /** Choices to remember, by layout key. */
-  choices: Record<string, ColumnChoices>;
-  accepted: Record<Outcome, AcceptedRow[]>;
-  /** The first policies of the file, as understood. */
-  preview: PolicyFacts[];
-  duplicates: RowNote[];
-  rejected: RejectedRow[];
-  warnings: RowNote[];
-  /** Footers and totals, each with its text as the reason. */
-  skipped: (RowPlace & Pick<RowNote, 'reason'>)[];
-  /** Remarks on how the whole file was read. */
-  remarks: string[];
-  /** Tells whether the book has changed since the plan was made. */
-  bookStamp: string;
 }

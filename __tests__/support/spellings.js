@@ -1,9 +1,9 @@
 import { differenceInCalendarDays, format } from 'date-fns';
 import fc from 'fast-check';
-import JSZip from 'jszip';
 import { unparse } from 'papaparse';
 import { defaultPpt } from '@/rules/policies/plan-directory';
 import { toDate } from '@/utils/days';
+import { zipOf } from './tables';
 
 const HEADINGS = {
   policyNo: ['Policy No', 'PolicyNo', 'POLICY_NUMBER', 'Policy No.', 'Pol. No'],
@@ -151,9 +151,9 @@ export const anySpelling = fc
   .map((dice) => async (policies) => {
     const pick = (options) => options[dice.next().value % options.length];
     if (policies.length < 2 || pick([true, true, false])) return spellCsv(policies, pick);
-    return new JSZip()
-      .file('export/a.csv', spellCsv(policies.slice(0, 1), pick))
-      .file('export/deep/b.CSV', spellCsv(policies.slice(1), pick))
-      .file('readme.txt', 'x')
-      .generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+    return zipOf({
+      'export/a.csv': spellCsv(policies.slice(0, 1), pick),
+      'export/deep/more.zip': zipOf({ 'b.CSV': spellCsv(policies.slice(1), pick) }),
+      'readme.txt': 'x',
+    });
   });

@@ -54,6 +54,11 @@ export function layoutKey(headings: string[]) {
   return keys.join('|');
 }
 
+export function statementColumnOf(heading: string) {
+  const meaning = otherMeaning(heading);
+  return meaning === 'other' ? undefined : meaning;
+}
+
 /** Where a due list or bill has one of its own columns, or -1. */
 export const findColumn = (headings: string[], column: StatementColumn) =>
   headings.findIndex((heading) => otherMeaning(heading) === column);

@@ -9,9 +9,7 @@ import { birthDay, docDay, readDate } from './row-dates';
 import type { RowReader } from './row-reader';
 import { impliedFup, readFup, readMaturity, readPlanTerms } from './row-terms';
 
-export type { Spelling };
-
-export const PLAIN_SPELLING: Spelling = {
+const PLAIN_SPELLING: Spelling = {
   dateOrder: 'dayFirst',
   firstIsMonth: false,
   amounts: 'decimalPoint',

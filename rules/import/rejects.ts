@@ -12,6 +12,7 @@ export const DAMAGE = {
   shifted:
     'A value has been split over more cells than one. Look for a comma in a name or an amount.',
   unmended: 'The row has only its policy number. Fill in its cells from “Original row”.',
+  billed: 'This row is from a commission bill. Import the bill as a file or sheet of its own.',
   cutShort: 'The file ends in the middle of this row. Download it again.',
 };
 

@@ -38,7 +38,7 @@ export const hasPolicyNo = (row: string[]) =>
 export function looksLikePolicy(row: string[], cells: PolicyCells): boolean {
   if (!(readPaying(cells.mode) instanceof Problem)) return true;
   if (row.some((cell) => /(?:grand|page) ?total/i.test(cell))) return false;
-// A footer has words and totals. A name beside a date, a phone or a plan is a person's.
+  // A footer has words and totals. A name beside a date, a phone or a plan is a person's.
   const evidence = FIELDS.filter(
     (field) => field !== 'installmentPremium' && isEvidence(cells, field)
   );

@@ -84,7 +84,7 @@ export async function viewAsCsv(view: PolicyView, today: Day) {
 export const templateCsv = () => csvFile([HEADINGS]);
 
 /** Rejected rows under the app's own headings, to mend and import again. */
-export async function rejectsFile(rejected: RejectedRow[]) {
+export async function rejectsAsCsv(rejected: RejectedRow[]) {
   const pace = pacer();
   const rows: [CsvCell[], Details][] = [];
   for (const chunk of chunksOf(rejected, CHUNK_ROWS)) {
@@ -94,6 +94,3 @@ export async function rejectsFile(rejected: RejectedRow[]) {
   }
   return withDetails(['Reason', 'File', 'Row', CLOSING_HEADINGS.rejects], rows);
 }
-
-export const rejectsAsCsv = (rejected: RejectedRow[]) =>
-  csvFile([HEADINGS, ...rejected.map(({ cells }) => inColumns(cells))]);

@@ -36,13 +36,7 @@ function plainDigits(text: string, style: AmountStyle): string | Problem {
 }
 
 /** Rupees, however they are written, as paise. Zero is an amount. */
-export function readAmount(
-  cell: string,
-  written:
-    AmountStyle | { allowsDecimalComma: boolean; usesDecimalComma(): boolean } = 'decimalPoint'
-): Paise | Problem {
-  const style =
-    typeof written === 'string' ? written : written.allowsDecimalComma ? 'either' : 'decimalPoint';
+export function readAmount(cell: string, style: AmountStyle = 'decimalPoint'): Paise | Problem {
   if (PLAIN.test(cell)) return Math.round(Number(cell) * 100);
   const text = withoutCurrency(cell);
   const unit = UNIT.exec(text);

@@ -36,14 +36,14 @@ const intervalOf = wordReader<Mode>({
   LTD: 'ltd limited limitedpremium limitedpay',
 });
 
-const BANK = 'e?nach|ecs|autodebit|autopay|bank';
+const BANK = 'nach|ecs|autodebit|autopay|bank';
 const SALARY = 'sss|salary(?:savings?)?(?:scheme|deduction)?';
 const COLLECTOR = new RegExp(`(?:by|via|through)?(?:(${BANK})|${SALARY})`);
 const NOT_A_MODE = new Problem('is not one of Yly, Hly, Qly, Mly, Sgl or Ltd');
 
 /** A mode, and who pays where it says so: Qly NACH. NACH, ECS or SSS alone is monthly. */
 export const readPaying = remembering((cell): { mode: Mode; paidBy?: Payer } | Problem => {
-  const key = wordKey(cell);
+  const key = wordKey(cell.replace(/\be-?nach/i, 'nach'));
   const collector = COLLECTOR.exec(key);
   const rest = key.replace(new RegExp(COLLECTOR, 'g'), '');
   const mode = intervalOf(rest || (/nach|ecs|sss|salary/.test(key) ? 'MLY' : ''));

@@ -48,13 +48,11 @@ function runsOf(glyphs: Glyph[]) {
   for (const { char, bbox, baseline, fontSize } of glyphs) {
     const gap = (bbox.x - end) / fontSize;
     // In a typewriter font a space is as wide as any letter.
-const isWide = gap > WIDEST_SPACE && (gap > 0.65 || Math.abs(gap - bbox.width / fontSize) > 0.01);
-// A vowel sign is drawn back over its letter.
-const isBack = gap < -KERNING && (char < '\u0300' || gap < -1.5);
-    if (
-      run &&
-      (Math.abs(baseline - run.y) > SAME_BASELINE * fontSize || isBack || isWide)
-    )
+    const isWide =
+      gap > WIDEST_SPACE && (gap > 0.65 || Math.abs(gap - bbox.width / fontSize) > 0.01);
+    // A vowel sign is drawn back over its letter.
+    const isBack = gap < -KERNING && (char < '\u0300' || gap < -1.5);
+    if (run && (Math.abs(baseline - run.y) > SAME_BASELINE * fontSize || isBack || isWide))
       run = undefined;
     end = bbox.x + bbox.width;
     if (isSpace(char) || isRule(char)) {

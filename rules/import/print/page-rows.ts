@@ -3,6 +3,7 @@ import { bandAround, headsPolicies, type HeadingBand } from './heading-band';
 import { lineText, linesOf, textOf, type Glyph } from './lines';
 import {
   columnOf,
+  isGrid,
   isRowLine,
   placeTokens,
   tokensOf,
@@ -64,15 +65,19 @@ export class PrintedRows {
       return void this.rows.push(...lines.map(({ phrases }) => phrases.map(textOf)));
     const mains = lines.filter(({ tokens, text }) => isRowLine(tokens, text, columns.length));
     for (const { phrases } of mains) widen(columns, phrases);
-    for (const line of mains) line.row = this.rowOf(line);
+    const isInGrid = isGrid(
+      mains.map(({ tokens }) => tokens),
+      columns
+    );
+    for (const line of mains) line.row = this.rowOf(line, isInGrid);
 
     this.rows.push(...this.wrapping.rowsOf(lines, columns));
   }
 
-  private rowOf({ tokens, size }: PageLine): PrintedRow {
+  private rowOf({ tokens, size }: PageLine, isInGrid: boolean): PrintedRow {
     const cells = this.columns.map(() => '');
     const spans: PrintedRow['spans'] = [];
-    placeTokens(tokens, this.columns, size).forEach((at, index) => {
+    placeTokens(tokens, this.columns, size, isInGrid).forEach((at, index) => {
       const { text, left, right } = tokens[index]!;
       cells[at] = cells[at] ? `${cells[at]} ${text}` : text;
       spans[at] = { left: spans[at]?.left ?? left, right };

@@ -37,7 +37,7 @@ const SHAPES: [RegExp, number][] = [
 const shapeOfPattern = remembering((pattern) => {
   const shape = SHAPES.reduce((bits, [test, bit]) => (test.test(pattern) ? bits | bit : bits), 0);
   if (shape === (FLAG | WORDS)) return FLAG;
-if (shape === ANY || !(shape & WORDS) || readPaying(pattern) instanceof Problem) return shape;
+  if (shape === ANY || !(shape & WORDS) || readPaying(pattern) instanceof Problem) return shape;
   // An initial can be M or Y, but nobody is called Qly.
   return pattern.length > 2 ? MODE : shape | MODE;
 });
@@ -67,13 +67,13 @@ const EXPECTED: Partial<Record<Field | StatementColumn, number>> = {
   tax: AMOUNT,
   totalPremium: AMOUNT,
   estimatedCommission: AMOUNT,
-  dueDate: DATE,
-  riskDate: DATE,
+
   paidOn: DATE,
   commission: AMOUNT,
 };
 /** A name that wraps can leave the main line of its row empty. */
-const OFTEN_EMPTY = 'holderName dob phone email ppt sumAssured maturityDate statedStatus flag tax'.split(' ');
+const OFTEN_EMPTY =
+  'holderName dob phone email ppt sumAssured maturityDate statedStatus flag tax'.split(' ');
 
 /** What the values under a heading look like, and whether every row has one. */
 export function expectationOf(heading: string) {

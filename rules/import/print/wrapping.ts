@@ -90,7 +90,8 @@ export class Wrapping {
     while (ends < loose.length && wraps(ends, above, ends)) ends++;
     while (starts > 0 && wraps(starts - 1, below, starts)) starts--;
     if (!above && starts < loose.length) this.wrapsUpward = true;
-    if (starts < ends) ends = starts += this.border(gaps.slice(starts, ends + 1), above!.row!.linesAbove - starts);
+    if (starts < ends)
+      ends = starts += this.border(gaps.slice(starts, ends + 1), above!.row!.linesAbove - starts);
     for (const line of loose.slice(0, ends)) this.extend(above!.row!, line, false);
     for (const line of loose.slice(starts).reverse()) this.extend(below!.row!, line, true);
 
@@ -115,13 +116,18 @@ export class Wrapping {
   private extend(row: PrintedRow, line: TableLine, isAbove: boolean) {
     if (isAbove) row.linesAbove++;
     for (const [at, text] of this.cellsOf(line, row, OUT_OF_LINE.near) ?? [])
-      row.cells[at] = isAbove ? joinWrapped(text, row.cells[at]!) : joinWrapped(row.cells[at]!, text);
+      row.cells[at] = isAbove
+        ? joinWrapped(text, row.cells[at]!)
+        : joinWrapped(row.cells[at]!, text);
   }
 
   /** A line's phrases by column, if each can be more of that row's cell there. */
   private cellsOf(line: TableLine, row: PrintedRow, within: number) {
-    if (isNote(line.text) || PAGE_WORDS.test(line.text) || row.cells.length !== this.columns.length) return undefined;
-    const cells = line.phrases.map((phrase) => [this.columnOf(phrase, row, within * line.size), textOf(phrase)] as const);
+    if (isNote(line.text) || PAGE_WORDS.test(line.text) || row.cells.length !== this.columns.length)
+      return undefined;
+    const cells = line.phrases.map(
+      (phrase) => [this.columnOf(phrase, row, within * line.size), textOf(phrase)] as const
+    );
     return cells.every(([at]) => at >= 0) ? cells : undefined;
   }
 
@@ -133,7 +139,11 @@ export class Wrapping {
       const span = row.spans[at] ?? column;
       const isUnder = Math.min(distance(phrase, span), distance(phrase, column)) < 0;
       // Words may lie anywhere near their cell, and anything else only under its own column.
-      if (!(isWords && column.shape & WORDS) && !(isUnder && canExtend(row.cells[at]!, text, column))) return;
+      if (
+        !(isWords && column.shape & WORDS) &&
+        !(isUnder && canExtend(row.cells[at]!, text, column))
+      )
+        return;
       const away = misalignment(phrase, span);
       const cost = away + (isUnder ? 0 : within);
       if (away < within && cost < least) [nearest, least] = [at, cost];

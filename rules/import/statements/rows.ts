@@ -58,7 +58,7 @@ export function readReceipt(
   const day = (cell: string) => pastDay(readWrittenDate(cell), latest);
   const amount = (cell: string) => readSignedAmount(cell, style);
   if (!policyNo) need('Policy number', cells.policyNo, readPolicyNo);
-  const dueDate = need('Due date', at.dueDate < 0 ? cells.fup : cellAt(tidy, at.dueDate), day);
+  const dueDate = need('Due date', cells.fup, day);
   const paidOn = need('Adj. date', cellAt(tidy, at.paidOn), day);
   const premium = need('Premium', cells.installmentPremium, amount);
   const commission = need('Commission', cellAt(tidy, at.commission), amount);
@@ -90,7 +90,7 @@ export function readReceipt(
     holderName: isBlank(cells.holderName) ? null : orNull(readName(cells.holderName)),
     planNo: plan?.planNo ?? null,
     ppt: plan?.ppt ?? plan?.term ?? null,
-    doc: orNull(day(at.riskDate < 0 ? cells.doc : cellAt(tidy, at.riskDate))),
+    doc: orNull(day(cells.doc)),
     dueDate,
     paidOn,
     premium,

@@ -1,6 +1,7 @@
 import { Problem } from '@/rules/import/cells/problem';
 import { readWrittenDate } from '@/rules/import/cells/dates';
 import type { Columns } from '@/rules/import/columns';
+import { DAMAGE } from '@/rules/import/rejects';
 import { RowScan, type TableStart } from '@/rules/import/row-scan';
 import {
   bothReadings,
@@ -8,6 +9,7 @@ import {
   SpellingSurvey,
   weighDateOrder,
 } from '@/rules/import/spelling';
+import { kindOf } from '@/rules/import/statements/titles';
 import type { Register, SkippedRow, SourceRow, Spelling, Table } from '@/types/table-types';
 import { AgentError } from '@/utils/errors';
 import type { Reading } from './reading-context';
@@ -80,8 +82,15 @@ export async function readRegister(
   const skipped: SkippedRow[] = [];
   function* batches() {
     let sources: SourceRow[] = [];
+    let [current, isBill] = [columns.layout, false];
     const rows = scan.scan(table, reading.placeName(name), start.headingRow, {
-      policy: (source) => sources.push(source),
+      policy(source, _, { layout }) {
+        // Read as a policy, a bill's row would put its PPT in place of the term.
+        if (layout !== current)
+          isBill = kindOf((current = layout).headings, []) === 'commissionBill';
+        if (isBill) source.damage = DAMAGE.billed;
+        sources.push(source);
+      },
       note: (note) => skipped.push(note),
     });
     while (!rows.next().done) {

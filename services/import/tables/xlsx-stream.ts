@@ -62,6 +62,9 @@ export interface SheetParts {
 /** The sheet as a stream for the library, and the corners of its merged cells. `grow` may refuse. */
 export async function sheetStream(parts: SheetParts, grow: (bytes: number) => void, pace: Pace) {
   const { sheet, styles, strings, is1904 } = parts;
+  // The library would take a sheet that stops short for a whole one.
+  if (!/sheet>\s*$/.test(String.fromCharCode(...sheet.subarray(-100))))
+    throw new Error('The sheet is cut short');
   const encoder = new TextEncoder();
   const rows: Uint8Array[] = [];
   const merges: [from: string, to: string][] = [];
