@@ -1,7 +1,11 @@
 import fc from 'fast-check';
+import { withTickToggled } from '@/rules/import/sync/ticks';
+import { inspectMonths } from '@/scripts/inspect/months';
+import { loadChangeCounts, loadRejects } from '@/services/import/changes-service';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
 import { previewUndo, undoLastSync } from '@/services/import/undo-service';
+import { rejectsAsCsv } from '@/services/policies/policy-export-service';
 import { saveNotes } from '@/services/policies/policy-service';
 import { addSampleBook } from '@/services/policies/sample-service';
 import { loadProfile } from '@/services/settings/profile-service';
@@ -13,6 +17,7 @@ import {
   fileOf,
   freshBook,
   importFile,
+  importFiles,
   ticksOf,
   TODAY,
 } from '../support/book';
@@ -69,7 +74,42 @@ test.each([
     {},
     { outcome: 'olderFup', fup: null },
   ],
-  ['a longer PPT does', { PPT: '7' }, { PPT: '15' }, { outcome: 'edited', fup: 20270310 }],
+  [
+    'an old file keeps the mode and premium that go with the later FUP',
+    { Premium: '14000' },
+    { FUP: '10/11/2026', Mode: 'MLY', Premium: '1200' },
+    { outcome: 'olderFup', mode: 'YLY', installmentPremium: 14000_00 },
+  ],
+  [
+    'but it does tell of a death claim',
+    {},
+    { FUP: '10/03/2026', Status: 'Death Claim' },
+    { outcome: 'olderFup', status: 'Closed', commission: 0 },
+  ],
+  [
+    'a corrected DOC reopens a policy that the wrong one settled',
+    { DOC: '10/03/2010', PPT: '15' },
+    { PPT: '15' },
+    { outcome: 'edited', fup: 20270310 },
+  ],
+  [
+    'even one that had no FUP',
+    { DOC: '10/03/2010', PPT: '17', FUP: '' },
+    { PPT: '17', FUP: '10/03/2026' },
+    { outcome: 'edited', fup: 20260310 },
+  ],
+  [
+    'a FUP that was not known is no payment',
+    { Status: 'Lapsed', FUP: '' },
+    { FUP: '10/03/2024' },
+    { outcome: 'edited', fup: 20240310, statedStatus: 'Lapsed' },
+  ],
+  [
+    'a longer PPT reopens a paid policy',
+    { PPT: '7' },
+    { PPT: '15' },
+    { outcome: 'edited', fup: 20270310 },
+  ],
   [
     'a month agrees with the stored day in it',
     { FUP: '09/03/2027' },
@@ -103,6 +143,65 @@ test('the switch takes the file’s older FUP', async () => {
     fup: 20260310,
     status: 'Lapsed',
   });
+});
+
+test('a stopped policy with no FUP has paid only its first premium', async () => {
+  await importFile(csvOf([{ DOC: '10/03/2005', FUP: '', Status: 'Surrendered' }]));
+  const months = await inspectMonths({ from: 20050101, to: 20081231 }, TODAY);
+  expect(months.filter(({ commission }) => commission > 0)).toMatchObject([{ month: '2005-03' }]);
+});
+
+test('registers chosen together each add what they know, in either order', async () => {
+  const files = {
+    'paid.csv': csvOf([{ FUP: '10/03/2028' }]),
+    'old.csv': csvOf([{ Email: 'a@example.com' }]),
+    'phones.csv': 'Policy No,Mobile\n200000001,9000000001\n',
+  };
+  for (const entries of [Object.entries(files), Object.entries(files).reverse()]) {
+    await freshBook();
+    await importFile(csvOf([{}]));
+    expect((await importFiles(Object.fromEntries(entries))).accepted.paid).toHaveLength(1);
+    expect(await allPolicies()).toMatchObject([
+      { fup: 20280310, email: 'a@example.com', phone: '+919000000001' },
+    ]);
+  }
+});
+
+test('an unticked policy stays as it is', async () => {
+  await importFile(csvOf([{}, {}]));
+  const plan = await planImport(fileOf(csvOf(Array(4).fill({ FUP: '10/03/2028' }))), TODAY);
+  await commitImport(
+    plan,
+    withTickToggled(withTickToggled({}, 'paid', '200000001'), 'new', '200000003')
+  );
+  expect((await allPolicies()).map(({ policyNo, fup }) => [policyNo, fup])).toEqual([
+    ['200000001', 20270310],
+    ['200000002', 20280310],
+    ['200000004', 20280310],
+  ]);
+});
+
+test('a file that changes nothing only notes the day', async () => {
+  await importFile(csvOf([{}, {}]));
+  const { profile, ...before } = dump(book);
+  jest.spyOn(Date, 'now').mockReturnValue(1);
+  await importFile(csvOf([{}, {}]));
+  jest.restoreAllMocks();
+  expect(dump(book)).toEqual({ ...before, profile: expect.not.arrayContaining(profile) });
+  await undoLastSync();
+  expect(await allPolicies()).toEqual([]);
+});
+
+test('rejects outlast Confirm, and once mended they join that sync', async () => {
+  await importFile(csvOf([{}]));
+  await importFile(csvOf([{ FUP: '10/03/2028' }, { Premium: 'abc' }, { 'Policy No': '' }]));
+  const saved = String(Buffer.from(await rejectsAsCsv(await loadRejects())));
+  await importFile(saved.replace('abc', '500'));
+  expect(await loadChangeCounts()).toMatchObject({ added: 1, paid: 1, rejected: 1 });
+  await importFile(csvOf([{ FUP: '10/03/2028' }, { Premium: '500' }, {}]));
+  expect(await loadChangeCounts()).toMatchObject({ added: 2, paid: 1, rejected: 0 });
+  await undoLastSync();
+  expect(await allPolicies()).toMatchObject([{ fup: 20270310, changeFlag: 'New' }]);
 });
 
 test('a sync keeps a policy’s id and notes', async () => {

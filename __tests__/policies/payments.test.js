@@ -1,5 +1,7 @@
+import { withFup } from '@/rules/policies/installments';
 import { loadUndoablePayment, markPaid, undoPayment } from '@/services/policies/payment-service';
-import { loadPolicy, saveNotes, savePolicy } from '@/services/policies/policy-service';
+import { savePolicy } from '@/services/policies/policy-form-service';
+import { loadPolicy, saveNotes } from '@/services/policies/policy-service';
 import { bookOf, dues } from '../due/support';
 import { csvOf, importFile, TODAY } from '../support/book';
 
@@ -18,6 +20,15 @@ test.each([
   expect([(await now(policy)).fup, payment.amount]).toEqual([fup, count * 500_00]);
   await undoPayment(payment);
   expect(await now(policy)).toMatchObject({ fup: policy.fup, commission: policy.commission });
+});
+
+test('paying one at a time keeps FUP’s day through a short month, and so does undoing it', async () => {
+  const [policy] = await bookOf([{ ...MONTHLY, DOC: '15/01/2022', FUP: '30/01/2027' }]);
+  const first = await pay(policy);
+  const second = await pay(await now(policy));
+  expect([first.fup, second.fup]).toEqual([20270228, 20270330]);
+  await undoPayment(second);
+  expect((await pay(await now(policy), 2)).fup).toBe(20270430);
 });
 
 test.each([0, 1.5, 183])('%p installments are refused', async (count) => {
@@ -56,7 +67,7 @@ test('undo keeps a later note, and never overwrites a later FUP', async () => {
   await undoPayment(payment);
   expect(await now(policy)).toMatchObject({ fup: policy.fup, notes: 'Cash' });
   const again = await pay(policy);
-  await savePolicy({ ...policy, fup: 20270331 }, policy.id);
+  await savePolicy(withFup(policy, 20270331), policy.id);
   await expect(undoPayment(again)).rejects.toThrow('left as it is');
   expect((await now(policy)).fup).toBe(20270331);
 });
