@@ -20,6 +20,9 @@ export interface BillRow extends BilledAmounts {
   policyId: string | null;
   holderName: string | null;
   planNo: number | null;
+  /** As the bill gives them. */
+  ppt: number | null;
+  doc: Day | null;
   month: Month;
   /** For a reversal, the day on which the installment was paid again. */
   repaidOn: Day | null;

@@ -1,13 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { strangerCells } from '@/rules/import/sync/strangers';
 import { formatPercent } from '@/rules/insight/rate-bands';
 import { formatPlanName } from '@/rules/policies/policy-text';
 import type { UnbilledRow } from '@/services/insight/unbilled-service';
 import type { BillRow, CheckedRow } from '@/types/bill-types';
 import { formatDay, formatMoney } from '@/utils/format';
+import { CardAction, CardActions } from '../due/CardActions';
 import { Txt } from '../kit';
 import { AmountLine, PolicyAmountsCard } from './CardParts';
 
 const detailsOf = (policyNo: string, planNo: number | null) =>
   planNo === null ? policyNo : `${policyNo} · ${formatPlanName(planNo)}`;
+
+function AddPolicy({ row }: { row: BillRow }) {
+  const navigation = useNavigation();
+  return (
+    <CardActions>
+      <CardAction
+        icon="add"
+        label="Add this policy"
+        onPress={() => navigation.navigate('PolicyForm', { prefill: strangerCells(row) })}
+      />
+    </CardActions>
+  );
+}
 
 /** One row of a bill, with the commission expected where it differs. */
 export function BillRowCard({ row }: { row: BillRow & Partial<CheckedRow> }) {
@@ -22,7 +38,8 @@ export function BillRowCard({ row }: { row: BillRow & Partial<CheckedRow> }) {
       name={row.holderName ?? row.policyNo}
       tag={isReversal ? 'Reversed' : policyId ? null : 'Not in book'}
       tone={isBad ? 'bad' : gap > 0 || isReversal || !policyId ? 'warn' : 'good'}
-      details={detailsOf(row.policyNo, row.planNo)}>
+      details={detailsOf(row.policyNo, row.planNo)}
+      footer={!policyId && !isReversal && <AddPolicy row={row} />}>
       <AmountLine name={`Due ${formatDay(row.dueDate)}`} amount={formatMoney(premium)} />
       <AmountLine
         isSum

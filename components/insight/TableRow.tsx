@@ -49,7 +49,12 @@ function colourOf(measure: Measure, value: number | null, { kind, row, today }: 
 /** A cell is one text that fills its box, because a slow phone pays for every view it draws. */
 const boxOf = (width: number, height: number, lines: number) => {
   const lineHeight = Math.floor(height * 0.4);
-  return { width, minHeight: height, lineHeight, paddingTop: (height - lines * lineHeight) / 2 };
+  return {
+    width,
+    minHeight: height,
+    lineHeight,
+    paddingVertical: (height - lines * lineHeight) / 2,
+  };
 };
 
 const noteLine = (note: string | null, colour: TextColour) =>

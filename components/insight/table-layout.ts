@@ -14,9 +14,11 @@ const SIZES = {
   body: { digit: 8.6, mark: 4 },
   small: { digit: 7.3, mark: 3.4 },
 };
-/** Of a heading's longest word, which may reach into the padding of the column before it. */
-const LETTER_WIDTH = 6.2;
 const LEAST_WIDTH = 52;
+
+/** About how wide a word of a heading is, with a gap before it. */
+const wordWidth = (word: string) =>
+  word.length * 7.4 - word.replace(/[^ilrt-]/g, '').length * 3.6 + 4;
 
 export interface ColumnLayout {
   measure: Measure;
@@ -62,7 +64,7 @@ export function layOutTable(
     described.map(({ heading, widest }) => {
       const digits = widest.replace(/\D/g, '').length;
       const figure = digits * SIZES[size].digit + (widest.length - digits) * SIZES[size].mark;
-      const word = Math.max(...heading.split('\n').map(({ length }) => length)) * LETTER_WIDTH;
+      const word = Math.max(...heading.split('\n').map(wordWidth));
       return Math.max(Math.max(word, LEAST_WIDTH) * scale, figure * scale + PADDING);
     });
 

@@ -70,16 +70,25 @@ export function entryWalker({ range: { from, to }, needs, rates, today }: Walk, 
     visitEstimate(kind, date, policyYear);
   }
 
-  /** A receipt takes the book's day, unless the book has no installment in its month. */
+  /**
+   * A receipt at the book's premium is the book's installment, whatever day its bill gives. One at
+   * another premium may be from before a change of mode, so off the schedule it keeps its own date.
+   */
   function visitReceipts() {
-    const { doc, fup, mode, receipts } = policy;
+    const { doc, fup, mode, receipts, installmentPremium } = policy;
+    const first = monthOf(doc);
+    const step = STEP_MONTHS[mode];
     const paidBefore = monthOf(fup ?? closingDay(policy));
+    let taken = -1;
     for (let index = 0; index < receipts.length; index++) {
       const receipt = receipts[index]!;
-      const month = monthOf(receipt.dueDate);
-      const age = month - monthOf(doc);
-      if (receipt.premium <= 0 || age < 0 || month >= paidBefore) continue;
-      const date = age % STEP_MONTHS[mode] === 0 ? dayIn(month, dateOf(doc)) : receipt.dueDate;
+      const age = monthOf(receipt.dueDate) - first;
+      const slot = first + age - (age % step);
+      if (receipt.premium <= 0 || age < 0 || slot >= paidBefore) continue;
+      const isUsual = receipt.premium === installmentPremium;
+      if (isUsual && slot === taken) continue;
+      if (isUsual) taken = slot;
+      const date = isUsual || age % step === 0 ? dayIn(slot, dateOf(doc)) : receipt.dueDate;
       if (date < from || date > to) continue;
       const kind = age < 12 ? Kind.FIRST_BILLED : Kind.RENEWAL_BILLED;
       visit(kind, date, billedYear(doc, date), receipt.premium, receipt.commission);

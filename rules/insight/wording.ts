@@ -12,6 +12,7 @@ import type { DayRange, Month, Paise } from '@/types/policy-types';
 import type { PolicyFilter } from '@/types/query-types';
 import { monthOf } from '@/utils/days';
 import { formatCount, formatCounted, formatDay, formatMoney, formatMonth } from '@/utils/format';
+import { formatBatch } from '../import/sync/coverage';
 import { filterParts } from '../policies/filter-draft';
 import { formatPolicies } from '../policies/policy-text';
 import { percentChange } from './comparison';
@@ -50,7 +51,7 @@ export function formatEstimated(estimated: Paise, total: Paise) {
 
 export function billName({ month, batch }: Bill) {
   if (month === null) return 'Bill with no title';
-  return `${formatMonth(month)}${batch === null ? '' : `, ${batch === 1 ? '1st' : '2nd'} bill`}`;
+  return `${formatMonth(month)}${batch === null ? '' : `, ${formatBatch(batch)} bill`}`;
 }
 
 export const figureName = ({ measure, isOnePerClient }: FigureAddress) =>

@@ -3,13 +3,14 @@ import { readTuples } from '@/db/bulk';
 import type { Db } from '@/db/connection';
 import { statusSql } from '@/db/policy-sql';
 import { policies } from '@/db/schema/policies';
+import { receipts } from '@/db/schema/statements';
 import type { Walk } from '@/rules/insight/entries';
 import { fupOrSettled } from '@/rules/policies/installments';
 import type { InsightPolicy } from '@/types/insight-types';
 import { MODES, STATUSES, type Day, type Paise } from '@/types/policy-types';
-import { pacer } from '@/utils/pacing';
+import { chunksOf, pacer } from '@/utils/pacing';
 import { pause } from '@/utils/pause';
-import { groupReceipts, NO_RECEIPTS, readReceipts, unusualSql } from './receipt-reads';
+import { groupReceipts, NO_RECEIPTS, readReceipts, readUnusualReceipts } from './receipt-reads';
 
 const CHUNK_POLICIES = 10_000;
 /** A policy brings several receipts for each year. */
@@ -91,23 +92,21 @@ export async function scanBook(
 ) {
   const { needs, range } = walk;
   const columns = columnsFor(walk);
-  const hasPaid = needs.firstYear || needs.renewals || needs.anniversaries;
+  const usesReceipts =
+    (needs.firstYear || needs.renewals || needs.anniversaries) &&
+    (await db.select({ id: receipts.id }).from(receipts).limit(1)).length > 0;
+  const readRows = needs.commission ? readReceipts : readUnusualReceipts;
   const policy = {} as InsightPolicy;
   const pace = pacer();
 
   async function readChunk(start: number, end: number) {
     const chosen = and(between(sql`${p.policyNo}`, start, end), canMatterSql(walk), where)!;
     const tuples = await readTuples<Tuple>(db, columns, sql`from ${p} where ${chosen}`);
-    const billed = needs.commission ? chosen : and(chosen, unusualSql(range))!;
-    return { tuples, rows: hasPaid ? await readReceipts(db, billed, range) : [] };
+    return { tuples, rows: usesReceipts ? await readRows(db, chosen, range) : [] };
   }
 
-  async function visitChunk({ tuples, rows }: Awaited<ReturnType<typeof readChunk>>) {
-    // The next query needs this thread until it is prepared. Then SQLite reads while this sums.
-    await pause(QUERY_HEAD_START_MS);
-    const receipts = groupReceipts(rows);
+  function visitSome(tuples: Tuple[], billed: ReturnType<typeof groupReceipts>) {
     for (let index = 0; index < tuples.length; index++) {
-      if (index % POLICIES_BETWEEN_PAUSES === 0) await pace(0);
       // Destructuring would run an iterator for every row on Hermes.
       const tuple = tuples[index]!;
       policy.doc = tuple[1];
@@ -117,7 +116,7 @@ export async function scanBook(
       policy.ppt = tuple[5];
       policy.mode = MODES[tuple[6]]!;
       policy.fup = fupOrSettled(policy, tuple[2]);
-      policy.receipts = receipts.get(tuple[0]) ?? NO_RECEIPTS;
+      policy.receipts = billed.get(tuple[0]) ?? NO_RECEIPTS;
       if (tuple.length > 7) policy.status = STATUSES[tuple[7]]!;
       if (needs.commission) {
         policy.planNo = tuple[8];
@@ -129,13 +128,26 @@ export async function scanBook(
     }
   }
 
-  const isHeavy = needs.commission && needs.renewals;
+  async function visitChunk(
+    { tuples, rows }: Awaited<ReturnType<typeof readChunk>>,
+    isLast: boolean
+  ) {
+    // The next query needs this thread until it is prepared. Then SQLite reads while this sums.
+    if (!isLast) await pause(QUERY_HEAD_START_MS);
+    const billed = groupReceipts(rows);
+    for (const some of chunksOf(tuples, POLICIES_BETWEEN_PAUSES)) {
+      visitSome(some, billed);
+      await pace(0);
+    }
+  }
+
+  const isHeavy = usesReceipts && needs.commission && needs.renewals;
   const starts = await readChunkStarts(db, isHeavy ? CHUNK_WITH_RECEIPTS : CHUNK_POLICIES);
   let visited: Promise<void> | undefined;
   for (const [index, start] of starts.entries()) {
     const end = (starts[index + 1] ?? LAST_POLICY_NO + 1) - 1;
     const [chunk] = await Promise.all([readChunk(start, end), visited]);
-    visited = visitChunk(chunk);
+    visited = visitChunk(chunk, index === starts.length - 1);
   }
   await visited;
 }

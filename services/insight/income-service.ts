@@ -58,7 +58,8 @@ export async function readBillCover(db: Db, span: DayRange, today: Day) {
   const titled = await db
     .select({
       month: sql<Month>`${s.month}`,
-      held: sql<number>`min(count(distinct coalesce(${s.batch}, 1)), ${BILLS_A_MONTH})`,
+      // A bill whose title names no batch is for its whole month.
+      held: sql<number>`iif(max(${s.batch} is null), ${BILLS_A_MONTH}, count(distinct ${s.batch}))`,
     })
     .from(s)
     .where(and(eq(s.kind, 'commissionBill'), isNotNull(s.month)))

@@ -1,9 +1,9 @@
 import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { valueList } from '@/db/bulk';
 import type { Db } from '@/db/connection';
 import { policies } from '@/db/schema/policies';
 import { receipts } from '@/db/schema/statements';
 import { decidingReceipts } from '@/rules/insight/receipts';
-import { STEP_MONTHS } from '@/rules/policies/installments';
 import type { BillRow } from '@/types/bill-types';
 import type { BilledAmounts } from '@/types/insight-types';
 import type { Day, DayRange, Paise } from '@/types/policy-types';
@@ -20,21 +20,6 @@ const isNearSql = ({ from, to }: DayRange) =>
     between(r.dueDate, dayIn(monthOf(from), 1), dayIn(monthOf(addMonths(to, 11)), 31))
   );
 
-const stepSql = sql`case ${p.mode} ${sql.raw(
-  Object.entries(STEP_MONTHS)
-    .map(([mode, step]) => `when '${mode}' then ${step}`)
-    .join(' ')
-)} end`;
-
-/**
- * The policies whose receipts say something other than the book: another premium, a month off the
- * schedule, or a payment where FUP is not known. Every other receipt changes only the commission.
- */
-export const unusualSql = (range: DayRange) =>
-  sql`exists (select 1 from ${r} where ${isNearSql(range)} and (
-    abs(${r.premium}) <> ${p.installmentPremium} or ${p.statedFup} is null
-    or (${r.dueDate} / 100 % 100 - ${p.doc} / 100 % 100) % ${stepSql} <> 0))`;
-
 type Tuple = [policyNo: number, dueDate: Day, paidOn: Day, premium: Paise, commission: Paise];
 
 /** The rows that bear on `range`, of the policies that meet `where`, in `groupReceipts`' order. */
@@ -46,6 +31,20 @@ export async function readReceipts(db: Db, where: SQL, range: DayRange) {
       from ${p} cross join ${r} where ${and(where, isNearSql(range))}
       order by ${p.policyNo}, ${r.dueDate}, ${r.paidOn})`);
   return JSON.parse(row![0]) as Tuple[];
+}
+
+/**
+ * As `readReceipts`, for only the policies whose rows say something other than the book: another
+ * premium, or a payment where FUP is not known. Every other row changes nothing but the commission.
+ */
+export async function readUnusualReceipts(db: Db, where: SQL, range: DayRange) {
+  const [row] = await db.values<[string]>(sql`
+    select json_group_array(distinct ${p.policyNo}) from ${p} cross join ${r}
+    where ${and(where, isNearSql(range))}
+      and (abs(${r.premium}) <> ${p.installmentPremium} or ${p.statedFup} is null)`);
+  const numbers = JSON.parse(row![0]) as number[];
+  if (numbers.length === 0) return [];
+  return readReceipts(db, sql`${p.policyNo} in ${valueList(numbers)}`, range);
 }
 
 /** The row that decides each installment, by policy number. */
@@ -62,7 +61,7 @@ export function groupReceipts(rows: Tuple[]) {
   return byPolicy;
 }
 
-const { policyNo, dueDate, paidOn, premium, commission, month } = getTableColumns(r);
+const { policyNo, dueDate, paidOn, premium, commission, month, ppt, doc } = getTableColumns(r);
 
 /** The columns of a `BillRow`, for receipts with their policies left-joined. */
 export const billRowColumns = {
@@ -72,6 +71,8 @@ export const billRowColumns = {
   premium,
   commission,
   month,
+  ppt,
+  doc,
   policyId: p.id,
   holderName: sql<BillRow['holderName']>`coalesce(${p.holderName}, ${r.holderName})`,
   planNo: sql<BillRow['planNo']>`coalesce(${p.planNo}, ${r.planNo})`,

@@ -28,12 +28,16 @@ async function readWholeBills(db: Db) {
   const bills = await db
     .select({ month, batch })
     .from(statements)
-    .where(and(eq(kind, 'commissionBill'), eq(isWhole, true), isNotNull(month), isNotNull(batch)))
+    .where(and(eq(kind, 'commissionBill'), eq(isWhole, true), isNotNull(month)))
     .orderBy(month);
   if (bills.length === 0) return null;
   const [first, last] = [bills[0]!.month!, bills.at(-1)!.month!];
   return {
-    held: new Set(bills.map((bill) => billNumber(bill.month!, bill.batch!))),
+    held: new Set(
+      bills.flatMap((bill) =>
+        (bill.batch ? [bill.batch] : [1, 2]).map((half) => billNumber(bill.month!, half))
+      )
+    ),
     range: monthsFrom(first, last - first + 1),
   };
 }
