@@ -16,8 +16,6 @@ import { policies } from './schema/policies';
 
 const p = policies;
 
-export const countWhereSql = (where: SQL) => sql<number>`count(*) filter (where ${where})`;
-
 /** One kind of reminder: the rows of `from` that meet `where`, each with a policy and a date. */
 export interface ReminderSource {
   event: ReminderKind;

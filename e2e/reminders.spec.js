@@ -1,4 +1,4 @@
-const { test, expect, csvOf } = require('./support/app');
+const { test, expect, csvOf, fixture } = require('./support/app');
 
 const Phone = '9000012345';
 const BOOK = csvOf([
@@ -103,6 +103,15 @@ test('Home lists today’s people, each two taps from WhatsApp', async ({ app })
   await expect.poll(() => links(app)).toEqual([expect.stringMatching(/919000012345.*200000001/s)]);
   await app.tap('Close');
   await expect(app.button(/^Client 01.*WhatsApp today/)).toBeVisible();
+});
+
+test('Home says which of the portal’s files is not in', async ({ app }) => {
+  await app.start();
+  await app.importFile(fixture('portal/due-list.pdf'), 'list.pdf');
+  await app.openTab('Home');
+  await app.audit('home-missing');
+  await app.tap(/^The .*commission bill of Dec 2026 ha(s|ve) not been imported/);
+  await expect(app.role('heading', /^Import/)).toBeVisible();
 });
 
 test('what is forwarded by hand leaves the outbox', async ({ app }) => {

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { recordActivity } from '@/db/activity-table';
 import { changeBook, readBook } from '@/db/connection';
 import { survivalBenefits } from '@/rules/policies/plan-directory';
-import { nextBirthday } from '@/rules/reminders/birthdays';
 import { describeDay, eventOf, keyOf } from '@/rules/reminders/reminders';
 import { loadHome } from '@/services/home/home-service';
 import { deletePolicy } from '@/services/policies/policy-service';
@@ -11,7 +10,7 @@ import { composeReminder } from '@/services/reminders/letter-service';
 import { dismissReminder, listReminders } from '@/services/reminders/reminder-service';
 import { saveProfile } from '@/services/settings/profile-service';
 import { daysFrom } from '@/utils/day-runs';
-import { addDays, addMonths } from '@/utils/days';
+import { addDays, addMonths, yearOf } from '@/utils/days';
 import { allPolicies, csvOf, fixture, freshBook, importFile, TODAY } from '../support/book';
 
 beforeEach(() => freshBook());
@@ -186,6 +185,11 @@ describe('birthdays', () => {
     expect(await summary('BirthdaysToday', 20280229)).toEqual(['Client 01 Birthday 20280229']);
   });
 });
+
+const nextBirthday = (dob, day) =>
+  [0, 1]
+    .map((more) => addMonths(dob, 12 * (yearOf(day) - yearOf(dob) + more)))
+    .find((date) => date >= day);
 
 test('on any day, the alert and Home count what the policies themselves say', async () => {
   await importFile(fixture('books/book.csv'));

@@ -1,5 +1,5 @@
 import type { Day } from '@/types/policy-types';
-import { dateOf, dayIn, isMonthEnd, makeMonth, monthOf, yearOf } from '@/utils/days';
+import { isMonthEnd } from '@/utils/days';
 
 const FEBRUARY_28 = 228;
 const LEAP_DAY = 229;
@@ -8,11 +8,4 @@ const LEAP_DAY = 229;
 export function birthDatesOn(day: Day): number[] {
   const monthDay = day % 10_000;
   return monthDay === FEBRUARY_28 && isMonthEnd(day) ? [FEBRUARY_28, LEAP_DAY] : [monthDay];
-}
-
-/** The first birthday on or after `today`. */
-export function nextBirthday(dob: Day, today: Day): Day {
-  const inYear = (year: number) => dayIn(makeMonth(year, (monthOf(dob) % 12) + 1), dateOf(dob));
-  const thisYear = inYear(yearOf(today));
-  return thisYear >= today ? thisYear : inYear(yearOf(today) + 1);
 }

@@ -1,12 +1,14 @@
-import { between, count, eq, ne, sql } from 'drizzle-orm';
+import { between, count, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { readBook } from '@/db/connection';
 import { statusSql } from '@/db/policy-sql';
-import { birthdaySource, countWhereSql, remindersSql } from '@/db/reminder-sql';
+import { birthdaySource, remindersSql } from '@/db/reminder-sql';
 import { policies } from '@/db/schema/policies';
 import { calendarMonth } from '@/rules/insight/periods';
 import type { Day, Paise } from '@/types/policy-types';
 import { loadDueTotals } from '../due/due-service';
 import { loadMissingFiles } from '../import/coverage-service';
+
+const countWhereSql = (where: SQL) => sql<number>`count(*) filter (where ${where})`;
 
 /** The figures of Home's tiles, and the portal's files that are not in. */
 export async function loadHome(today: Day, leadDays: number) {
