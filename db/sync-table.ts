@@ -61,11 +61,11 @@ const OVERWRITE = sql.raw(
     change_flag = iif(change_flag = 'None', excluded.change_flag, change_flag)`
 );
 
-/** Adds policies, or overwrites the facts of those whose numbers are in the book. */
+/** Adds policies, or overwrites the facts of those whose numbers are in the book. `flags` has one for each. */
 export async function writeFacts(
   db: Db,
   facts: readonly PolicyFacts[],
-  { changeFlag = 'None', isSample = false }: { changeFlag?: ChangeFlag; isSample?: boolean },
+  { flags, isSample = false }: { flags?: readonly ChangeFlag[]; isSample?: boolean },
   afterChunk?: (rows: number) => Promise<void>
 ) {
   if (facts.length === 0) return;
@@ -74,8 +74,9 @@ export async function writeFacts(
   // One random UUID serves the whole batch, with each policy's number as its last digits. In key
   // order, the table and its index of ids then only ever grow at their ends.
   const idStart = randomUUID().slice(0, -9);
-  const items = inNumberOrder(facts);
-  const valuesOf = (f: PolicyFacts, clientId: number) => {
+  const order = numberOrder(facts);
+  const items = order.map((index) => facts[index]!);
+  const valuesOf = (f: PolicyFacts, clientId: number, changeFlag: ChangeFlag = 'None') => {
     const d = derivedColumns(f, rates);
     // prettier-ignore
     return [
@@ -87,12 +88,12 @@ export async function writeFacts(
     ];
   };
   await writeWithClients(db, items, (clientIds) => {
-    let next = 0;
+    let at = -1;
     return insertRows(db, {
       table: p,
       columns: WRITTEN,
       items,
-      valuesOf: (one) => valuesOf(one, clientIds[next++]!),
+      valuesOf: (one) => valuesOf(one, clientIds[++at]!, flags?.[order[at]!]),
       onConflict: OVERWRITE,
       afterChunk,
     });
@@ -108,9 +109,9 @@ export async function writeTyped(db: Db, typed: Map<string, TypedFields | null>)
   );
 }
 
-/** A typed array sorts without calling back, which matters on Hermes. */
-function inNumberOrder(facts: readonly PolicyFacts[]) {
+/** The indexes by policy number. A typed array sorts without calling back, which matters on Hermes. */
+function numberOrder(facts: readonly PolicyFacts[]) {
   const places = 2 ** 20;
   const keys = Float64Array.from(facts, ({ policyNo }, index) => Number(policyNo) * places + index);
-  return Array.from(keys.sort(), (key) => facts[key % places]!);
+  return Array.from(keys.sort(), (key) => key % places);
 }

@@ -30,7 +30,7 @@ test('a list and its bills say who has paid, and any policy can be unticked', as
   const paid = (no, more) => ({ no, due: '10/09/2026', paid: '03/11/2026', ...more });
   await app.start();
   await app.importFile(
-    csvOf([{ ...REGISTERED, 'Policy No': '200000009', 'Holder Name': 'Zubin Wagh' }])
+    csvOf([{ ...REGISTERED, 'Policy No': '200000009', 'Holder Name': 'Aditi Wagh' }])
   );
   await sync(app, [list('09/2026', [1, 2, 3, 4, 5].map(due)), list('10/2026', [1, 2, 3].map(due))]);
 
@@ -52,7 +52,7 @@ test('a list and its bills say who has paid, and any policy can be unticked', as
   await app.role('checkbox', 'CLIENT 03 200000003').click();
   await expect(app.text('1 of 2 ticked')).toBeVisible();
   await app.audit('portal-unlisted');
-  await app.openTab('Paid or elsewhere? 1');
+  await app.openTab('May have paid 1');
   await app.tap('Tick all');
   await app.tap('Back');
   await app.tap('Confirm import');
@@ -69,7 +69,7 @@ test('a list and its bills say who has paid, and any policy can be unticked', as
   await expect(app.text(/10 Dec 2026/).first()).toBeVisible();
   await app.role('tab', /^Paid/).click();
   await expect(app.id('installment').first()).toHaveText(
-    /10 Sep 2026.*Paid on 03 Nov 2026, by the billCommission received: ₹50\.00/
+    /10 Sep 2026.*Paid on 03 Nov 2026, as the bill showsCommission received: ₹50\.00/
   );
   await app.id('installment').last().scrollIntoViewIfNeeded();
   await app.audit('portal-installments');

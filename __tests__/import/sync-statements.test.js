@@ -337,7 +337,7 @@ test('each installment says how it is known to be paid', async () => {
     [20260610, 20260710, 20260810, 20260910, 20261010].map((date) => noteOf({ date }, true))
   ).toMatchObject([
     { text: 'Shown paid by the Jul 2026 due list', received: null },
-    { text: 'Paid on 12 Jul 2026, by the bill', received: 50_00 },
+    { text: 'Paid on 12 Jul 2026, as the bill shows', received: 50_00 },
     { text: 'Taken as paid: not on the Aug 2026 due list' },
     { text: 'Shown paid by a file imported on 06 Jan 2027' },
     { text: 'Marked paid by you on 06 Jan 2027' },

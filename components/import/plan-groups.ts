@@ -47,7 +47,7 @@ export const PLAN_GROUPS = {
     isFixed: true,
   },
   offered: {
-    label: 'Paid or elsewhere?',
+    label: 'May have paid',
     meaning: 'Due, but not on the list. Tick those that have paid.',
     tone: 'warn',
   },

@@ -25,6 +25,7 @@ test('3. Paid flag on re-sync', async ({ app }) => {
   await app.start();
   await app.importFile(csvOf(TEN));
   await app.chooseImport(csvOf(TEN.with(3, { FUP: '10/03/2028' })));
+  await app.answerDayFirst();
   await app.tap('Confirm import');
   await expect(app.role('heading', 'Changed since last sync')).toBeVisible();
   await expect(app.id('policy-card')).toHaveText([/^Client 04Paid.*FUP 10 Mar 2028/]);

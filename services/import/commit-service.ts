@@ -16,7 +16,6 @@ import {
 } from '@/db/undo-table';
 import { diffOf } from '@/rules/import/sync/undoing';
 import { flagOf, writesOf, type PolicyWrite } from '@/rules/import/sync/writes';
-import { CHANGE_FLAGS } from '@/types/policy-types';
 import type { ImportPlan, Ticks } from '@/types/sync-types';
 import { LAST_DAY } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
@@ -69,12 +68,13 @@ async function writeSync(db: Db, plan: ImportPlan, { writes, marks, details }: C
     before: { typed: before },
     after: {},
   }));
-  for (const changeFlag of CHANGE_FLAGS) {
-    const facts = writes
-      .filter(({ outcome }) => flagOf(outcome) === changeFlag)
-      .map(({ after }) => after);
-    await writeFacts(db, facts, { changeFlag }, afterChunk);
-  }
+  const flags = writes.map(({ outcome }) => flagOf(outcome));
+  await writeFacts(
+    db,
+    writes.map(({ after }) => after),
+    { flags },
+    afterChunk
+  );
   const goneBack = changed.filter(
     ({ before, after }) => (after.fup ?? LAST_DAY) < (before!.fup ?? LAST_DAY)
   );

@@ -108,7 +108,8 @@ export async function planOpened(
       (table) => (table.kind !== 'commissionBill' && table.dateQuestion) || []
     ),
     disagreements: [...settled.disagreements, ...details],
-    skipped: tables.flatMap(({ skipped }) => skipped),
+    // A whole statement has proved that none of its policies was among them.
+    skipped: tables.flatMap(({ skipped, statement }) => (statement?.isWhole ? [] : skipped)),
     remarks: [
       ...remarks,
       ...tables.flatMap((table) => table.remarks.map((remark) => named(table, remark))),

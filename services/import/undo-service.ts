@@ -18,6 +18,7 @@ import {
 } from '@/db/undo-table';
 import { undone } from '@/rules/import/sync/undoing';
 import type { Day, TypedFields } from '@/types/policy-types';
+import type { BookFacts } from '@/types/sync-types';
 import { AgentError } from '@/utils/errors';
 import { pacer, type Pace } from '@/utils/pacing';
 import { readPolicyPage } from '../policies/policy-list-service';
@@ -60,23 +61,24 @@ export const previewUndo = (today: Day) =>
   });
 
 async function undoChanges(db: Db, pace: Pace) {
+  const restored = new Map<number, BookFacts>();
+  const typed = new Map<string, TypedFields | null>();
   let changes = await readChanges(db, Number.MAX_SAFE_INTEGER);
   for (; changes.length > 0; changes = await readChanges(db, changes.at(-1)!.id)) {
-    const facts = await readFacts(
+    const stored = await readFacts(
       db,
       changes.map(({ number }) => number)
     );
-    const typed = new Map<string, TypedFields | null>();
+    await pace(0);
     for (const change of changes) {
-      const restored = undone(facts.get(change.number)!, change);
-      facts.set(change.number, restored);
-      if (change.before.typed) typed.set(restored.policyNo, restored.typed);
+      const facts = undone(restored.get(change.number) ?? stored.get(change.number)!, change);
+      restored.set(change.number, facts);
+      if (change.before.typed) typed.set(facts.policyNo, facts.typed);
     }
     await pace(0);
-    await writeFacts(db, [...facts.values()], {});
-    await writeTyped(db, typed);
-    await pace(0);
   }
+  await writeFacts(db, [...restored.values()], {}, () => pace(0));
+  await writeTyped(db, typed);
 }
 
 /** Removes what the last sync added and puts back what it changed. Nothing that the agent typed is lost. */

@@ -36,7 +36,7 @@ export function installmentNotes({ listings, receipts, runs }: Evidence) {
       const { month: listMonth } = listing.list;
       return `Shown paid by ${listMonth === null ? 'a' : `the ${formatMonth(listMonth)}`} due list`;
     }
-    return run ? RUN_TEXTS[run.source]!(run.knownOn) : 'Falls before the FUP that was entered';
+    return run ? RUN_TEXTS[run.source]!(run.knownOn) : 'Taken as paid: it falls before FUP';
   };
 
   return ({ date }: Installment, isPaid: boolean): InstallmentNote => {
@@ -47,7 +47,9 @@ export function installmentNotes({ listings, receipts, runs }: Evidence) {
     const isBilled = receipt !== undefined && receipt.premium > 0;
     const onDay = receipt && formatDay(receipt.paidOn);
     if (isBilled) {
-      const text = isPaid ? `Paid on ${onDay}, by the bill` : `A bill shows it paid on ${onDay}`;
+      const text = isPaid
+        ? `Paid on ${onDay}, as the bill shows`
+        : `A bill shows it paid on ${onDay}`;
       return { text, premium: receipt.premium, received };
     }
     return {
