@@ -2,7 +2,7 @@ import { eq, or, sql } from 'drizzle-orm';
 import { TYPED_FLAGS } from '@/rules/clients/details';
 import { DETAILS, type ClientDetails, type DetailDisagreement } from '@/types/client-types';
 import { valueList } from './bulk';
-import { regroupClients } from './client-placing';
+import { regroupClients } from './client-regrouping';
 import type { Db } from './connection';
 import { clientPins, clients } from './schema/clients';
 import { policies } from './schema/policies';

@@ -1,169 +1,21 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { ownNumbers } from '@/rules/clients/families';
-import { addTo, LinkedSets } from '@/rules/clients/linking';
 import { personKey, sharesAWord } from '@/rules/clients/person';
-import { placeHolders, type PlacedClient, type PlacedHolder } from '@/rules/clients/placing';
+import type { PlacedHolder } from '@/rules/clients/placing';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { chunksOf, pacer } from '@/utils/pacing';
-import { BULK_ROWS, readTuples, valueList } from './bulk';
-import {
-  absorbClient,
-  dropClients,
-  idMaker,
-  placedValues,
-  readHolders,
-  readKnownClients,
-  writePlacedClients,
-  type StoredClient,
-} from './client-rows';
+import { BULK_ROWS, readTuples } from './bulk';
+import { regroupClients } from './client-regrouping';
+import { hasClients, isIn } from './client-rows';
 import type { Db } from './connection';
-import { readOwnNumbers, settleFamilies } from './family-table';
+import { readOwnNumbers } from './family-table';
 import { clientPins, clients } from './schema/clients';
 import { policies } from './schema/policies';
 
-// Who a policy belongs to is worked out again, among its namesakes, whenever a fact about its holder
-// changes. So the result depends on what the book says now, and an undone sync undoes its joins.
+// What those who write policies call, so that each is with its client.
 
 const [c, p] = [clients, policies];
-
-/** Past this many changed clients, working out every family is quicker than finding whom they reach. */
-const FEW_CLIENTS = 500;
-const KEYS_AT_ONCE = 250;
-
-const isIn = (column: unknown, values: readonly (string | number)[]) =>
-  sql`${column} in ${valueList(values)}`;
-
-const hasClients = async (db: Db) =>
-  (await db.select({ id: c.id }).from(c).limit(1).get()) !== undefined;
-
-/** The clients who have one of these names or ids, with all their namesakes and policies. */
-async function readNamesakes(db: Db, keys: Set<string>, ids: readonly number[]) {
-  const pace = pacer();
-  const known: StoredClient[] = [];
-  const holders: PlacedHolder[] = [];
-  if (!(await hasClients(db))) return { known, holders };
-  const named = await readTuples<[string, string | null]>(
-    db,
-    [c.personKey, c.otherKeys],
-    sql`from ${c} where ${isIn(c.id, ids)} or ${c.otherKeys} is not null`
-  );
-  for (const row of named) {
-    keys.add(row[0]);
-    if (row[1]) (JSON.parse(row[1]) as string[]).forEach((key) => keys.add(key));
-  }
-  // A policy may have been renamed or moved since its client's keys were written.
-  for (let wanted = [...keys]; wanted.length > 0;) {
-    const more: string[] = [];
-    for (const chunk of chunksOf(wanted, KEYS_AT_ONCE)) {
-      const found = await readKnownClients(db, isIn(c.personKey, chunk));
-      found.forEach((client) => known.push(client));
-      const foundIds = found.map(({ id }) => id);
-      for (const holder of found[0] ? await readHolders(db, isIn(p.clientId, foundIds)) : []) {
-        holders.push(holder);
-        if (!keys.has(holder.key)) more.push(holder.key);
-        keys.add(holder.key);
-      }
-      await pace(0);
-    }
-    wanted = more;
-  }
-  return { known, holders };
-}
-
-/** Splits holders and clients into sets that can be placed on their own. */
-function namesakeSets(holders: readonly PlacedHolder[], known: Map<number, StoredClient>) {
-  const keys = new LinkedSets<string>();
-  for (const { key, pin, clientId } of known.size > 0 ? holders : []) {
-    const owner = known.get(pin ?? clientId ?? 0);
-    if (owner && owner.key !== key) keys.link([owner.key, key]);
-  }
-  const holderSets = new Map<string, PlacedHolder[]>();
-  const clientSets = new Map<string, StoredClient[]>();
-  holders.forEach((holder) => addTo(holderSets, keys.leaderOf(holder.key), holder));
-  known.forEach((client) => addTo(clientSets, keys.leaderOf(client.key), client));
-  return { holderSets, clientSets };
-}
-
-interface Regrouping {
-  /** Holders who stand in for what is stored. Each gets its `clientId` set. */
-  arriving?: PlacedHolder[];
-  /** Stores the arriving policies. */
-  write?(): unknown;
-  /** The id that is to survive any join. */
-  keep?: number;
-  /** Phones that these clients have just stopped having. */
-  formerPhones?: string[];
-}
-
-/** Places these clients' policies again, with all their namesakes'. */
-export async function regroupClients(
-  db: Db,
-  clientIds: readonly number[],
-  { arriving = [], write, keep, formerPhones = [] }: Regrouping = {}
-) {
-  const pace = pacer();
-  const stored = await readNamesakes(db, new Set(arriving.map(({ key }) => key)), clientIds);
-  const replaced = new Set(stored.holders[0] ? arriving.map(({ number }) => number) : []);
-  const known = new Map(stored.known.map((client) => [client.id, client]));
-  const { holderSets, clientSets } = namesakeSets(
-    stored.holders.filter(({ number }) => !replaced.has(number)).concat(arriving),
-    known
-  );
-  const placing = { ownNumbers: await readOwnNumbers(db), newId: await idMaker(db), keep };
-  const changed: PlacedClient[] = [];
-  const moves: [number: number, clientId: number][] = [];
-  const heirs = new Map<number, number>();
-  const unplaced = new Map(known);
-  let count = 0;
-  for (const key of holderSets.keys()) {
-    if (++count % KEYS_AT_ONCE === 0) await pace(0);
-    for (const placed of placeHolders(holderSets.get(key)!, clientSets.get(key) ?? [], placing)) {
-      const { client } = placed;
-      const was = known.get(client.id);
-      unplaced.delete(client.id);
-      for (const other of placed.absorbed) {
-        await absorbClient(db, client.id, other);
-        unplaced.delete(other);
-      }
-      const isSame =
-        was && !placed.absorbed[0] && `${placedValues(was)}` === `${placedValues(client)}`;
-      if (!isSame) changed.push(client);
-      for (const holder of placed.holders) {
-        if (holder.clientId !== null && holder.clientId !== client.id) {
-          moves.push([holder.number, client.id]);
-          heirs.set(holder.clientId, client.id);
-        }
-        holder.clientId = client.id;
-      }
-    }
-  }
-  const dropped: [number, number | null][] = [];
-  unplaced.forEach((client) => {
-    if (!client.isHeld) dropped.push([client.id, heirs.get(client.id) ?? null]);
-    else if (client.policyCount > 0) changed.push({ ...client, policyCount: 0 });
-  });
-
-  await writePlacedClients(db, changed);
-  await dropClients(db, dropped);
-  if (moves.length > 0) {
-    await db.run(
-      sql`update ${p} set client_id = value ->> 1 from json_each(${JSON.stringify(moves)}) where ${p.policyNo} = value ->> 0`
-    );
-  }
-  await write?.();
-
-  const size = changed.length + clientIds.length + arriving.length;
-  if (size > FEW_CLIENTS) return settleFamilies(db);
-  const ids = [...clientIds, ...changed.map(({ id }) => id), ...heirs.values()];
-  arriving.forEach(({ clientId }) => ids.push(clientId!));
-  const before = [...ids, ...heirs.keys(), ...unplaced.keys()].flatMap((id) => known.get(id) ?? []);
-  await settleFamilies(db, {
-    ids,
-    phones: [...formerPhones, ...before.flatMap(({ phone }) => phone ?? [])],
-    families: before.flatMap(({ familyId }) => familyId ?? []),
-  });
-}
 
 /** Places the policies that meet `where` again, as they are stored. */
 async function regroupPolicies(db: Db, where: SQL) {

@@ -1,11 +1,13 @@
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { combineClients } from '@/rules/clients/combining';
 import { personKey } from '@/rules/clients/person';
 import type { KnownClient, PlacedClient, PlacedHolder } from '@/rules/clients/placing';
 import type { ClientDetails } from '@/types/client-types';
 import type { Day } from '@/types/policy-types';
+import { chunksOf } from '@/utils/pacing';
 import { recordActivity } from './activity-table';
-import { insertRows, readTuples, valueList } from './bulk';
+import { BULK_ROWS, insertRows, readTuples, valueList } from './bulk';
 import type { Db } from './connection';
 import { activity } from './schema/activity';
 import { clientPins, clients } from './schema/clients';
@@ -15,6 +17,12 @@ import { policies } from './schema/policies';
 
 const [c, p] = [clients, policies];
 type Text = string | null;
+
+export const isIn = (column: unknown, values: readonly (string | number)[]) =>
+  sql`${column} in ${valueList(values)}`;
+
+export const hasClients = async (db: Db) =>
+  (await db.select({ id: c.id }).from(c).limit(1).get()) !== undefined;
 
 export interface StoredClient extends KnownClient {
   familyId: number | null;
@@ -72,6 +80,11 @@ export async function readHolders(db: Db, where: SQL): Promise<PlacedHolder[]> {
   }));
 }
 
+const overwriting = (columns: SQLiteColumn[]) =>
+  sql.raw(
+    `on conflict (id) do update set ${columns.slice(1).map(({ name }) => `${name} = excluded.${name}`)}`
+  );
+
 const PLACED = [c.id, c.name, c.personKey, c.otherKeys, c.policyCount, c.dob, c.phone, c.email];
 
 export const placedValues = (client: PlacedClient) => [
@@ -91,9 +104,7 @@ export const writePlacedClients = (db: Db, items: readonly PlacedClient[]) =>
     columns: PLACED,
     items,
     valuesOf: placedValues,
-    onConflict: sql.raw(
-      `on conflict (id) do update set ${PLACED.slice(1).map(({ name }) => `${name} = excluded.${name}`)}`
-    ),
+    onConflict: overwriting(PLACED),
   });
 
 /** Ids are never used twice, so that a stale one finds nobody. */
@@ -113,33 +124,76 @@ export async function pinPolicies(db: Db, where: SQL) {
   );
 }
 
-/** Deletes clients. Each one's log goes to their heir, or with none is deleted too. */
-export async function dropClients(db: Db, heirs: readonly [id: number, heir: number | null][]) {
-  if (heirs.length === 0) return;
-  const ids = valueList(heirs.map((pair) => pair[0]));
+export async function movePolicies(db: Db, moves: readonly [number: number, clientId: number][]) {
+  for (const chunk of chunksOf(moves, BULK_ROWS)) {
+    await db.run(
+      sql`update ${p} set client_id = value ->> 1 from json_each(${JSON.stringify(chunk)}) where ${p.policyNo} = value ->> 0`
+    );
+  }
+}
+
+type Pair = readonly [from: number, to: number | null];
+
+/** Changes a column from each pair's first value to its second. */
+const repoint = (db: Db, column: SQLiteColumn, pairs: readonly Pair[]) =>
+  db.run(
+    sql`update ${column.table} set ${sql.identifier(column.name)} = value ->> 1
+      from json_each(${JSON.stringify(pairs)}) where ${column} = value ->> 0`
+  );
+
+/** A client who is to go, who takes their log, and which policy their own rows are to follow from now. */
+export type Leaving = readonly [id: number, heir?: number, policyNo?: number];
+
+/** Deletes clients. A log with no heir is deleted too. */
+export async function dropClients(db: Db, leaving: readonly Leaving[]) {
+  if (leaving.length === 0) return;
+  const ids = valueList(leaving.map((one) => one[0]));
   await db.run(
-    sql`update ${activity} set client_id = value ->> 1 from json_each(${JSON.stringify(heirs)})
-      where ${activity.clientId} = value ->> 0 and value ->> 1 is not null`
+    sql`update ${activity} set client_id = value ->> 1, policy_no = coalesce(policy_no, value ->> 2)
+      from json_each(${JSON.stringify(leaving)}) where ${activity.clientId} = value ->> 0 and value ->> 1 is not null`
   );
   await db.delete(activity).where(sql`${activity.clientId} in ${ids}`);
   await db.delete(c).where(sql`${c.id} in ${ids}`);
 }
 
-/** Makes one client of two. What only one of them can keep is written into their history. */
-export async function absorbClient(db: Db, id: number, otherId: number) {
-  const both = await db
-    .select()
-    .from(c)
-    .where(inArray(c.id, [id, otherId]));
-  const [kept, other] = [id, otherId].map((wanted) => both.find((row) => row.id === wanted)!);
-  const { combined, note } = combineClients(kept!, other!);
-  await db.update(c).set(combined).where(eq(c.id, id));
-  if (other!.chosenFamily !== null) {
-    const { chosenFamily } = combined;
-    await db.update(c).set({ chosenFamily }).where(eq(c.chosenFamily, other!.chosenFamily));
+const COLUMNS = Object.entries(getTableColumns(c));
+const PAIRS_AT_ONCE = 250;
+
+/** Makes one client of each pair. What only one of them can keep is written into their history. */
+export async function absorbClients(
+  db: Db,
+  pairs: readonly (readonly [other: number, kept: number])[]
+) {
+  for (const chunk of chunksOf(pairs, PAIRS_AT_ONCE)) {
+    const found = await db
+      .select()
+      .from(c)
+      .where(sql`${c.id} in ${valueList(chunk.flat())}`);
+    const rows = new Map(found.map((row) => [row.id, row]));
+    const families: Pair[] = [];
+    for (const [otherId, clientId] of chunk) {
+      const [kept, other] = [rows.get(clientId)!, rows.get(otherId)!];
+      const { combined, note } = combineClients(kept, other);
+      Object.assign(kept, combined);
+      rows.delete(otherId);
+      if (other.chosenFamily && other.chosenFamily !== kept.chosenFamily) {
+        families.push([other.chosenFamily, kept.chosenFamily]);
+      }
+      if (note) await recordActivity(db, { kind: 'Note', note }, [{ clientId, policyNo: null }]);
+    }
+    await insertRows(db, {
+      table: c,
+      columns: COLUMNS.map(([, column]) => column),
+      items: [...rows.values()] as Record<string, unknown>[],
+      valuesOf: (row) =>
+        COLUMNS.map(([name, column]) =>
+          row[name] === null ? null : column.mapToDriverValue(row[name])
+        ),
+      onConflict: overwriting(COLUMNS.map(([, column]) => column)),
+    });
+    for (const pair of families) await repoint(db, c.chosenFamily, [pair]);
+    await repoint(db, p.clientId, chunk);
+    await repoint(db, clientPins.clientId, chunk);
+    await dropClients(db, chunk);
   }
-  await db.update(p).set({ clientId: id }).where(eq(p.clientId, otherId));
-  await db.update(clientPins).set({ clientId: id }).where(eq(clientPins.clientId, otherId));
-  await dropClients(db, [[otherId, id]]);
-  if (note) await recordActivity(db, { kind: 'Note', note }, [{ clientId: id, policyNo: null }]);
 }

@@ -3,13 +3,11 @@ import { TYPED_FLAGS } from '@/rules/clients/details';
 import { DETAILS, type Client, type ClientDetails } from '@/types/client-types';
 import { AgentError } from '@/utils/errors';
 import { valueList } from './bulk';
-import { regroupClients } from './client-placing';
+import { regroupClients } from './client-regrouping';
 import { pinPolicies } from './client-rows';
 import type { Db } from './connection';
 import { clients } from './schema/clients';
 import { policies } from './schema/policies';
-
-export { settleClients } from './client-placing';
 
 const c = clients;
 

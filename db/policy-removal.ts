@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { readTuples } from './bulk';
-import { regroupClients } from './client-placing';
+import { regroupClients } from './client-regrouping';
 import { pinPolicies } from './client-rows';
 import type { Db } from './connection';
 import { activity } from './schema/activity';

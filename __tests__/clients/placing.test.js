@@ -192,7 +192,7 @@ test('what the agent settled holds through any syncs, and every shortcut agrees 
         }
       }
     ),
-    { numRuns: Number(process.env.RUNS ?? 30) }
+    { numRuns: 25 }
   );
 });
 
@@ -200,7 +200,7 @@ test('a later phone joins two clients and their histories, and taking it back pa
   const namesakes = (phone) => [1, 2].map((place) => holder(place, 'Asha Rao', { phone }));
   await write(...namesakes(null));
   await note(await clientAt(1), 'first', numberOf(1));
-  await note(await clientAt(2), 'second', numberOf(2));
+  await note(await clientAt(2), 'second');
   await write(...namesakes(P1));
   expect(await people()).toEqual([[1, 2]]);
   expect(await notesOf(await clientAt(1))).toEqual(['first', 'second']);

@@ -50,6 +50,7 @@ export function JoinSheet({ client, as, onClose }: Props) {
         <AskSheet
           title={`Add ${cleanName(other.name)}?`}
           message={`${other.familyId === null ? 'They' : 'They and all their family'} will be in the family of ${cleanName(client.name)}. A family’s statement and message show each other’s policies.`}
+          look="filled"
           confirmLabel="Add"
           onConfirm={() => joinFamilies(client.id, other.id).then(onClose)}
           onClose={back}

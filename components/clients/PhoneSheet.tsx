@@ -22,7 +22,9 @@ export function PhoneSheet({ clientId, name, phone, onSaved, onClose }: Props) {
   const [text, setText] = useState(initial);
   const [contact, setContact] = useState<PhoneContact>();
   const [isLeaving, setLeaving] = useState(false);
+  const [triedText, setTriedText] = useState(initial);
   const save = useAction(async (typed: string) => {
+    setTriedText(text);
     const next = phone !== null && typed.trim() === '' ? null : typedPhone(typed);
     const source = next && mobilesOf(contact?.phones ?? []).includes(next) ? contact : undefined;
     if (next !== phone || source) await setClientPhone(clientId, next, source);
@@ -51,7 +53,7 @@ export function PhoneSheet({ clientId, name, phone, onSaved, onClose }: Props) {
         value={text}
         onChangeText={setText}
         onPickContact={setContact}
-        error={save.error}
+        error={text === triedText ? save.error : null}
         hint="It holds for all this client’s policies, and no file replaces it."
       />
       {isLeaving && <DiscardSheet onDiscard={onClose} onClose={() => setLeaving(false)} />}

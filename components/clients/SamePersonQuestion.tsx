@@ -15,6 +15,7 @@ export function SamePersonQuestion({ client, other, onJoined, onClose }: Props) 
     <AskSheet
       title="Are they one person?"
       message="Their policies and history become one client’s. Where you typed a detail for both, the first one’s is used and the other is kept in the history."
+      look="filled"
       confirmLabel="Join them"
       onConfirm={() => joinClients(client.id, other.id).then(onJoined)}
       onClose={onClose}>

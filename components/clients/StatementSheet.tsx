@@ -13,7 +13,7 @@ import { ActionButton, ChipChoice, Notice, SlideSheet, Txt } from '../kit';
 import { LanguageChooser } from '../messages/LanguageChooser';
 
 /** Financial years, counted back from this one. */
-const YEARS = [0, -1, -2, -3];
+const YEARS = [0, -1, -2];
 
 interface Props {
   client: Client;

@@ -28,9 +28,7 @@ export interface Person {
 }
 
 interface Unit extends Person {
-  /** Each is a name's key with a birth date, or with a phone. */
-  dobs: string[];
-  phones: string[];
+  isDated: boolean;
   joinedTo: Unit | null;
 }
 
@@ -54,19 +52,53 @@ function join(matching: readonly Unit[]) {
   const first = units[0]!;
   for (const unit of units.slice(1)) {
     unit.joinedTo = first;
-    for (const list of ['holders', 'held', 'dobs', 'phones'] as const) {
-      unit[list].forEach((item) => first[list].push(item as never));
-    }
+    first.holders.push(...unit.holders);
+    first.held.push(...unit.held);
   }
 }
 
 /** The units that share each link, in an order that does not depend on the units'. */
-function sharing(units: readonly Unit[], links: 'dobs' | 'phones') {
+function sharing(units: readonly Unit[], links: (unit: Unit) => string[]) {
   const groups = new Map<string, Unit[]>();
-  for (const unit of units) unit[links].forEach((link) => addTo(groups, link, unit));
+  for (const unit of units) links(unit).forEach((link) => addTo(groups, link, unit));
   const shared: string[] = [];
   groups.forEach((group, link) => group.length > 1 && shared.push(link));
   return shared.sort().map((link) => groups.get(link)!);
+}
+
+/** Each of a unit's names with each of its birth dates, or phones. */
+function linksOf(
+  { holders, held }: Unit,
+  detail: 'dob' | 'phone',
+  ignored: readonly unknown[] = []
+) {
+  const links: string[] = [];
+  const add = (key: string, value: unknown) =>
+    value !== null && !ignored.includes(value) && links.push(`${key} ${value}`);
+  holders.forEach((holder) => add(holder.key, holder[detail]));
+  for (const client of held) {
+    const { pinned, known } = client;
+    const values = new Set([known, ...pinned].map((said) => said[detail]));
+    const keys = new Set((pinned[0] ? pinned : [client]).map(({ key }) => key));
+    keys.forEach((key) => values.forEach((value) => add(key, value)));
+  }
+  return links;
+}
+
+/** Loose holders of one name and birth date start out together, which settles most of a book. */
+function looseUnits(loose: readonly Holder[]) {
+  const units: Unit[] = [];
+  const byDob = new Map<Day | null, Unit>();
+  for (const holder of loose) {
+    const unit = holder.dob === null ? undefined : byDob.get(holder.dob);
+    if (unit?.holders[0]!.key === holder.key) unit.holders.push(holder);
+    else {
+      const own = { holders: [holder], held: [], isDated: holder.dob !== null, joinedTo: null };
+      byDob.set(holder.dob, own);
+      units.push(own);
+    }
+  }
+  return units;
 }
 
 /**
@@ -79,44 +111,32 @@ export function groupHolders(
   held: readonly HeldClient[],
   ownNumbers: readonly string[]
 ): Person[] {
-  const isUsable = (phone: string | null) => phone !== null && !ownNumbers.includes(phone);
-  const units = loose.map((holder): Unit => ({
-    holders: [holder],
-    held: [],
-    dobs: holder.dob === null ? [] : [`${holder.key} ${holder.dob}`],
-    phones: isUsable(holder.phone) ? [`${holder.key} ${holder.phone}`] : [],
-    joinedTo: null,
-  }));
+  const units = looseUnits(loose);
   for (const client of held) {
-    const { pinned, known } = client;
-    const keys = [...new Set([client.key, ...pinned.map(({ key }) => key)])];
-    const links = (values: unknown[]) =>
-      [...new Set(values)].flatMap((value) => keys.map((key) => `${key} ${value}`));
-    const said = [known, ...pinned];
-    units.push({
-      holders: [...pinned],
-      held: [client],
-      dobs: links(said.map(({ dob }) => dob).filter((dob) => dob !== null)),
-      phones: links(said.map(({ phone }) => phone).filter(isUsable)),
-      joinedTo: null,
-    });
+    const isDated = [client.known, ...client.pinned].some(({ dob }) => dob !== null);
+    units.push({ holders: [...client.pinned], held: [client], isDated, joinedTo: null });
   }
-  if (units.length === 1) return units;
+  if (units.length < 2) return units;
   const left = () => units.filter((unit) => !unit.joinedTo);
-  const isUndated = (unit: Unit) => unit.dobs.length === 0;
+  const phonesOf = (unit: Unit) => linksOf(unit, 'phone', ownNumbers);
 
-  sharing(units, 'dobs').forEach(join);
-  sharing(units.filter(isUndated), 'phones').forEach(join);
+  if (held.length > 0 || loose.some(({ key }) => key !== loose[0]!.key)) {
+    sharing(units, (unit) => linksOf(unit, 'dob')).forEach(join);
+  }
+  const undated = units.filter((unit) => !unit.isDated && phonesOf(unit).length > 0);
+  if (undated.length === 0) return left();
+  sharing(undated, phonesOf).forEach(join);
+
   const candidates = new Map<Unit, Unit[]>();
-  for (const group of sharing(left(), 'phones')) {
-    const dated = group.filter((unit) => !isUndated(unit));
-    for (const unit of group.filter(isUndated)) dated.forEach((d) => addTo(candidates, unit, d));
+  for (const group of sharing(left(), phonesOf)) {
+    const dated = group.filter((unit) => unit.isDated);
+    for (const unit of group) if (!unit.isDated) dated.forEach((d) => addTo(candidates, unit, d));
   }
   const joining = new Map<Unit, Unit[]>();
   candidates.forEach((dated, unit) => new Set(dated).size === 1 && addTo(joining, dated[0]!, unit));
-  joining.forEach((undated, dated) => {
-    join([dated, ...undated.filter((unit) => unit.held.length === 0)]);
-    join([dated, ...undated]);
+  joining.forEach((others, dated) => {
+    join([dated, ...others.filter((unit) => unit.held.length === 0)]);
+    join([dated, ...others]);
   });
   return left();
 }

@@ -1,23 +1,28 @@
 import { stripMarks } from '../messages/names';
 import { foldLowerCase } from '../policies/search';
 
-const TITLES =
-  /^(?:(?:mr|mrs|ms|miss|master|dr|shri|shree|sri|smt|shrimati|kum|prof|adv|capt|col|late|श्री|श्रीमती|डॉ) )+/;
+const TITLES = new Set(
+  'mr mrs ms miss master dr shri shree sri smt shrimati kum prof adv capt col late श्री श्रीमती डॉ'.split(
+    ' '
+  )
+);
+const NOT_PLAIN = /[^a-z ]|^ | $| {2}/;
 const APOSTROPHES = /['`]/g;
 const PUNCTUATION = /[ -/:-@[-`{-~\u0964\u2010-\u2027]+/g;
 
-/** A name in lower case, without the insurer's marks, punctuation and titles. */
-const plainName = (name: string) =>
-  foldLowerCase(stripMarks(name).toLowerCase())
-    .replace(APOSTROPHES, '')
-    .replace(PUNCTUATION, ' ')
-    .trim()
-    .replace(TITLES, '');
+/** A name's words in lower case, without the insurer's marks, punctuation and titles. */
+export function nameWords(name: string): string[] {
+  const lower = stripMarks(name).toLowerCase();
+  const plain = NOT_PLAIN.test(lower)
+    ? foldLowerCase(lower).replace(APOSTROPHES, '').replace(PUNCTUATION, ' ').trim()
+    : lower;
+  const words = plain === '' ? [] : plain.split(' ');
+  while (words.length > 1 && TITLES.has(words[0]!)) words.shift();
+  return words;
+}
 
 /** Equal for names that match. Spaces are left out too, so `R.K. Rao` is `RK Rao`. */
-export const personKey = (name: string) => plainName(name).replaceAll(' ', '');
-
-export const nameWords = (name: string): string[] => plainName(name).match(/\S+/g) ?? [];
+export const personKey = (name: string) => nameWords(name).join('');
 
 /** Whether two names have a whole word in common, as one person's do after a marriage or a typo. */
 export function sharesAWord(name: string, other: string) {

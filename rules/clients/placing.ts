@@ -1,4 +1,4 @@
-import { DETAILS, type ClientDetails, type Detail } from '@/types/client-types';
+import type { ClientDetails, Detail } from '@/types/client-types';
 import { groupHolders, type HeldClient, type Holder, type Person } from './grouping';
 import { addTo } from './linking';
 
@@ -40,41 +40,46 @@ export interface Placed {
   absorbed: number[];
 }
 
+const NOTHING: Partial<ClientDetails> = {};
+
 const newestFirst = (a: Holder, b: Holder) => b.doc - a.doc || b.number - a.number;
 
 /**
  * The value in use, where a client's policies differ: one that a file has just changed, or else the
  * one that was in use, unless a newer policy has arrived. `holders` are newest first.
  */
-function saidValue(holders: readonly PlacedHolder[], name: Detail, inUse: unknown) {
+function saidValue<Name extends Detail>(
+  holders: readonly PlacedHolder[],
+  name: Name,
+  was?: ClientDetails
+): ClientDetails[Name] | null {
   if (holders.length === 1) return holders[0]![name];
   const saying = holders.filter((holder) => holder[name] !== null);
   const chosen =
     saying.find((holder) => holder.before && holder.before[name] !== holder[name]) ??
-    (saying[0]?.clientId === null ? null : saying.find((holder) => holder[name] === inUse)) ??
+    (saying[0]?.clientId === null ? null : saying.find((holder) => holder[name] === was?.[name])) ??
     saying[0];
   return chosen?.[name] ?? null;
 }
 
-function describe(id: number, holders: PlacedHolder[], was?: KnownClient, typed = was?.typed) {
-  const { name, key } = holders[0]!;
+function describe(
+  id: number,
+  holders: PlacedHolder[],
+  was?: KnownClient,
+  typed = NOTHING
+): PlacedClient {
+  const { name, key } = (was && holders.find((holder) => holder.name === was.name)) ?? holders[0]!;
   const others = holders.filter((holder) => holder.key !== key).map((holder) => holder.key);
-  const client: PlacedClient = {
+  return {
     id,
     name,
     key,
     otherKeys: others.length > 0 ? [...new Set(others)].sort() : null,
     policyCount: holders.length,
-    dob: null,
-    phone: null,
-    email: null,
+    dob: typed.dob !== undefined ? typed.dob : saidValue(holders, 'dob', was),
+    phone: typed.phone !== undefined ? typed.phone : saidValue(holders, 'phone', was),
+    email: typed.email !== undefined ? typed.email : saidValue(holders, 'email', was),
   };
-  for (const detail of DETAILS) {
-    const value =
-      typed && detail in typed ? typed[detail] : saidValue(holders, detail, was?.[detail]);
-    client[detail] = value as never;
-  }
-  return client;
 }
 
 function heldClients(holders: readonly PlacedHolder[], known: readonly KnownClient[]) {

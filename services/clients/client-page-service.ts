@@ -1,14 +1,13 @@
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 import { readFamily } from '@/db/client-table';
 import { readBook, type Db } from '@/db/connection';
 import { inFamilySql, policyColumns, statusSql } from '@/db/policy-sql';
-import { clients } from '@/db/schema/clients';
 import { policies } from '@/db/schema/policies';
 import { familyFigures } from '@/rules/clients/family-figures';
 import { OWING_STATUSES } from '@/rules/policies/status';
 import type { Day, Policy } from '@/types/policy-types';
 
-const [c, p] = [clients, policies];
+const p = policies;
 
 /** Those that owe soonest come first. */
 export const readFamilyPolicies = (db: Db, id: number, today: Day): Promise<Policy[]> =>
@@ -32,16 +31,15 @@ export const loadClientPage = (id: number, today: Day, leadDays: number) =>
       .selectDistinct({ phone: p.phone })
       .from(p)
       .where(eq(p.clientId, id));
-    const isTyped = (await db.$count(c, and(eq(c.id, id), c.isPhoneTyped))) > 0;
     return {
       client,
       relatives,
       policies: all,
       ownPolicies: all.filter(({ clientId }) => clientId === id),
       figures: familyFigures(all, today, leadDays),
-      /** Other numbers that files give for this client, until the agent has settled on one. */
+      /** Other numbers that files give for this client. */
       otherPhones: filePhones.flatMap(({ phone }) =>
-        isTyped || phone === null || phone === client.phone ? [] : phone
+        phone === null || phone === client.phone ? [] : phone
       ),
     };
   });

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { regroupClients } from '@/db/client-placing';
+import { regroupClients } from '@/db/client-regrouping';
 import { needClient, readFamily, sayOfClients, typeClientDetails } from '@/db/client-table';
 import { changeBook, readBook } from '@/db/connection';
 import { storedColumns } from '@/db/policy-sql';

@@ -1,6 +1,6 @@
 import { and, isNull, sql } from 'drizzle-orm';
 import { BULK_ROWS, readTuples, valueList } from '@/db/bulk';
-import { regroupClients } from '@/db/client-placing';
+import { regroupClients } from '@/db/client-regrouping';
 import { pinPolicies } from '@/db/client-rows';
 import { isInBookSql } from '@/db/client-table';
 import { changeBook, readBook, type Db } from '@/db/connection';

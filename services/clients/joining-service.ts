@@ -1,7 +1,7 @@
 import { and, eq, inArray, max, sql } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
-import { regroupClients } from '@/db/client-placing';
-import { absorbClient, pinPolicies } from '@/db/client-rows';
+import { regroupClients } from '@/db/client-regrouping';
+import { absorbClients, pinPolicies } from '@/db/client-rows';
 import { needClient, readFamily, sayOfClients } from '@/db/client-table';
 import { changeBook, type Db } from '@/db/connection';
 import { settleFamilies } from '@/db/family-table';
@@ -20,7 +20,7 @@ export const joinClients = (id: number, otherId: number) =>
     if (id === otherId) return;
     const family = (await readFamily(db, otherId)).slice(1).map((member) => member.id);
     await pinPolicies(db, inArray(p.clientId, [id, otherId]));
-    await absorbClient(db, id, otherId);
+    await absorbClients(db, [[otherId, id]]);
     const formerPhones = both.flatMap(({ phone }) => phone ?? []);
     await regroupClients(db, [id, ...family], { keep: id, formerPhones });
   });

@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
-import { regroupClients, writeWithClients } from '@/db/client-placing';
+import { writeWithClients } from '@/db/client-placing';
+import { regroupClients } from '@/db/client-regrouping';
 import { pinPolicies } from '@/db/client-rows';
 import { needClient, typeClientDetails } from '@/db/client-table';
 import { changeBook, type Db } from '@/db/connection';
