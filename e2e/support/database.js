@@ -2,12 +2,13 @@
  * Gives the page `window.sqlite`, a handle on the app's own connection in its SQLite worker.
  * `exec(sql)` and `query(sql, params)` send what expo-sqlite would. `onStatement(sql)` sees each of
  * the app's statements start, `onExecuted(sql)` sees a BEGIN or COMMIT end, and `lastReplyAt` is
- * when the worker last answered.
+ * when the worker last answered. `isBusy()` says whether it still owes the app an answer.
  */
 exports.tapDatabase = (page) =>
   page.addInitScript(() => {
     const post = Worker.prototype.postMessage;
     const waiting = new Map();
+    const unanswered = new Set();
     let [worker, nativeDatabaseId, lastId] = [null, null, 0];
     const send = (type, data) =>
       new Promise((resolve, reject) => {
@@ -17,6 +18,7 @@ exports.tapDatabase = (page) =>
       });
 
     window.sqlite = {
+      isBusy: () => unanswered.size > 0,
       exec: (source) => send('exec', { source }),
       async query(source, params = []) {
         const statement = { nativeStatementId: --lastId };
@@ -42,12 +44,14 @@ exports.tapDatabase = (page) =>
           window.sqlite.lastReplyAt = performance.now();
           waiting.get(data.id)?.(data);
           waiting.delete(data.id);
+          unanswered.delete(data.id);
         });
       }
     };
 
     Worker.prototype.postMessage = function (message) {
       const source = message.data?.source;
+      unanswered.add(message.id);
       if (source) {
         [worker, nativeDatabaseId] = [this, message.data.nativeDatabaseId];
         if (message.type === 'exec')
