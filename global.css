@@ -23,3 +23,11 @@ body > div > img {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Left to choose, Chromium on Linux draws some Tamil words in a Grantha font, as empty boxes. */
+body [dir='auto'],
+body textarea {
+  font-family:
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, 'Noto Sans Tamil',
+    sans-serif;
+}

@@ -1,11 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TONE_CLASSES, type Colour, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
-export function Glyph({
+export const Glyph = memo(function Glyph({
   name,
   size = 20,
   colour = 'muted',
@@ -15,7 +16,7 @@ export function Glyph({
   colour?: Colour;
 }) {
   return <Ionicons name={name} size={size} color={usePalette()[colour]} aria-hidden />;
-}
+});
 
 /** An icon in a tinted circle. */
 export function GlyphDisc({ name, tone = 'brand' }: { name: GlyphName; tone?: Tone }) {
