@@ -3,10 +3,11 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
-// This package's `browser` field leads to files that its `exports` leave out.
+// These packages' `browser` fields lead to files that their `exports` leave out.
+const MISEXPORTED = /^(@exodus\/bytes\/|@noble\/hashes\/crypto$)/;
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
-    platform === 'web' && name.startsWith('@exodus/bytes/')
+    platform === 'web' && MISEXPORTED.test(name)
       ? { ...context, unstable_enablePackageExports: false }
       : context,
     name,
