@@ -5,6 +5,7 @@ const { chooseLanguage, LANGUAGES, pagesOf } = require('./support/paper');
 test('the form offers what the plan allows, and says why it cannot calculate', async ({ app }) => {
   await app.start();
   await app.openTab('Calculator');
+  await expect(app.field('Sum assured (₹)')).toBeInViewport({ ratio: 1 });
   await app.audit('calculator-empty');
   await fillCalculator(app, { age: '51', term: '35' });
   await expect(app.role('alert')).toHaveText('Plan 714 takes ages 18 to 50, in whole years.');

@@ -8,10 +8,10 @@ const BOOK = [
     'Holder Name': 'MEENA IYER(LA)',
     Mode: 'MLY',
     Premium: 1015,
-    DOC: '01/11/2019',
-    FUP: '01/11/2026',
+    DOC: '15/10/2019',
+    FUP: '15/10/2026',
   },
-  { 'Holder Name': 'IMRAN KHAN', Mode: 'QLY NACH', DOC: '10/01/2020', FUP: '10/01/2027' },
+  { 'Holder Name': 'IMRAN KHAN', Mode: 'QLY NACH', DOC: '14/01/2020', FUP: '14/01/2027' },
 ];
 
 async function openQuote(app, name) {
@@ -109,5 +109,25 @@ test('the PDF and the card come out in every script', async ({ app, page }) => {
     const picture = await app.download('Share image');
     expect(picture.toString('latin1', 1, 4)).toBe('PNG');
     if (process.env.SHOTS) writeFileSync(join(process.env.SHOTS, `card-${code}.png`), picture);
+  }
+});
+
+test('a family of eight, each six months behind, fits one page', async ({ app, page }) => {
+  const family = Array.from({ length: 8 }, (_, index) => ({
+    'Holder Name': `Venkatasubramanian Lakshminarayanan ${'ABCDEFGH'[index]}`,
+    Phone: '9000012345',
+    Mode: 'MLY',
+    DOC: `${13 + index}/07/2019`,
+    FUP: `${13 + index}/07/2026`,
+  }));
+  await app.start();
+  await app.importFile(csvOf(family));
+  await openQuote(app, 'Venkatasubramanian Lakshminarayanan A');
+  await JOIN
+  for (const name of ['Hindi', 'Tamil']) {
+    await chooseLanguage(app, 'Language', name);
+    const printed = await app.printed('PDF');
+    expect(printed).toContain('200000008');
+    expect(await pagesOf(page, printed, `family-${name}`)).toBe(1);
   }
 });

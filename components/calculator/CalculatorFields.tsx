@@ -4,7 +4,8 @@ import type { CalculatorForm } from '@/hooks/useCalculatorForm';
 import { pptFor } from '@/rules/calculator/plans';
 import { BASIS_LABELS, formatYears, planTitle, quoteWords } from '@/rules/calculator/quote-wording';
 import { BASES, type Plan } from '@/types/quote-types';
-import { ChipChoice, Notice, Panel, TextField } from '../kit';
+import { Notice, Panel, TextField } from '../kit';
+import { ChoiceGrid } from './ChoiceGrid';
 
 export const CLIENT_NAME_FIELD = {
   label: 'Client name (optional)',
@@ -38,7 +39,7 @@ function TermFields({ draft: { plan, terms, form, problems, change } }: { draft:
         />
       </View>
       {typeof plan.pptRule === 'object' && (
-        <ChipChoice
+        <ChoiceGrid
           label="PPT"
           options={terms}
           labelOf={(term) => `${pptFor(plan, term)} years`}
@@ -56,7 +57,8 @@ export function CalculatorFields({ plans, draft }: { plans: Plan[]; draft: Calcu
     form.basis === 'Premium' ? `${MODE_LABELS[form.mode]} premium` : BASIS_LABELS[form.basis];
   return (
     <Panel>
-      <ChipChoice
+      <ChoiceGrid
+        isPaired
         label="Plan"
         options={plans.map(({ planNo }) => planNo)}
         labelOf={(planNo) => planTitle({ planNo })}
@@ -64,14 +66,14 @@ export function CalculatorFields({ plans, draft }: { plans: Plan[]; draft: Calcu
         onPick={(planNo) => change({ planNo })}
       />
       <TermFields draft={draft} />
-      <ChipChoice
+      <ChoiceGrid
         label="Mode"
         options={modes}
         labelOf={(mode) => MODE_LABELS[mode]}
         chosen={form.mode}
         onPick={(mode) => change({ mode })}
       />
-      <ChipChoice
+      <ChoiceGrid
         label="Calculate from"
         options={BASES}
         labelOf={(basis) => BASIS_LABELS[basis]}

@@ -2,6 +2,7 @@ import { marked, quotedOn, quoteWords } from '@/rules/calculator/quote-wording';
 import type { Voice } from '@/rules/messages/voice';
 import type { Quote } from '@/types/quote-types';
 import { formatMoney } from '@/utils/format';
+import { html } from '@/utils/html';
 import { renderReport, reportAlert, reportTable, reportText } from '../documents/report';
 
 const MOST_ROWS = 13;
@@ -12,7 +13,7 @@ function projectionTable({ projection }: Quote, { say }: Voice) {
   const length = Math.ceil(projection.length / parts.length);
   const cells = (index: number) => {
     const row = projection[index];
-    return row ? [row.year, formatMoney(row.surrender), formatMoney(row.loan)] : ['', '', ''];
+    return row ? [html`<b>${row.year}</b>`, formatMoney(row.surrender), formatMoney(row.loan)] : ['', '', ''];
   };
   const titles = [say('year'), say('surrenderValue'), say('loan')];
   return reportTable({

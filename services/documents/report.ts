@@ -32,7 +32,7 @@ h1 { font-size: 24px; line-height: 1.3; }
 h2 { font-size: 14px; margin-bottom: 8px; padding-bottom: 5px; border-bottom: 2px solid ${colour.line}; break-after: avoid; }
 section, .tiles { margin-top: 16px; }
 .tiles { display: flex; flex-wrap: wrap; gap: 8px; }
-.tiles div { flex: 1 1 22%; padding: 10px 12px; border-radius: 12px; background: ${colour['brand-tint']}; }
+.tiles div { display: flex; flex-direction: column; justify-content: space-between; flex: 1 1 22%; padding: 10px 12px; border-radius: 12px; background: ${colour['brand-tint']}; }
 .tiles b { display: block; font-size: 16px; color: ${colour.brand}; white-space: nowrap; }
 table { width: 100%; border-collapse: collapse; font-size: 11px; }
 th, td { padding: 5px 6px; text-align: left; vertical-align: top; border-bottom: 1px solid ${colour.line}; }
@@ -43,6 +43,7 @@ tr { break-inside: avoid; }
 td.figure { white-space: nowrap; }
 .totals td { font-weight: 700; background: ${colour['brand-tint']}; }
 .alert { margin-bottom: 8px; padding: 8px 12px; border-radius: 12px; font-weight: 700; color: ${colour.bad}; background: ${colour['bad-tint']}; }
+.note { margin-top: 4px; font-size: 10px; }
 .lines, footer { white-space: pre-wrap; }
 footer { margin-top: 20px; font-size: 10px; }`);
 

@@ -3,10 +3,15 @@ import type { DueNoticePaper } from '@/rules/messages/due-notice-paper';
 import { html } from '@/utils/html';
 import { renderReport, reportTable, reportText, type Report } from '../documents/report';
 
-const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+/** The first and the last, since the count beside them says the rest. */
+const dateSpan = (dates: string[]) => (dates.length > 1 ? `${dates[0]} – ${dates.at(-1)}` : dates[0]);
 
-const familyTable = ({ say }: DueNoticePaper, items: DueItem[], total?: string) =>
-  reportTable({
+/** Each sentence is said once, under a number that its policies carry, to save room. */
+function familyTable({ say }: DueNoticePaper, items: DueItem[], total?: string) {
+  const sentences = [...new Set(items.map(({ sentence }) => sentence))];
+  const mark = (sentence: string) =>
+    sentences.length > 1 && html` <sup>${sentences.indexOf(sentence) + 1}</sup> `;
+  const table = reportTable({
     columns: [
       { title: say('policy') },
       { title: say('dueDate') },
@@ -14,13 +19,15 @@ const familyTable = ({ say }: DueNoticePaper, items: DueItem[], total?: string) 
       { title: say('total'), isFigure: true },
     ],
     rows: items.map((item) => [
-      html`<b>${item.assured}</b><br>${item.policyNo}<br>${item.plan}`,
-      html`<b>${item.dates.map(unbroken).join(', ')}</b><br>${item.sentence}`,
+      html`<b>${item.assured}</b><br>${item.policyNo} · ${item.plan}`,
+      [dateSpan(item.dates), mark(item.sentence)],
       `${item.dates.length} × ${item.premium}`,
       item.total,
     ]),
     totals: total ? [say('total'), '', '', total] : undefined,
   });
+  return [table, sentences.map((sentence) => html`<p class="note">${mark(sentence)}${sentence}</p>`)];
+}
 
 const policySections = ({ say, name, total }: DueNoticePaper, item: DueItem) => [
   {
