@@ -78,7 +78,7 @@ test('a language is read, edited and accepted before its first use, and is remem
   await app.role('radio', /^Tamil/).click();
   await expect(app.text(/written by an AI model/)).toBeVisible();
   await app.audit('language-reading');
-  await app.role('radio', 'Labels').click();
+  await app.role('tab', 'Labels').click();
   await app.tap('Edit How to pay');
   await app.fill({ Wording: 'பணம் கட்ட' });
   await app.audit('language-phrase');
@@ -123,7 +123,8 @@ test('a family of eight, each six months behind, fits one page', async ({ app, p
   await app.start();
   await app.importFile(csvOf(family));
   await openQuote(app, 'Venkatasubramanian Lakshminarayanan A');
-  await JOIN
+  await app.role('switch', 'Family quote').click();
+  await expect(app.id('quote-total')).toContainText('₹4,32,000');
   for (const name of ['Hindi', 'Tamil']) {
     await chooseLanguage(app, 'Language', name);
     const printed = await app.printed('PDF');

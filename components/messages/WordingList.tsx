@@ -10,12 +10,12 @@ import { loadTemplates } from '@/services/messages/template-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import type { Language } from '@/types/language-types';
 import type { Templates } from '@/types/message-types';
-import { ChipChoice, Glyph, Loaded, Tag, Tap, Txt } from '../kit';
+import { CountTabs, Glyph, Loaded, Tag, Tap, Txt } from '../kit';
 import { TemplateSheet } from './TemplateSheet';
 
 type Group = keyof typeof PHRASE_GROUPS;
 
-const GROUPS = Object.keys(PHRASE_GROUPS) as Group[];
+const GROUP_TABS = (Object.keys(PHRASE_GROUPS) as Group[]).map((key) => ({ key, label: GROUP_LABELS[key] }));
 
 function Phrases({ language, templates }: { language: Language; templates: Templates }) {
   const context = { profile: useProfile(), today: useToday(), templates };
@@ -24,13 +24,7 @@ function Phrases({ language, templates }: { language: Language; templates: Templ
   const voice = voiceOf(language, templates);
   return (
     <>
-      <ChipChoice
-        label="Show"
-        options={GROUPS}
-        labelOf={(key) => GROUP_LABELS[key]}
-        chosen={group}
-        onPick={(key) => setGroup(key)}
-      />
+      <CountTabs tabs={GROUP_TABS} chosen={group} onPick={(key) => setGroup(key)} />
       {(Object.keys(PHRASE_GROUPS[group]) as Phrase[]).map((phrase) => {
         const kind = isTemplate(phrase) ? phrase : null;
         const text = kind ? previewTemplate(kind, language, context).text : voice.text(phrase);
