@@ -43,7 +43,7 @@ tr { break-inside: avoid; }
 td.figure { white-space: nowrap; }
 .totals td { font-weight: 700; background: ${colour['brand-tint']}; }
 .alert { margin-bottom: 8px; padding: 8px 12px; border-radius: 12px; font-weight: 700; color: ${colour.bad}; background: ${colour['bad-tint']}; }
-.note { margin-top: 4px; font-size: 10px; }
+.note { font-size: 10px; line-height: 1.3; }
 .lines, footer { white-space: pre-wrap; }
 footer { margin-top: 20px; font-size: 10px; }`);
 

@@ -6,12 +6,8 @@ import { renderReport, reportTable, reportText, type Report } from '../documents
 /** The first and the last, since the count beside them says the rest. */
 const dateSpan = (dates: string[]) => (dates.length > 1 ? `${dates[0]} – ${dates.at(-1)}` : dates[0]);
 
-/** Each sentence is said once, under a number that its policies carry, to save room. */
-function familyTable({ say }: DueNoticePaper, items: DueItem[], total?: string) {
-  const sentences = [...new Set(items.map(({ sentence }) => sentence))];
-  const mark = (sentence: string) =>
-    sentences.length > 1 && html` <sup>${sentences.indexOf(sentence) + 1}</sup> `;
-  const table = reportTable({
+const familyTable = ({ say }: DueNoticePaper, items: DueItem[], total?: string) =>
+  reportTable({
     columns: [
       { title: say('policy') },
       { title: say('dueDate') },
@@ -19,15 +15,13 @@ function familyTable({ say }: DueNoticePaper, items: DueItem[], total?: string) 
       { title: say('total'), isFigure: true },
     ],
     rows: items.map((item) => [
-      html`<b>${item.assured}</b><br>${item.policyNo} · ${item.plan}`,
-      [dateSpan(item.dates), mark(item.sentence)],
+      html`<b>${item.assured}</b><br>${item.policyNo}<p class="note">${item.plan}</p>`,
+      html`<b>${dateSpan(item.dates)}</b><p class="note">${item.sentence}</p>`,
       `${item.dates.length} × ${item.premium}`,
       item.total,
     ]),
     totals: total ? [say('total'), '', '', total] : undefined,
   });
-  return [table, sentences.map((sentence) => html`<p class="note">${mark(sentence)}${sentence}</p>`)];
-}
 
 const policySections = ({ say, name, total }: DueNoticePaper, item: DueItem) => [
   {
@@ -58,7 +52,7 @@ export function dueNoticeReport(paper: DueNoticePaper) {
       { label: say('graceEnds'), value: only.graceEnds }
     );
   }
-  if (howToPay) sections.push({ heading: say('howToPay'), body: reportText(howToPay) });
+  if (howToPay) sections.push({ body: html`<p class="lines"><b>${say('howToPay')}:</b> ${howToPay}</p>` });
   if (apart.length > 0) {
     sections.push({ heading: say('collectedApart'), body: familyTable(paper, apart) });
   }
