@@ -81,7 +81,9 @@ test('with loaded rates, only what still rests on our assumptions is marked', as
 test('the PDF holds every year, and keeps a name as text', async () => {
   const quote = await quoteFor('<b>Asha</b>', { term: 35 });
   const page = quoteDocument(quote, SIGNATURE, ENGLISH);
-  const years = [...page.matchAll(/>(\d+)<\/b><\/td><td class="figure">₹/g)].map(([, year]) => +year);
+  const years = [...page.matchAll(/>(\d+)<\/b><\/td><td class="figure">₹/g)].map(
+    ([, year]) => +year
+  );
   expect(years.sort((a, b) => a - b)).toEqual(quote.projection.map(({ year }) => year));
   expect(page).not.toContain('<b>Asha');
 });

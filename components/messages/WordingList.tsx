@@ -15,7 +15,10 @@ import { TemplateSheet } from './TemplateSheet';
 
 type Group = keyof typeof PHRASE_GROUPS;
 
-const GROUP_TABS = (Object.keys(PHRASE_GROUPS) as Group[]).map((key) => ({ key, label: GROUP_LABELS[key] }));
+const GROUP_TABS = (Object.keys(PHRASE_GROUPS) as Group[]).map((key) => ({
+  key,
+  label: GROUP_LABELS[key],
+}));
 
 function Phrases({ language, templates }: { language: Language; templates: Templates }) {
   const context = { profile: useProfile(), today: useToday(), templates };

@@ -13,7 +13,9 @@ function projectionTable({ projection }: Quote, { say }: Voice) {
   const length = Math.ceil(projection.length / parts.length);
   const cells = (index: number) => {
     const row = projection[index];
-    return row ? [html`<b>${row.year}</b>`, formatMoney(row.surrender), formatMoney(row.loan)] : ['', '', ''];
+    return row
+      ? [html`<b>${row.year}</b>`, formatMoney(row.surrender), formatMoney(row.loan)]
+      : ['', '', ''];
   };
   const titles = [say('year'), say('surrenderValue'), say('loan')];
   return reportTable({

@@ -4,7 +4,8 @@ import { html } from '@/utils/html';
 import { renderReport, reportTable, reportText, type Report } from '../documents/report';
 
 /** The first and the last, since the count beside them says the rest. */
-const dateSpan = (dates: string[]) => (dates.length > 1 ? `${dates[0]} – ${dates.at(-1)}` : dates[0]);
+const dateSpan = (dates: string[]) =>
+  dates.length > 1 ? `${dates[0]} – ${dates.at(-1)}` : dates[0];
 
 const familyTable = ({ say }: DueNoticePaper, items: DueItem[], total?: string) =>
   reportTable({
@@ -12,15 +13,13 @@ const familyTable = ({ say }: DueNoticePaper, items: DueItem[], total?: string) 
       { title: say('policy') },
       { title: say('dueDate') },
       { title: say('premium'), isFigure: true },
-      { title: say('total'), isFigure: true },
     ],
     rows: items.map((item) => [
-      html`<b>${item.assured}</b><br>${item.policyNo}<p class="note">${item.plan}</p>`,
+      html`<p style="width:54mm"><b>${item.assured}</b> · ${item.policyNo}</p><p class="note">${item.plan}</p>`,
       html`<b>${dateSpan(item.dates)}</b><p class="note">${item.sentence}</p>`,
-      `${item.dates.length} × ${item.premium}`,
-      item.total,
+      html`<b>${item.total}</b><p class="note">${item.dates.length} × ${item.premium}</p>`,
     ]),
-    totals: total ? [say('total'), '', '', total] : undefined,
+    totals: total ? [say('total'), '', total] : undefined,
   });
 
 const policySections = ({ say, name, total }: DueNoticePaper, item: DueItem) => [
@@ -52,7 +51,8 @@ export function dueNoticeReport(paper: DueNoticePaper) {
       { label: say('graceEnds'), value: only.graceEnds }
     );
   }
-  if (howToPay) sections.push({ body: html`<p class="lines"><b>${say('howToPay')}:</b> ${howToPay}</p>` });
+  if (howToPay)
+    sections.push({ body: html`<p class="lines"><b>${say('howToPay')}:</b> ${howToPay}</p>` });
   if (apart.length > 0) {
     sections.push({ heading: say('collectedApart'), body: familyTable(paper, apart) });
   }
