@@ -1,5 +1,6 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Marks } from '@/rules/due/holds';
+import { oldestStandingPromise } from '@/rules/due/promises';
 import { OWING_STATUSES } from '@/rules/policies/status';
 import type { Day } from '@/types/policy-types';
 import { isLatelySql, isSentSql, NEXT_DUE, promisedForSql } from './activity-sql';
@@ -24,12 +25,13 @@ export interface OpenPromise {
 }
 
 export const readOpenPromises = keptRead(async (db, today: Day): Promise<OpenPromise[]> => {
-  const promisedFor = promisedForSql(NEXT_DUE);
+  const [promisedFor, oldest] = [promisedForSql(NEXT_DUE), oldestStandingPromise(today)];
+  const isRecent = and(eq(a.kind, 'Promise'), gte(a.promisedFor, oldest));
   const rows = await readTuples<[number, number, Day]>(
     db,
     [policies.policyNo, policies.clientId, promisedFor],
-    sql`from ${policies} where ${policies.policyNo} in (select ${a.policyNo} from ${a} where ${eq(a.kind, 'Promise')})
-      and ${inArray(statusSql(today), OWING_STATUSES)} and ${promisedFor} is not null`
+    sql`from ${policies} where ${policies.policyNo} in (select ${a.policyNo} from ${a} where ${isRecent})
+      and ${inArray(statusSql(today), OWING_STATUSES)} and ${promisedFor} >= ${oldest}`
   );
   return rows.map(([number, clientId, day]) => ({ number, clientId, promisedFor: day }));
 });

@@ -174,6 +174,14 @@ describe('a promise', () => {
     expect(await readBook((db) => countPromises(db, [TODAY]))).toEqual([0]);
   });
 
+  test('that is missed leads for 30 days', async () => {
+    const [, bala] = await bookOf(THREE);
+    await recordPromise(bala.id, TODAY);
+    expect(await readBook((db) => countPromises(db, [20270205, 20270206]))).toEqual([1, 0]);
+    expect(await namesIn({}, 20270205)).toEqual(['Bala', 'Asha', 'Chitra']);
+    expect(await namesIn({}, 20270206)).toEqual(['Asha', 'Bala', 'Chitra']);
+  });
+
   test('can be moved or removed, but not into the past or far ahead', async () => {
     const [{ id }] = await bookOf(THREE);
     const promisedFor = async () => (await loadDueNotice(id, TODAY)).policy.promisedFor;

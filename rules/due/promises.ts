@@ -7,6 +7,11 @@ import { readFullDay } from '../import/cells/dates';
 /** A mistyped year must not silence a client until the policy has lapsed. */
 const FARTHEST_MONTHS = 6;
 
+const MISSED_DAYS = 30;
+
+/** A missed promise leads the list for a month. After that it is only history. */
+export const oldestStandingPromise = (today: Day) => addDays(today, -MISSED_DAYS);
+
 export const quickPromises = (today: Day) => [
   { label: 'Today', day: today },
   { label: 'Tomorrow', day: addDays(today, 1) },

@@ -1,6 +1,7 @@
 import { readOpenPromises } from '@/db/activity-marks';
 import { readBook, type Db } from '@/db/connection';
 import { dueOf } from '@/rules/due/dues';
+import { oldestStandingPromise } from '@/rules/due/promises';
 import { promiseUrgency, urgencyOf } from '@/rules/due/urgency';
 import type { Day } from '@/types/policy-types';
 import { readChased } from './chased-policies';
@@ -47,10 +48,9 @@ export type TodayRow = Awaited<ReturnType<typeof loadToday>>['rows'][number];
 /** For each of these days, given in order, the clients whose promise will have come by then. */
 export async function countPromises(db: Db, days: readonly Day[]) {
   const promises = await readOpenPromises(db, days[0]!);
-  return days.map(
-    (day) =>
-      new Set(
-        promises.filter(({ promisedFor }) => promisedFor <= day).map(({ clientId }) => clientId)
-      ).size
-  );
+  return days.map((day) => {
+    const oldest = oldestStandingPromise(day);
+    const come = promises.filter(({ promisedFor }) => oldest <= promisedFor && promisedFor <= day);
+    return new Set(come.map(({ clientId }) => clientId)).size;
+  });
 }
