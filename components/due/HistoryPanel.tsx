@@ -42,7 +42,7 @@ function HistoryLine({ item, namesPolicy, onDelete }: LineProps) {
       <View testID="history-item" className="flex-1">
         <Txt selectable={note !== null}>{note ?? formatDeed(item)}</Txt>
         <Txt kind="small" colour="muted" isFigure>
-          {[formatMoment(item.at), ...about].join(' · ')}
+          {[formatMoment(item.at), about.join(' · ')].filter(Boolean).join('\n')}
         </Txt>
       </View>
       {amount !== null && (
