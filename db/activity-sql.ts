@@ -58,7 +58,7 @@ const touchesClientSql = (clientId: number | SQLWrapper) =>
   sql`(${a.clientId} = ${clientId} or ${a.policyNo} in (select own.policy_no from policies own where own.client_id = ${clientId}))`;
 
 /** A client's rows. A row follows its policy, and stays with its client while that is out of the book. */
-export const ofClientSql = (clientId: number | SQLWrapper) =>
+export const isOfClientSql = (clientId: number | SQLWrapper) =>
   sql`(${touchesClientSql(clientId)} and coalesce((select held.client_id from policies held where held.policy_no = ${a.policyNo}), ${a.clientId}) = ${clientId})`;
 
 // A bound number can reach SQLite as a real, which would not divide evenly.
@@ -123,7 +123,7 @@ export const lastSentIdSql = (ref: EventRef) =>
   );
 
 /** A promise is open until the policy's FUP moves past the premium that it was made for. */
-export const isOpenPromiseSql = (fup: EventRef['eventDate']) =>
+const isOpenPromiseSql = (fup: EventRef['eventDate']) =>
   and(isKindSql('Promise'), lte(monthSql(fup), monthSql(a.eventDate)))!;
 
 /** The day of the latest open promise on a premium, or null. */
@@ -131,7 +131,7 @@ export const promisedForSql = ({ policyNo = policies.policyNo, eventDate } = NEX
   sql<Day | null>`(select ${a.promisedFor} from ${a} where ${and(sql`${a.policyNo} = ${policyNo}`, isOpenPromiseSql(eventDate))} order by ${a.id} desc limit 1)`;
 
 /** A client who has promised a day is left alone about that premium until it comes. */
-export const isRestingSql = (ref: EventRef, today: Day) =>
+const isRestingSql = (ref: EventRef, today: Day) =>
   sql`(${ref.event} = 'Due' and coalesce(${promisedForSql(ref)}, 0) > ${today})`;
 
 /** Auto-SMS never repeats a message, and keeps to a skip in the outbox and to a promise. */

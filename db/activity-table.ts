@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Activity, ClientEvent, Party } from '@/types/activity-types';
 import { fromDate } from '@/utils/days';
-import { isContactSql, lastSentIdSql, ofClientSql, refOf } from './activity-sql';
+import { isContactSql, lastSentIdSql, isOfClientSql, refOf } from './activity-sql';
 import { valueList } from './bulk';
 import type { Db } from './connection';
 import { activity } from './schema/activity';
@@ -37,7 +37,7 @@ export async function forgetActivity(db: Db, ids: readonly number[]) {
 /** The latest message, call or promise of each of these clients who has one. */
 export async function readLastContacts(db: Db, clientIds: readonly number[]) {
   const client = sql<number>`wanted.value`;
-  const latest = sql`(select ${a.id} from ${a} where ${ofClientSql(client)} and ${isContactSql} order by ${a.at} desc, ${a.id} desc limit 1)`;
+  const latest = sql`(select ${a.id} from ${a} where ${isOfClientSql(client)} and ${isContactSql} order by ${a.at} desc, ${a.id} desc limit 1)`;
   const rows = await db
     .select({ client, contact: getTableColumns(a) })
     .from(sql`${valueList([...new Set(clientIds)])} wanted`)

@@ -300,6 +300,8 @@ test('a call is asked about after a restart, and its promise rests and then lead
   await app.fill({ 'On another day': '15/01/2026' });
   await app.tap('Promised for 15 Jan 2026');
   await expect(app.role('alert')).toContainText('Choose a day from today');
+  await app.fill({ 'On another day': '10/02/2027' });
+  await expect(app.text('Grace ends first, on 05 Feb.')).toBeVisible();
   await app.fill({ 'On another day': '8' });
   await app.audit('call-outcome');
   await app.tap('Promised for 08 Jan 2027');
@@ -311,6 +313,12 @@ test('a call is asked about after a restart, and its promise rests and then lead
   await app.tap(/^Call: Venkat/);
   await app.tap('No answer');
   await expect(card(app, 'Venkat')).toContainText('Not shared yet · No answer today');
+  await app.tap(/^Call: Imran/);
+  await app.fill({ 'Mobile number': '9000022222' });
+  await app.tap('Save');
+  await app.tap('I did not call');
+  expect(await lastLink(app)).toBe('tel:+919000022222');
+  await expect(card(app, 'Imran')).not.toContainText('Called');
   await page.clock.fastForward(48 * 3600_000);
   await expect.poll(async () => (await holders(app))[0]).toBe('Joseph');
   await expect(card(app, 'Joseph')).toContainText('Promised for today');

@@ -72,6 +72,8 @@ export interface DueRow {
   policy: ChasedPolicy;
   /** The amount due, or a lapsed policy's arrears. */
   owed: Owed;
+  /** All of its client's policies in the same list, whatever the search or the filters. */
+  ofClient: DueTotals;
 }
 
 export interface Owed {

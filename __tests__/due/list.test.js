@@ -162,6 +162,18 @@ describe('lapsed policies', () => {
     ]);
   });
 
+  test('show what their client owes in all, whichever of them is searched for', async () => {
+    const DOB = '01/02/1980';
+    await bookOf([
+      { ...BOOK[0], DOB },
+      named('Asha', '10/03/2026', { DOB }),
+      named('Asha', '10/01/2027', { DOB }),
+    ]);
+    expect((await dues({ ...LAPSED, search: '200000001' })).listing.firstPage).toMatchObject([
+      { owed: { premium: 2000_00 }, ofClient: { count: 2, premium: 11000_00 } },
+    ]);
+  });
+
   test('are searched, sorted and exported', async () => {
     await bookOf(BOOK);
     expect(await namesIn({ ...LAPSED, search: 'ash' })).toEqual(['Asha']);

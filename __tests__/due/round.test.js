@@ -3,6 +3,7 @@ import { readBook } from '@/db/connection';
 import { dueEventOf } from '@/rules/due/dues';
 import { joinedByDefault } from '@/rules/due/holds';
 import { readPromiseDay } from '@/rules/due/promises';
+import { promiseWarning } from '@/rules/due/urgency';
 import { setFamilyMessage } from '@/services/clients/client-service';
 import { loadDueNotice } from '@/services/due/due-notice-service';
 import {
@@ -172,6 +173,17 @@ describe('a promise', () => {
       await markPaid(id, fup, 1, TODAY);
     }
     expect(await readBook((db) => countPromises(db, [TODAY]))).toEqual([0]);
+  });
+
+  test('for a day past grace or the lapse comes with a warning', async () => {
+    const [inGrace, lapsing] = await bookOf([
+      named('Asha', '09/12/2026'),
+      named('Bala', '09/07/2026'),
+    ]);
+    const warnings = (policy) =>
+      [8, 9, 10].map((date) => promiseWarning(policy, 20270100 + date, TODAY));
+    expect(warnings(inGrace)).toEqual([null, ...Array(2).fill('Grace ends first, on 08 Jan.')]);
+    expect(warnings(lapsing)).toEqual([null, null, 'The policy lapses first, on 10 Jan.']);
   });
 
   test('that is missed leads for 30 days', async () => {

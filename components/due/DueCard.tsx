@@ -37,7 +37,7 @@ interface Props {
 
 /** A row of Premium Due or of Lapsed. */
 export const DueCard = memo(function DueCard({ row, today, onAct }: Props) {
-  const { policy, owed } = row;
+  const { policy, owed, ofClient } = row;
   const navigation = useNavigation();
   const isLapsed = policy.status === 'Lapsed';
   const who = `${policy.holderName}, ${policy.policyNo}`;
@@ -92,6 +92,11 @@ export const DueCard = memo(function DueCard({ row, today, onAct }: Props) {
       <Txt kind="small" colour="muted" isFigure>
         {`${policy.policyNo} · ${formatPlan(policy)}\n${formatArrears(row, today)}`}
       </Txt>
+      {ofClient.count > 1 && (
+        <Txt kind="label" isFigure>
+          {`${formatMoney(ofClient.premium)} on this client’s ${ofClient.count} policies`}
+        </Txt>
+      )}
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <DueTags policy={policy} today={today} />
         {isLapsed && policy.fup !== null && (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { composeThanks } from '@/services/due/due-notice-service';
 import { loadOpenCall } from '@/services/due/outcome-service';
@@ -10,7 +11,10 @@ import { OutcomeSheet } from './OutcomeSheet';
 export function DuePrompts() {
   const call = useBookQuery(loadOpenCall, useToday()).data;
   const { payment } = useThanks();
-  if (call) return <OutcomeSheet key={call.id} isCall {...call} />;
+  const [answeredAt, setAnsweredAt] = useState<number>();
+  if (call && call.at !== answeredAt) {
+    return <OutcomeSheet key={call.at} isCall {...call} onClose={() => setAnsweredAt(call.at)} />;
+  }
   return (
     payment && (
       <ComposeSheet

@@ -34,7 +34,7 @@ interface LineProps {
 function HistoryLine({ item, namesPolicy, onDelete }: LineProps) {
   const { policies, policyNo, event, note, amount } = item;
   const about = [
-    policies === 1 && formatTopic(item),
+    policies <= 1 && formatTopic(item),
     namesPolicy && event !== 'Birthday' && (policies > 1 ? formatPolicies(policies) : policyNo),
   ].filter(Boolean);
   return (

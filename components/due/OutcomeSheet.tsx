@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { canBeChased, dueOf, takesPremiums } from '@/rules/due/dues';
+import { promiseWarning } from '@/rules/due/urgency';
 import { dropCall, endCall, recordNoAnswer, recordPromise } from '@/services/due/outcome-service';
 import { removeActivity } from '@/services/messages/activity-service';
 import { useToday } from '@/stores/book-store';
@@ -22,24 +23,32 @@ interface Props {
   policy: ChasedPolicy | null;
   /** It follows a call, which stays open until there is an answer or the sheet is closed. */
   isCall?: boolean;
-  onClose?(): void;
+  onClose(): void;
 }
 
 /** What came of contacting a client. */
 export function OutcomeSheet({ clientId, name, policy, isCall, onClose }: Props) {
   const today = useToday();
   const [paying, setPaying] = useState<ChasedPolicy | null>(null);
-  const answer = useAction(async (record?: () => Promise<unknown>) => {
-    await record?.();
-    onClose?.();
+  const answer = useAction(async (record: () => Promise<unknown>) => {
+    await record();
+    onClose();
   });
-  const close = () => answer.run(isCall ? endCall : undefined);
+  // It closes even when nothing can be written, because it covers the whole app.
+  const { run: close } = useAction(async () => {
+    onClose();
+    if (isCall) await endCall();
+  }, 'toast');
 
   async function promise(day: Day | null) {
     const ids = await recordPromise(policy!.id, day);
     const said = day === null ? 'promise removed' : `promised for ${formatDay(day)}`;
-    showToast(`${name}: ${said}`, { label: 'Undo', run: () => removeActivity(ids) });
-    onClose?.();
+    const warning = day === null ? null : promiseWarning(policy!, day, today);
+    showToast(`${name}: ${said}. ${warning ?? ''}`.trim(), {
+      label: 'Undo',
+      run: () => removeActivity(ids),
+    });
+    onClose();
   }
   const noAnswer = () => recordNoAnswer({ clientId, policyNo: policy?.policyNo ?? null });
   const button = (icon: GlyphName, label: string, onPress: () => unknown) => (
@@ -66,7 +75,7 @@ export function OutcomeSheet({ clientId, name, policy, isCall, onClose }: Props)
           takesPremiums(policy) &&
           button('checkmark-circle-outline', 'Paid', () => setPaying(policy))}
       </View>
-      {policy && canBeChased(policy) && <PromiseFields onPromise={promise} />}
+      {policy && canBeChased(policy) && <PromiseFields policy={policy} onPromise={promise} />}
       {policy && policy.promisedFor !== null && (
         <ActionButton
           look="plain"

@@ -2,14 +2,20 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { quickPromises, readPromiseDay } from '@/rules/due/promises';
+import { promiseWarning } from '@/rules/due/urgency';
 import { useToday } from '@/stores/book-store';
-import type { Day } from '@/types/policy-types';
+import type { Day, Policy } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { formatDay } from '@/utils/format';
-import { ActionButton, Chip, ChipWrap, DayField, Txt } from '../kit';
+import { ActionButton, Chip, ChipWrap, DayField, Notice, Txt } from '../kit';
+
+interface Props {
+  policy: Policy;
+  onPromise(day: Day): Promise<unknown>;
+}
 
 /** The day that a client has promised: one tap for the usual ones, or a date. */
-export function PromiseFields({ onPromise }: { onPromise(day: Day): Promise<unknown> }) {
+export function PromiseFields({ policy, onPromise }: Props) {
   const today = useToday();
   const [typed, setTyped] = useState('');
   const typedDay = readPromiseDay(typed, today);
@@ -34,8 +40,10 @@ export function PromiseFields({ onPromise }: { onPromise(day: Day): Promise<unkn
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => save.run(typedDay)}
+        hint="A promise holds for all that this client owes now."
         error={typed === tried ? save.error : null}
       />
+      <Notice tone="warn" message={typedDay !== null && promiseWarning(policy, typedDay, today)} />
       {typed !== '' && (
         <ActionButton
           label={typedDay === null ? 'Save promise' : `Promised for ${formatDay(typedDay)}`}

@@ -96,3 +96,13 @@ export function promiseUrgency(promisedFor: Day, today: Day): Urgency {
     ? { label: `Promised for ${formatNearDay(promisedFor)}`, tone: 'muted' }
     : { label: `Promise of ${formatNearDay(promisedFor)} missed`, tone: 'bad' };
 }
+
+/** What the client should be told about the day that they have promised, if anything. */
+export function promiseWarning({ status, fup, mode }: Standing, promisedFor: Day, today: Day) {
+  if (status !== 'InForce' || fup === null) return null;
+  const [graceEnds, lapses] = [lastDayOfGrace(fup, mode), lapseDay(fup, mode)];
+  if (promisedFor >= lapses) return `The policy lapses first, on ${formatNearDay(lapses)}.`;
+  return today <= graceEnds && graceEnds < promisedFor
+    ? `Grace ends first, on ${formatNearDay(graceEnds)}.`
+    : null;
+}

@@ -78,7 +78,7 @@ export const loadOpenCall = (today: Day) =>
     const client = call && (await readClient(db, call.clientId));
     if (!call || !client) return null;
     const [policy] = await readChased(db, call.event === 'Due' ? [call.policyNo!] : [], today);
-    return { id: call.id, clientId: client.id, name: client.name, policy: policy ?? null };
+    return { at: call.at, clientId: client.id, name: client.name, policy: policy ?? null };
   });
 
 /** The call was made, and there is nothing more to note. */

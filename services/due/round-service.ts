@@ -66,8 +66,6 @@ export const loadRound = (view: DueView, keptId: string | null, today: Day, lead
     };
   });
 
-export type Round = Awaited<ReturnType<typeof loadRound>>;
-
 /** Passes over these premiums for the rest of today. */
 export const skipInRound = (about: ClientEvent[], now = new Date()) =>
   changeBook(async (db) => {

@@ -43,8 +43,6 @@ export const loadToday = (today: Day, leadDays: number) =>
     return { count: numbers.length, rows };
   });
 
-export type TodayRow = Awaited<ReturnType<typeof loadToday>>['rows'][number];
-
 /** For each of these days, given in order, the clients whose promise will have come by then. */
 export async function countPromises(db: Db, days: readonly Day[]) {
   const promises = await readOpenPromises(db, days[0]!);

@@ -1,6 +1,6 @@
-import { and, count, desc, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { isRoundSkipSql } from '@/db/activity-marks';
-import { ofClientSql } from '@/db/activity-sql';
+import { isOfClientSql } from '@/db/activity-sql';
 import {
   forgetActivity,
   readLastContacts,
@@ -28,13 +28,13 @@ export const listHistory = ({ clientId, policyNo }: Party, limit: number): Promi
     db
       .select({
         ...getTableColumns(a),
-        policies: count(),
+        policies: countDistinct(a.policyNo),
         amount: sql<Paise | null>`sum(${a.amount})`,
       })
       .from(a)
       .where(
         and(
-          ofClientSql(clientId),
+          isOfClientSql(clientId),
           sql`${isRoundSkipSql} is not true`,
           policyNo === null
             ? undefined
