@@ -9,10 +9,11 @@ const lazyRequire = ({ template }) => ({
   },
 });
 
+const STYLED = [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'];
+
 module.exports = (api) => {
-  // Jest runs no styles, and NativeWind's transform breaks its module mocks.
-  if (api.env('test')) return { presets: ['babel-preset-expo'], plugins: [lazyRequire] };
-  return {
-    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-  };
+  if (!api.env('test')) return { presets: STYLED };
+  // NativeWind's transform breaks Jest's module mocks, so only the phone suite's screens get it.
+  const isStyled = api.caller((caller) => caller?.isStyled === true);
+  return { presets: isStyled ? STYLED : ['babel-preset-expo'], plugins: [lazyRequire] };
 };

@@ -1,5 +1,5 @@
 import { Inflate, ZipPassThrough } from 'fflate';
-import { partsOf, sourceOf, type ByteSource } from './byte-source';
+import { partsOf, type ByteSource } from './byte-source';
 import { AgentError, Cancelled } from './errors';
 import { formatCount } from './format';
 import type { Pace } from './pacing';
@@ -100,12 +100,4 @@ export async function openZip(source: ByteSource, limits: ZipLimits, pace?: Pace
     crcOf: (name) => records.get(name)?.crc,
     read: (name, pace) => unpack(records.get(name), pace).catch(blameZip),
   };
-}
-
-/** A zip's files by name. */
-export async function unzip(bytes: Uint8Array, limits: ZipLimits, pace?: Pace) {
-  const zip = await openZip(sourceOf(bytes), limits, pace);
-  const files = new Map<string, Uint8Array>();
-  for (const name of zip.sizes.keys()) files.set(name, await zip.read(name, pace));
-  return files;
 }

@@ -1,10 +1,7 @@
 const fc = require('fast-check');
+require('./phone-globals');
 
 fc.configureGlobal({ seed: Number(process.env.SEED ?? 20270106) });
-
-// A phone's idle callbacks, which go on while its timers are stopped.
-const { setImmediate } = require('node:timers');
-globalThis.requestIdleCallback = (callback) => setImmediate(callback);
 
 // The phone's attachment folder, as a map that tests can read.
 jest.mock('@/device/attachment-files', () => {
@@ -32,10 +29,3 @@ jest.mock('@/device/secret-store', () => {
     },
   };
 });
-
-// With Node's Buffer in sight, the decoder takes Expo's UTF-8-only TextDecoder for a full one.
-// Phones have no Buffer, so loading it without one also tests the path that they take.
-const { Buffer } = globalThis;
-globalThis.Buffer = undefined;
-require('@exodus/bytes/encoding-lite.js');
-globalThis.Buffer = Buffer;
