@@ -211,12 +211,12 @@ test('a bill is checked, its rates are taken, and the short row goes to the bran
   await app.tap('Back');
 
   await app.tap('Check my bill');
-  await expect(app.text('3 rows differ from your rates')).toBeVisible();
+  await expect(app.text('1 row differs · 2 rows at other rates')).toBeVisible();
   await app.tap('See the rates');
   await expect(app.id('rate-offer')).toHaveText([/^873 .*Year 4 onward2 rows pay 3\.5%/]);
   await app.audit('bill-rates');
   await app.tap('Use 3.5%');
-  await expect(app.text('1 row differs from your rates')).toBeVisible();
+  await expect(app.text('1 row differs')).toBeVisible();
   await app.role('tab', 'Bills 1').click();
   await app.audit('bills');
   await app.tap(/^Bill with no title/);
@@ -339,4 +339,22 @@ test('a saved filter narrows the table, which follows Mark paid', async ({ app }
   await app.tap('Mark ₹1,000.50 paid');
   await app.tap('Back');
   await expect(app.button('Dec 2026, Renewal premium: ₹1,000.50')).toBeVisible();
+});
+
+test('a new policy that only a bill names is offered, and then counts', async ({ app }) => {
+  await app.start();
+  await app.importFile(SMALL_BOOK);
+  await app.importFile(billOf([['Zoya Khan', 9, '714-20,20/11/2026,20/11/2026,20/11/2026,8000.00,1600.00']]));
+  await app.openTab('More');
+  await app.tap('Business insight');
+  await app.tap(/^Not counted: 1 new policy/);
+  await app.audit('insight-missing-sales');
+  await app.tap('Add this policy');
+  await app.field(/^Term/).fill('20');
+  await app.tap(/^Save/);
+  await app.tap('Back');
+  await expect(app.text('They are all in your book')).toBeVisible();
+  await app.tap('Back');
+  await showView(app, 'Commission');
+  await expect(app.button('Nov 2026, First-year commission: ₹1,600.00')).toBeVisible();
 });

@@ -15,6 +15,7 @@ export interface Bill {
 
 /** A bill's row as it is listed. The name and plan are the book's where it has the policy. */
 export interface BillRow extends BilledAmounts {
+ id: number;
   policyNo: string;
   /** Null for a policy that is not in the book. */
   policyId: string | null;
@@ -41,16 +42,25 @@ export interface RatedRow extends InsurerRates {
 export const FINDINGS = ['differences', 'reversals', 'notInBook'] as const;
 export type Finding = (typeof FINDINGS)[number];
 
+export interface Expectation {
+  commission: Paise;
+  basisPoints: number;
+  /** The rate on offer for its plan, where the row pays just that and so is no slip. */
+  planRate: number | null;
+}
+
 export interface CheckedRow extends BillRow {
   /** Null unless the row's commission is not the one expected. */
-  expected: { commission: Paise; basisPoints: number } | null;
+  expected: Expectation | null;
 }
 
 export interface CheckedBill extends Bill {
   rows: number;
   /** The ids of the receipts of each kind. */
   found: Record<Finding, number[]>;
-  /** What the differing rows paid below, and above, the expected commission. */
+  /** The differences that no offered rate explains, which are listed first. */
+  unexplained: number;
+  /** What those paid below, and above, the expected commission. */
   short: Paise;
   over: Paise;
 }

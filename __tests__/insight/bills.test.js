@@ -124,6 +124,7 @@ describe('an invented agency', () => {
       fc.asyncProperty(anyAgency, async (drawn) => {
         await storeAgency(drawn);
         expect(await differences()).not.toEqual([]);
+ expect((await checkBills()).bills).toMatchObject([{ unexplained: 0, short: 0, over: 0 }]);
         await takeAll();
         expect([await differences(), (await checkBills()).offers]).toEqual([[], []]);
       }),
@@ -138,8 +139,10 @@ describe('an invented agency', () => {
           row.commission = isHalved ? row.commission >> 1 : row.commission - 1_50;
           return row;
         });
-        await takeAll();
-        expect(await differences()).toMatchObject([{ policyNo, dueDate }]);
+        expect((await checkBills()).bills).toMatchObject([{ unexplained: 1, over: 0 }]);
+ expect((await differences())[0]).toMatchObject({ policyNo, dueDate });
+ await takeAll();
+ expect(await differences()).toMatchObject([{ policyNo, dueDate }]);
       }),
       { numRuns: 25 }
     ));

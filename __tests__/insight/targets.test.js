@@ -1,7 +1,8 @@
 import { progressOf, typedTargets, typedTargetsOf } from '@/rules/insight/targets';
+import { listMissingSales } from '@/services/insight/missing-sales-service';
 import { loadTargets, saveTargets } from '@/services/insight/target-service';
 import { TODAY } from '../support/book';
-import { policyOf, storeBook } from './support';
+import { policyOf, rowOf, storeBill, storeBook } from './support';
 
 const YEAR = { from: 20260401, to: 20270331 };
 const NONE = { policies: null, lives: null, firstYearPremium: null, firstYearCommission: null };
@@ -55,4 +56,17 @@ test('lives are clients, and each kind of year keeps its own targets', async () 
   expect((await loadTargets('thisYear', TODAY)).targets).toBeNull();
   await saveTargets(calendar, NONE);
   expect((await loadTargets(null, TODAY)).range).toEqual(YEAR);
+});
+
+test('new policies that only a bill knows are listed, unless they were cancelled', async () => {
+  const [held, sold, cancelled] = [1, 2, 3].map((number) => policyOf(number, { doc: 20260510 }));
+  await storeBook([held]);
+  await storeBill(null, null, [
+    ...[held, sold, cancelled].map((policy) => rowOf(policy, 20260510, 2000_00)),
+    rowOf(sold, 20260610, 2000_00),
+    rowOf(cancelled, 20260510, -2000_00, { paidOn: 20260525 }),
+    rowOf(policyOf(4, { doc: 20250510 }), 20260510, 750_00),
+  ]);
+  const { firstPage } = await listMissingSales(YEAR);
+  expect(firstPage).toMatchObject([{ policyNo: sold.policyNo, dueDate: 20260610 }]);
 });

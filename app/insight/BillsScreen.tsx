@@ -30,20 +30,18 @@ import { listingOf } from '@/utils/listing';
 function ShortHero({ bills }: BillCheck) {
   const sumOf = (of: (bill: CheckedBill) => number) =>
     bills.reduce((sum, bill) => sum + of(bill), 0);
-  const [differing, over] = [
-    sumOf(({ found }) => found.differences.length),
-    sumOf((bill) => bill.over),
+  const [unexplained, over] = [sumOf((bill) => bill.unexplained), sumOf((bill) => bill.over)];
+  const explained = sumOf(({ found }) => found.differences.length) - unexplained;
+  const notes = [
+    unexplained > 0 && formatCounted(unexplained, 'row differs', 'rows differ'),
+    over > 0 && `${formatMoney(over)} over`,
+    explained > 0 && `${formatCounted(explained, 'row')} at other rates`,
   ];
-  const rows = `${formatCounted(differing, 'row differs', 'rows differ')} from your rates`;
   return (
     <HeroAmount
       label="Paid short"
       value={formatMoney(sumOf((bill) => bill.short))}
-      note={
-        differing === 0
-          ? 'Every row agrees with your rates'
-          : `${rows}${over ? ` · ${formatMoney(over)} over` : ''}`
-      }
+      note={notes.filter(Boolean).join(' · ') || 'Every row agrees with your rates'}
     />
   );
 }
@@ -129,7 +127,7 @@ export function BillsScreen() {
                   header={
                     offers.length > 0 ? (
                       <View className="px-4 pb-2">
-                        <Notice message="Some plans are paid at another rate than yours, so these may not be short payments.">
+                        <Notice message="Some plans are paid at other rates than yours.">
                           <ActionButton
                             look="plain"
                             label="See the rates"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { MissingSalesLink } from '@/components/insight/MissingSalesLink';
 import { TargetCard } from '@/components/insight/TargetCard';
 import { TargetsSheet } from '@/components/insight/TargetsSheet';
 import { ActionButton, CountTabs, Loaded, Notice, Page, Txt } from '@/components/kit';
@@ -42,7 +43,8 @@ export function TargetsScreen() {
                 'Type your own targets for this year, such as your club’s, to see what each month needs.'
               }
             />
-            {TARGETS.map((name) => (
+            <MissingSalesLink range={year.range} />
+{TARGETS.map((name) => (
               <TargetCard key={name} name={name} year={year} />
             ))}
             <Txt kind="small" colour="muted">

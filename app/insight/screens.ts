@@ -1,10 +1,12 @@
 import type { FigureAddress } from '@/types/insight-types';
+import type { DayRange } from '@/types/policy-types';
 import { BillScreen } from './BillScreen';
 import { BillsScreen } from './BillsScreen';
 import { CommissionRatesScreen } from './CommissionRatesScreen';
 import { FigureScreen } from './FigureScreen';
 import { IncomeScreen } from './IncomeScreen';
 import { InsightScreen } from './InsightScreen';
+import { MissingSalesScreen } from './MissingSalesScreen';
 import { PlotterScreen } from './PlotterScreen';
 import { TargetsScreen } from './TargetsScreen';
 
@@ -13,7 +15,8 @@ declare global {
     interface RootParamList {
       InsightFigure: FigureAddress;
       InsightIncome: FigureAddress;
-      Bills: undefined;
+      MissingSales: DayRange;
+ Bills: undefined;
       Bill: { id: number };
       Targets: undefined;
     }
@@ -24,7 +27,8 @@ export const insightScreens = {
   Insight: InsightScreen,
   InsightFigure: FigureScreen,
   InsightIncome: IncomeScreen,
-  Bills: BillsScreen,
+  MissingSales: MissingSalesScreen,
+ Bills: BillsScreen,
   Bill: BillScreen,
   Targets: TargetsScreen,
   Plotter: PlotterScreen,

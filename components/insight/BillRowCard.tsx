@@ -29,7 +29,8 @@ function AddPolicy({ row }: { row: BillRow }) {
 export function BillRowCard({ row }: { row: BillRow & Partial<CheckedRow> }) {
   const { policyId, premium, commission, expected, repaidOn } = row;
   const isReversal = premium < 0;
-  const gap = expected ? commission - expected.commission : 0;
+  const planRate = expected?.planRate ?? null;
+  const gap = expected && planRate === null ? commission - expected.commission : 0;
   const isBad = gap < 0 || (isReversal && !repaidOn);
   return (
     <PolicyAmountsCard
@@ -37,7 +38,7 @@ export function BillRowCard({ row }: { row: BillRow & Partial<CheckedRow> }) {
       policyId={policyId}
       name={row.holderName ?? row.policyNo}
       tag={isReversal ? 'Reversed' : policyId ? null : 'Not in book'}
-      tone={isBad ? 'bad' : gap > 0 || isReversal || !policyId ? 'warn' : 'good'}
+      tone={isBad ? 'bad' : expected || isReversal || !policyId ? 'warn' : 'good'}
       details={detailsOf(row.policyNo, row.planNo)}
       footer={!policyId && !isReversal && <AddPolicy row={row} />}>
       <AmountLine name={`Due ${formatDay(row.dueDate)}`} amount={formatMoney(premium)} />
@@ -52,12 +53,9 @@ export function BillRowCard({ row }: { row: BillRow & Partial<CheckedRow> }) {
             name={`Expected at ${formatPercent(expected.basisPoints)}%`}
             amount={formatMoney(expected.commission)}
           />
-          <AmountLine
-            isSum
-            name={gap < 0 ? 'Short by' : 'Over by'}
+          {planRate !== null ? <Txt kind="small" colour="warn">{`Paid at ${formatPercent(planRate)}%, the rate offered for this plan`}</Txt> : <AmountLine isSum name={gap < 0 ? 'Short by' : 'Over by'}
             colour={gap < 0 ? 'bad' : 'warn'}
-            amount={formatMoney(Math.abs(gap))}
-          />
+            amount={formatMoney(Math.abs(gap))} />}
         </>
       )}
       {isReversal && (

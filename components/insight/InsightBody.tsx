@@ -1,8 +1,10 @@
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useOpenFigure } from '@/hooks/useOpenFigure';
+import { formatFilter } from '@/rules/insight/wording';
 import type { ViewTable } from '@/services/insight/table-service';
 import { SampleBanner } from '../policies/SampleBanner';
+import { MissingSalesLink } from './MissingSalesLink';
 import { MonthTable } from './MonthTable';
 import { ViewNotes } from './ViewNotes';
 import { ViewTiles } from './ViewSummary';
@@ -24,6 +26,7 @@ export const InsightBody = memo(function InsightBody({ table, hasHero }: Props) 
         <View className="gap-2 px-4 pb-3 pt-1">
           {table.hasSamples && <SampleBanner />}
           <ViewTiles table={table} hasHero={hasHero} />
+{noted && table.view === 'business' && !formatFilter(table.filter) && <MissingSalesLink range={table.range} />}
         </View>
       }
       below={noted && <ViewNotes table={noted} onOpen={open} />}

@@ -5,10 +5,10 @@ import type { OpenFigure } from '@/hooks/useOpenFigure';
 import { needsOf, VIEWS } from '@/rules/insight/measures';
 import {
   changeOf,
-  formatFigure,
+  
   formatFilter,
   formatRange,
-  missingSumNote,
+  missingSumNote, type ComparedSide,
 } from '@/rules/insight/wording';
 import type { ViewTable } from '@/services/insight/table-service';
 import { formatMoney } from '@/utils/format';
@@ -22,35 +22,34 @@ interface Props {
 function Comparison({ table, onOpen }: Props) {
   const { soFar, yearEarlier, view } = table;
   if (!soFar || !yearEarlier) return null;
+  const compared = VIEWS[view].columns.filter((measure) => measure !== 'expectedCommission');
   return (
     <Panel title="Against a year earlier">
       <Txt kind="small" colour="muted">
         {`${formatRange(soFar.range)}, against ${formatRange(yearEarlier.range)}`}
       </Txt>
-      {VIEWS[view].columns.map((measure) => {
-        const { now, before, change } = changeOf(measure, table)!;
-        const isBetter = now! > before! !== needsOf([measure]).unpaid;
-        const figure = (value: number | null, { range }: typeof soFar, isNow: boolean) => (
+      {compared.map((measure) => {
+        const { now, before, change, rise } = changeOf(measure, table)!;
+        const isBetter = rise > 0 !== needsOf([measure]).unpaid;
+        const figure = (side: ComparedSide) => (
           <Tap
             role="button"
-            onPress={() => onOpen(measure, range)}
+            onPress={() => onOpen(measure, side.range)}
             className="min-h-11 shrink justify-center active:opacity-60">
-            <Txt kind={isNow ? 'strong' : 'body'} colour={isNow ? 'ink' : 'muted'} isFigure>
-              {`${isNow ? '' : 'was '}${formatFigure(measure, value)}`}
+            <Txt kind={side === now ? 'strong' : 'body'} colour={side === now ? 'ink' : 'muted'} isFigure>
+              {side === now ? side.text : `was ${side.text}`}
             </Txt>
           </Tap>
         );
         return (
-          <View key={measure} testID="comparison" className="-mb-3">
+          <View key={measure} testID="comparison" className="-mb-3 border-t border-line pt-3">
             <CardLine>
               <Txt colour="muted">{MEASURE_LABELS[measure]}</Txt>
-              {change && (
-                <Tag label={change} tone={now === before ? 'muted' : isBetter ? 'good' : 'bad'} />
-              )}
+              {change && <Tag label={change} tone={rise === 0 ? 'muted' : isBetter ? 'good' : 'bad'} />}
             </CardLine>
             <CardLine>
-              {figure(now, soFar, true)}
-              {figure(before, yearEarlier, false)}
+              {figure(now)}
+              {figure(before)}
             </CardLine>
           </View>
         );

@@ -1,4 +1,5 @@
 import { MEASURE_LABELS } from '@/constants/insight-labels';
+import { NOT_KNOWN } from '@/constants/labels';
 import { useOpenFigure } from '@/hooks/useOpenFigure';
 import { collectedPercent, persistency } from '@/rules/insight/comparison';
 import {
@@ -38,10 +39,11 @@ function growthOf(measure: Measure, table: ViewTable) {
 function summariesOf(table: ViewTable): Summary[] {
   const { figures, bills, range } = table.total;
   if (table.view === 'business') {
-    const sold = formatCounted(figures.newPolicies, 'new policy', 'new policies');
+    const isSumUnknown = figures.withoutSumAssured > 0 && figures.sumAssured === 0;
+ const sold = formatCounted(figures.newPolicies, 'new policy', 'new policies');
     return [
       totalOf('firstYearPremium', table, growthOf('firstYearPremium', table)),
-      totalOf('sumAssured', table, sold),
+      { ...totalOf('sumAssured', table, sold), ...(isSumUnknown && { value: NOT_KNOWN }) },
       totalOf('renewalPremium', table, formatCounted(figures.renewals, 'renewal')),
     ];
   }

@@ -99,14 +99,24 @@ export function formatChange(now: number, before: number) {
   return `${now > before ? '+' : '−'}${digits}%`;
 }
 
+export interface ComparedSide {
+  range: DayRange;
+  value: number | null;
+  text: string;
+}
+
 /** One figure so far against a year earlier. Income compares only where no bill is missing. */
 export function changeOf(measure: Measure, { soFar, yearEarlier }: InsightTable) {
   if (!soFar || !yearEarlier) return null;
-  const [now, before] = [knownFigure(measure, soFar), knownFigure(measure, yearEarlier)];
-  const lacksBills =
-    measure === 'commissionReceived' && (coverNote(soFar.bills) ?? coverNote(yearEarlier.bills));
-  const change = now === null || before === null || lacksBills ? null : formatChange(now, before);
-  return { now, before, change };
+  const [now, before] = [soFar, yearEarlier].map((side) => {
+    const value = knownFigure(measure, side);
+    const note = measure === 'commissionReceived' ? coverNote(side.bills) : null;
+    const text = formatFigure(measure, value) + (note ? ` (${note})` : '');
+    return { range: side.range, value: note ? null : value, text };
+  }) as [ComparedSide, ComparedSide];
+  if (now.value === null || before.value === null) return { now, before, change: null, rise: 0 };
+  const change = formatChange(now.value, before.value);
+  return { now, before, change, rise: now.value - before.value };
 }
 
 export function missingSumNote({ total }: InsightTable) {

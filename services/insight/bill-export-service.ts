@@ -50,13 +50,22 @@ const EXPECTED: Column<CheckedRow>[] = [
 ];
 const REPAID: Column<CheckedRow> = { title: 'Paid again', kind: 'day', of: (row) => row.repaidOn };
 
-const SECTIONS: Record<Finding, { heading: string; columns: Column<CheckedRow>[] }> = {
+const PLAN_RATE: Column<CheckedRow> = {
+  title: 'Plan pays %',
+  kind: 'count',
+  of: ({ expected }) => (expected?.planRate == null ? null : formatPercent(expected.planRate)),
+};
+
+type Section = { heading: string; columns: Column<CheckedRow>[] };
+
+const SECTIONS: Record<Finding | 'explained', Section> = {
   differences: {
     heading: 'Commission that differs by more than ₹1',
     columns: [...BILL_ROW_COLUMNS.filter(({ title }) => title !== 'Plan'), ...EXPECTED],
   },
   reversals: { heading: 'Reversals', columns: [...BILL_ROW_COLUMNS, REPAID] },
   notInBook: { heading: 'Policies not in the book', columns: BILL_ROW_COLUMNS },
+ explained: { heading: 'Paid at the plan’s usual rate, which is not the agent’s', columns: [...BILL_ROW_COLUMNS, PLAN_RATE] },
 };
 
 const UNBILLED_COLUMNS: Column<UnbilledRow>[] = [
@@ -74,7 +83,7 @@ const BILL_COLUMNS: Column<CheckedBill>[] = [
   { title: 'Commission', kind: 'money', of: ({ commission }) => commission },
   { title: 'Tax', kind: 'money', of: ({ tax }) => tax ?? '—' },
   { title: 'Net', kind: 'money', of: ({ net }) => net ?? '—' },
-  { title: 'Differences', kind: 'count', of: ({ found }) => found.differences.length },
+  { title: 'Differences', kind: 'count', of: ({ unexplained }) => unexplained },
   { title: 'Short', kind: 'money', of: ({ short }) => short },
   { title: 'Over', kind: 'money', of: ({ over }) => over },
 ];
@@ -89,13 +98,26 @@ const foundPages = (check: BillCheck, ids: number[]) =>
     read: (offset, limit) => readCheckedRows(check, ids.slice(offset, offset + limit)),
   });
 
-async function findingSection(check: BillCheck, bills: CheckedBill[], finding: Finding) {
-  const ids = bills.flatMap(({ found }) => found[finding]);
-  const { heading, columns } = SECTIONS[finding];
+async function rowsSection(check: BillCheck, ids: number[], { heading, columns }: Section) {
   return {
     heading: `${heading} (${formatCount(ids.length)})`,
     body: ids.length ? await listAsPdfTable(columns, foundPages(check, ids)) : reportText('None.'),
   };
+}
+
+/** The differences come first, without those that are only a plan's other rate. */
+async function findingSections(check: BillCheck, bills: CheckedBill[]) {
+  const section = (name: keyof typeof SECTIONS, of: (bill: CheckedBill) => number[]) =>
+    rowsSection(check, bills.flatMap(of), SECTIONS[name]);
+  const hasExplained = bills.some((bill) => bill.found.differences.length > bill.unexplained);
+  return Promise.all([
+    section('differences', (bill) => bill.found.differences.slice(0, bill.unexplained)),
+    section('reversals', (bill) => bill.found.reversals),
+    section('notInBook', (bill) => bill.found.notInBook),
+    ...(hasExplained
+      ? [section('explained', (bill) => bill.found.differences.slice(bill.unexplained))]
+      : []),
+  ]);
 }
 
 async function unbilledSection(today: Day) {
@@ -119,9 +141,7 @@ export async function billsAsReport(id: number | null, profile: AgentProfile, to
     bills.some((bill) => of(bill) === null)
       ? []
       : [{ label, value: formatMoney(bills.reduce((sum, bill) => sum + of(bill)!, 0)) }];
-  const [differences, ...others] = await Promise.all(
-    FINDINGS.map((finding) => findingSection(check, bills, finding))
-  );
+  const [differences, ...others] = await findingSections(check, bills);
   return renderReport({
     kicker: kickerOf(profile),
     title: 'Commission bill check',
@@ -155,7 +175,8 @@ export async function billsAsCsv(id: number | null, today: Day) {
     { title: 'Bill', of: ({ bill }) => bill },
     ...BILL_ROW_COLUMNS,
     ...EXPECTED,
-    REPAID,
+ PLAN_RATE,
+ REPAID,
   ];
   const parts = [csvHead(columns)];
   for (const finding of FINDINGS)

@@ -1,16 +1,17 @@
 import { between, desc, eq, max, sql } from 'drizzle-orm';
-import { readTuples, valueList } from '@/db/bulk';
+import { readTuples } from '@/db/bulk';
 import { keptRead, readBook, type Db } from '@/db/connection';
 import { readRateCard } from '@/db/policy-table';
 import { policies } from '@/db/schema/policies';
 import { receipts, statements } from '@/db/schema/statements';
-import { differenceOf } from '@/rules/insight/bill-check';
+import { differenceOf, explainer } from '@/rules/insight/bill-check';
 import { openRatePoll } from '@/rules/insight/rate-offers';
-import type { CheckedBill, CheckedRow, RatedRow } from '@/types/bill-types';
+import type { CheckedBill, CheckedRow, Expectation, RatedRow, RateOffer } from '@/types/bill-types';
 import type { Day, Paise } from '@/types/policy-types';
 import { openListing } from '@/utils/listing';
 import { pacer } from '@/utils/pacing';
-import { billRowColumns } from './receipt-reads';
+import { pause } from '@/utils/pause';
+import { loadBillRows } from './receipt-reads';
 
 const CHUNK_ROWS = 5000;
 const ROWS_BETWEEN_PAUSES = 250;
@@ -67,9 +68,39 @@ async function readBills(db: Db) {
     ...bill,
     rows: 0,
     found: { differences: [], reversals: [], notInBook: [] },
-    short: 0,
+    unexplained: 0,
+ short: 0,
     over: 0,
   }));
+}
+
+interface Differing {
+  id: number;
+  bill: CheckedBill;
+  rated: RatedRow;
+  difference: Expectation;
+}
+
+/** Adds each difference to its bill, and returns what was expected by receipt. */
+function fileDifferences(differing: Differing[], offers: RateOffer[]) {
+  const explain = explainer(offers);
+  const expected = new Map<number, Expectation>();
+  const explained: Differing[] = [];
+  for (const found of differing) {
+    const { id, bill, rated } = found;
+    const expectation = explain(rated, found.difference);
+    expected.set(id, expectation);
+    if (expectation.planRate !== null) {
+      explained.push(found);
+      continue;
+    }
+    const gap = rated.commission - expectation.commission;
+    bill[gap < 0 ? 'short' : 'over'] += Math.abs(gap);
+    bill.unexplained += 1;
+    bill.found.differences.push(id);
+  }
+  for (const { id, bill } of explained) bill.found.differences.push(id);
+  return expected;
 }
 
 /** Every bill, newest first, with each row held against the rates. */
@@ -78,7 +109,7 @@ export const readBillCheck = keptRead(async (db: Db) => {
   const byId = new Map(bills.map((bill) => [bill.id, bill]));
   const rates = await readRateCard(db);
   const poll = openRatePoll();
-  const expected = new Map<number, CheckedRow['expected']>();
+  const differing: Differing[] = [];
   const pace = pacer();
 
   function check(row: Tuple) {
@@ -90,12 +121,7 @@ export const readBillCheck = keptRead(async (db: Db) => {
     if (!row[2]) bill.found.notInBook.push(row[0]);
     if (row[7] < 0) bill.found.reversals.push(row[0]);
     if (rated) poll.count(rated, difference !== null);
-    if (!difference) return;
-    expected.set(row[0], difference);
-    bill.found.differences.push(row[0]);
-    bill[difference.commission > row[8] ? 'short' : 'over'] += Math.abs(
-      difference.commission - row[8]
-    );
+    if (difference) differing.push({ id: row[0], bill, rated, difference });
   }
 
   const [last] = await db.select({ id: max(r.id) }).from(r);
@@ -110,25 +136,19 @@ export const readBillCheck = keptRead(async (db: Db) => {
       check(rows[index]!);
     }
   }
-  return { bills, offers: poll.offers(), expected };
+  await pause();
+ const offers = poll.offers();
+ await pause();
+  return { bills, offers, expected: fileDifferences(differing, offers) };
 });
 
 export const checkBills = () => readBook(readBillCheck);
 
 export type BillCheck = Awaited<ReturnType<typeof checkBills>>;
 
-/** The receipts with these ids, in the order of their bills' rows. */
-export async function readCheckedRows({ expected }: BillCheck, ids: number[]) {
-  const rows = await readBook((db) =>
-    db
-      .select({ id: r.id, ...billRowColumns })
-      .from(r)
-      .leftJoin(p, eq(p.policyNo, r.policyNo))
-      .where(sql`${r.id} in ${valueList(ids)}`)
-      .orderBy(r.id)
-  );
-  return rows.map(({ id, ...row }): CheckedRow => ({ ...row, expected: expected.get(id) ?? null }));
-}
+/** The receipts with these ids, in that order, each with what was expected of it. */
+export const readCheckedRows = async ({ expected }: BillCheck, ids: number[]) =>
+  (await loadBillRows(ids)).map((row): CheckedRow => ({ ...row, expected: expected.get(row.id) ?? null }));
 
 /** One bill with each kind of finding as a list, or null once its sync has been undone. */
 export async function loadBill(id: number) {

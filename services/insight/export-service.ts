@@ -117,8 +117,7 @@ function comparisonSections(table: InsightTable) {
     columns: [{ title: 'Figure' }, ...titles.map((title) => ({ title, isFigure: true }))],
     rows: HEADLINES.map((measure) => {
       const { now, before, change } = changeOf(measure, table)!;
-      const figures = [now, before].map((value) => formatFigure(measure, value));
-      return [MEASURE_LABELS[measure], ...figures, change ?? '—'];
+      return [MEASURE_LABELS[measure], now.text, before.text, change ?? '—'];
     }),
   });
   return [{ heading: 'So far, against a year earlier', body }];

@@ -23,6 +23,9 @@ import type { Income } from './income-service';
 
 type EntryRow = FigureEntry & { policy: Policy };
 
+/** With these, a row would not fit one line of A4. */
+const NOT_PRINTED = ['Mode', 'Status'];
+
 function amountTitle(measure: Measure) {
   if (DEFINITIONS[measure].part === COMMISSION) return 'Commission';
   return needsOf([measure]).anniversaries ? 'Yearly premium' : 'Premium';
@@ -70,7 +73,8 @@ export async function figureAsReport(
   profile: AgentProfile
 ) {
   const { total, estimated, listing, hasSamples } = behind;
-  const body = await listAsPdfTable(entryColumns(address.measure, behind), entryPages(behind));
+  const columns = entryColumns(address.measure, behind).filter(({ title }) => !NOT_PRINTED.includes(title));
+  const body = await listAsPdfTable(columns, entryPages(behind));
   return renderReport({
     kicker: kickerOf(profile, hasSamples),
     title: figureName(address),

@@ -6,13 +6,13 @@ import { policies } from '@/db/schema/policies';
 import { receipts, statements } from '@/db/schema/statements';
 import { splitRange } from '@/rules/insight/periods';
 import { billCover, BILLS_A_MONTH, incomeDay } from '@/rules/insight/receipts';
-import type { BillRow } from '@/types/bill-types';
+
 import type { FigureAddress } from '@/types/insight-types';
 import type { Day, DayRange, Month, Paise } from '@/types/policy-types';
 import type { PolicyFilter } from '@/types/query-types';
 import { dateOf, isMonthEnd, monthOf } from '@/utils/days';
 import { openListing } from '@/utils/listing';
-import { billRowColumns } from './receipt-reads';
+import { loadBillRows } from './receipt-reads';
 
 const [p, r] = [policies, receipts];
 
@@ -93,22 +93,18 @@ export async function listIncome(address: FigureAddress, today: Day) {
       .where(where);
     return { ...totals!, bills: (await readBillCover(db, range, today))(range) };
   });
-  const order = [r.month, r.paidOn, r.commission, r.id];
-  const listing = await openListing(
-    JSON.stringify(address),
-    rows,
-    (offset, limit): Promise<BillRow[]> =>
-      readBook((db) =>
-        db
-          .select(billRowColumns)
-          .from(r)
-          .leftJoin(p, eq(p.policyNo, r.policyNo))
-          .where(
-            sql`${r.id} in (select ${r.id} from ${r} where ${where} order by ${sql.join(order, sql`, `)} limit ${limit} offset ${offset})`
-          )
-          .orderBy(...order)
-      )
-  );
+  const listing = await openListing(JSON.stringify(address), rows, async (offset, limit) => {
+    const page = await readBook((db) =>
+      db
+        .select({ id: r.id })
+        .from(r)
+        .where(where)
+        .orderBy(r.month, r.paidOn, r.commission, r.id)
+        .limit(limit)
+        .offset(offset)
+    );
+    return loadBillRows(page.map(({ id }) => id));
+  });
   return { ...sums, listing };
 }
 

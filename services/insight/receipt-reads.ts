@@ -1,6 +1,6 @@
 import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { valueList } from '@/db/bulk';
-import type { Db } from '@/db/connection';
+import { readBook, type Db } from '@/db/connection';
 import { policies } from '@/db/schema/policies';
 import { receipts } from '@/db/schema/statements';
 import { decidingReceipts } from '@/rules/insight/receipts';
@@ -64,7 +64,8 @@ export function groupReceipts(rows: Tuple[]) {
 const { policyNo, dueDate, paidOn, premium, commission, month, ppt, doc } = getTableColumns(r);
 
 /** The columns of a `BillRow`, for receipts with their policies left-joined. */
-export const billRowColumns = {
+const billRowColumns = {
+ id: r.id,
   policyNo,
   dueDate,
   paidOn,
@@ -81,3 +82,16 @@ export const billRowColumns = {
     where again.policy_no = ${policyNo} and again.due_date = ${dueDate}
       and again.paid_on > ${paidOn} and again.premium > 0), null)`,
 };
+
+/** The receipts with these ids, in that order. */
+export async function loadBillRows(ids: number[]): Promise<BillRow[]> {
+  const rows = await readBook((db) =>
+    db
+      .select(billRowColumns)
+      .from(r)
+      .leftJoin(p, eq(p.policyNo, r.policyNo))
+      .where(sql`${r.id} in ${valueList(ids)}`)
+  );
+  const places = new Map(ids.map((id, place) => [id, place]));
+  return rows.sort((a, b) => places.get(a.id)! - places.get(b.id)!);
+}
