@@ -344,14 +344,18 @@ test('a saved filter narrows the table, which follows Mark paid', async ({ app }
 test('a new policy that only a bill names is offered, and then counts', async ({ app }) => {
   await app.start();
   await app.importFile(SMALL_BOOK);
-  await app.importFile(billOf([['Zoya Khan', 9, '714-20,20/11/2026,20/11/2026,20/11/2026,8000.00,1600.00']]));
+  await app.importFile(
+    billOf([['Zoya Khan', 9, '714-20,20/11/2026,20/11/2026,20/11/2026,8000.00,1600.00']])
+  );
   await app.openTab('More');
   await app.tap('Business insight');
   await app.tap(/^Not counted: 1 new policy/);
   await app.audit('insight-missing-sales');
   await app.tap('Add this policy');
   await app.field(/^Term/).fill('20');
+  await app.role('radio', 'Yearly').click();
   await app.tap(/^Save/);
+  await expect(app.button(/^Edit/)).toBeVisible();
   await app.tap('Back');
   await expect(app.text('They are all in your book')).toBeVisible();
   await app.tap('Back');

@@ -15,7 +15,7 @@ export interface Bill {
 
 /** A bill's row as it is listed. The name and plan are the book's where it has the policy. */
 export interface BillRow extends BilledAmounts {
- id: number;
+  id: number;
   policyNo: string;
   /** Null for a policy that is not in the book. */
   policyId: string | null;

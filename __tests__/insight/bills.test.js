@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { changeBook } from '@/db/connection';
 import { payments } from '@/db/schema/payments';
 import { policies } from '@/db/schema/policies';
+import { listings, statements } from '@/db/schema/statements';
 import { commissionAt } from '@/rules/policies/commission';
 import { paidInstallments } from '@/rules/policies/installments';
 import { checkBills, loadBill } from '@/services/insight/bill-service';
@@ -124,7 +125,7 @@ describe('an invented agency', () => {
       fc.asyncProperty(anyAgency, async (drawn) => {
         await storeAgency(drawn);
         expect(await differences()).not.toEqual([]);
- expect((await checkBills()).bills).toMatchObject([{ unexplained: 0, short: 0, over: 0 }]);
+        expect((await checkBills()).bills).toMatchObject([{ unexplained: 0, short: 0, over: 0 }]);
         await takeAll();
         expect([await differences(), (await checkBills()).offers]).toEqual([[], []]);
       }),
@@ -140,9 +141,9 @@ describe('an invented agency', () => {
           return row;
         });
         expect((await checkBills()).bills).toMatchObject([{ unexplained: 1, over: 0 }]);
- expect((await differences())[0]).toMatchObject({ policyNo, dueDate });
- await takeAll();
- expect(await differences()).toMatchObject([{ policyNo, dueDate }]);
+        expect((await differences())[0]).toMatchObject({ policyNo, dueDate });
+        await takeAll();
+        expect(await differences()).toMatchObject([{ policyNo, dueDate }]);
       }),
       { numRuns: 25 }
     ));
@@ -194,6 +195,19 @@ describe('commission that never came', () => {
   test('is not claimed for a premium that may have been paid after the last bill', async () => {
     await store([policy]);
     await storeBills(20260101, 20261231, []);
+    expect(await unbilled()).toEqual([]);
+  });
+
+  test('is not claimed for another agency code’s policy', async () => {
+    await store([policy]);
+    await markPaid(20260510);
+    await storeBills(20260401, 20260630, []);
+    await changeBook((db) => db.update(statements).set({ agentCode: 'A1' }));
+    expect(await unbilled()).toHaveLength(1);
+    const statementId = await storeBill(MARCH, null, [], { kind: 'dueList', agentCode: 'B2' });
+    await changeBook((db) =>
+      db.insert(listings).values({ policyNo: policy.policyNo, statementId })
+    );
     expect(await unbilled()).toEqual([]);
   });
 

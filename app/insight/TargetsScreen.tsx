@@ -44,7 +44,7 @@ export function TargetsScreen() {
               }
             />
             <MissingSalesLink range={year.range} />
-{TARGETS.map((name) => (
+            {TARGETS.map((name) => (
               <TargetCard key={name} name={name} year={year} />
             ))}
             <Txt kind="small" colour="muted">

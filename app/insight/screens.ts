@@ -16,7 +16,7 @@ declare global {
       InsightFigure: FigureAddress;
       InsightIncome: FigureAddress;
       MissingSales: DayRange;
- Bills: undefined;
+      Bills: undefined;
       Bill: { id: number };
       Targets: undefined;
     }
@@ -28,7 +28,7 @@ export const insightScreens = {
   InsightFigure: FigureScreen,
   InsightIncome: IncomeScreen,
   MissingSales: MissingSalesScreen,
- Bills: BillsScreen,
+  Bills: BillsScreen,
   Bill: BillScreen,
   Targets: TargetsScreen,
   Plotter: PlotterScreen,

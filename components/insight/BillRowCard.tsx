@@ -53,9 +53,18 @@ export function BillRowCard({ row }: { row: BillRow & Partial<CheckedRow> }) {
             name={`Expected at ${formatPercent(expected.basisPoints)}%`}
             amount={formatMoney(expected.commission)}
           />
-          {planRate !== null ? <Txt kind="small" colour="warn">{`Paid at ${formatPercent(planRate)}%, the rate offered for this plan`}</Txt> : <AmountLine isSum name={gap < 0 ? 'Short by' : 'Over by'}
-            colour={gap < 0 ? 'bad' : 'warn'}
-            amount={formatMoney(Math.abs(gap))} />}
+          {planRate !== null ? (
+            <Txt
+              kind="small"
+              colour="warn">{`Paid at ${formatPercent(planRate)}%, the rate offered for this plan`}</Txt>
+          ) : (
+            <AmountLine
+              isSum
+              name={gap < 0 ? 'Short by' : 'Over by'}
+              colour={gap < 0 ? 'bad' : 'warn'}
+              amount={formatMoney(Math.abs(gap))}
+            />
+          )}
         </>
       )}
       {isReversal && (

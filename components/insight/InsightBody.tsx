@@ -26,7 +26,9 @@ export const InsightBody = memo(function InsightBody({ table, hasHero }: Props) 
         <View className="gap-2 px-4 pb-3 pt-1">
           {table.hasSamples && <SampleBanner />}
           <ViewTiles table={table} hasHero={hasHero} />
-{noted && table.view === 'business' && !formatFilter(table.filter) && <MissingSalesLink range={table.range} />}
+          {noted && table.view === 'business' && !formatFilter(table.filter) && (
+            <MissingSalesLink range={table.range} />
+          )}
         </View>
       }
       below={noted && <ViewNotes table={noted} onOpen={open} />}

@@ -5,10 +5,10 @@ import type { OpenFigure } from '@/hooks/useOpenFigure';
 import { needsOf, VIEWS } from '@/rules/insight/measures';
 import {
   changeOf,
-  
   formatFilter,
   formatRange,
-  missingSumNote, type ComparedSide,
+  missingSumNote,
+  type ComparedSide,
 } from '@/rules/insight/wording';
 import type { ViewTable } from '@/services/insight/table-service';
 import { formatMoney } from '@/utils/format';
@@ -36,7 +36,10 @@ function Comparison({ table, onOpen }: Props) {
             role="button"
             onPress={() => onOpen(measure, side.range)}
             className="min-h-11 shrink justify-center active:opacity-60">
-            <Txt kind={side === now ? 'strong' : 'body'} colour={side === now ? 'ink' : 'muted'} isFigure>
+            <Txt
+              kind={side === now ? 'strong' : 'body'}
+              colour={side === now ? 'ink' : 'muted'}
+              isFigure>
               {side === now ? side.text : `was ${side.text}`}
             </Txt>
           </Tap>
@@ -45,7 +48,9 @@ function Comparison({ table, onOpen }: Props) {
           <View key={measure} testID="comparison" className="-mb-3 border-t border-line pt-3">
             <CardLine>
               <Txt colour="muted">{MEASURE_LABELS[measure]}</Txt>
-              {change && <Tag label={change} tone={rise === 0 ? 'muted' : isBetter ? 'good' : 'bad'} />}
+              {change && (
+                <Tag label={change} tone={rise === 0 ? 'muted' : isBetter ? 'good' : 'bad'} />
+              )}
             </CardLine>
             <CardLine>
               {figure(now)}

@@ -40,7 +40,7 @@ function summariesOf(table: ViewTable): Summary[] {
   const { figures, bills, range } = table.total;
   if (table.view === 'business') {
     const isSumUnknown = figures.withoutSumAssured > 0 && figures.sumAssured === 0;
- const sold = formatCounted(figures.newPolicies, 'new policy', 'new policies');
+    const sold = formatCounted(figures.newPolicies, 'new policy', 'new policies');
     return [
       totalOf('firstYearPremium', table, growthOf('firstYearPremium', table)),
       { ...totalOf('sumAssured', table, sold), ...(isSumUnknown && { value: NOT_KNOWN }) },

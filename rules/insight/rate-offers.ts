@@ -104,8 +104,9 @@ interface Poll {
 }
 
 function offersOf({ planNo, band, byPolicy }: Poll, polls: Poll[]): RateOffer[] {
-  const votes = Array.from(byPolicy.values(), strongest).sort((a, b) => a.doc - b.doc);
+  const votes = Array.from(byPolicy.values(), strongest);
   if (!votes.some((vote) => vote.differing > 0)) return [];
+  votes.sort((a, b) => a.doc - b.doc);
   const isPaid: IsPaid = (basisPoints, except) =>
     polls.some(
       (poll) => poll.band === band && poll.planNo !== except && poll.rates.has(basisPoints)
@@ -151,9 +152,10 @@ export function openRatePoll() {
     if (isDifferent) vote.differing += 1;
   }
 
-  function offers() {
+  /** One plan and band at a time, so that a large book can pause between them. */
+  function* offers() {
     const polls = [...byPlan.values()].flatMap((bands) => Object.values(bands));
-    return polls.flatMap((poll) => offersOf(poll, polls)).sort((a, b) => b.clears - a.clears);
+    for (const poll of polls) yield offersOf(poll, polls);
   }
   return { count, offers };
 }

@@ -111,7 +111,7 @@ export function changeOf(measure: Measure, { soFar, yearEarlier }: InsightTable)
   const [now, before] = [soFar, yearEarlier].map((side) => {
     const value = knownFigure(measure, side);
     const note = measure === 'commissionReceived' ? coverNote(side.bills) : null;
-    const text = formatFigure(measure, value) + (note ? ` (${note})` : '');
+    const text = formatFigure(measure, value) + (note ? `\n(${note})` : '');
     return { range: side.range, value: note ? null : value, text };
   }) as [ComparedSide, ComparedSide];
   if (now.value === null || before.value === null) return { now, before, change: null, rise: 0 };

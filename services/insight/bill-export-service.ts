@@ -65,7 +65,10 @@ const SECTIONS: Record<Finding | 'explained', Section> = {
   },
   reversals: { heading: 'Reversals', columns: [...BILL_ROW_COLUMNS, REPAID] },
   notInBook: { heading: 'Policies not in the book', columns: BILL_ROW_COLUMNS },
- explained: { heading: 'Paid at the plan’s usual rate, which is not the agent’s', columns: [...BILL_ROW_COLUMNS, PLAN_RATE] },
+  explained: {
+    heading: 'Paid at the plan’s usual rate, which is not the agent’s',
+    columns: [...BILL_ROW_COLUMNS, PLAN_RATE],
+  },
 };
 
 const UNBILLED_COLUMNS: Column<UnbilledRow>[] = [
@@ -175,8 +178,8 @@ export async function billsAsCsv(id: number | null, today: Day) {
     { title: 'Bill', of: ({ bill }) => bill },
     ...BILL_ROW_COLUMNS,
     ...EXPECTED,
- PLAN_RATE,
- REPAID,
+    PLAN_RATE,
+    REPAID,
   ];
   const parts = [csvHead(columns)];
   for (const finding of FINDINGS)

@@ -10,7 +10,7 @@ import type { CheckedBill, CheckedRow, Expectation, RatedRow, RateOffer } from '
 import type { Day, Paise } from '@/types/policy-types';
 import { openListing } from '@/utils/listing';
 import { pacer } from '@/utils/pacing';
-import { pause } from '@/utils/pause';
+
 import { loadBillRows } from './receipt-reads';
 
 const CHUNK_ROWS = 5000;
@@ -69,7 +69,7 @@ async function readBills(db: Db) {
     rows: 0,
     found: { differences: [], reversals: [], notInBook: [] },
     unexplained: 0,
- short: 0,
+    short: 0,
     over: 0,
   }));
 }
@@ -136,9 +136,12 @@ export const readBillCheck = keptRead(async (db: Db) => {
       check(rows[index]!);
     }
   }
-  await pause();
- const offers = poll.offers();
- await pause();
+  const offers: RateOffer[] = [];
+  for (const found of poll.offers()) {
+    offers.push(...found);
+    await pace(0);
+  }
+  offers.sort((a, b) => b.clears - a.clears);
   return { bills, offers, expected: fileDifferences(differing, offers) };
 });
 
@@ -148,7 +151,10 @@ export type BillCheck = Awaited<ReturnType<typeof checkBills>>;
 
 /** The receipts with these ids, in that order, each with what was expected of it. */
 export const readCheckedRows = async ({ expected }: BillCheck, ids: number[]) =>
-  (await loadBillRows(ids)).map((row): CheckedRow => ({ ...row, expected: expected.get(row.id) ?? null }));
+  (await loadBillRows(ids)).map((row): CheckedRow => ({
+    ...row,
+    expected: expected.get(row.id) ?? null,
+  }));
 
 /** One bill with each kind of finding as a list, or null once its sync has been undone. */
 export async function loadBill(id: number) {

@@ -73,7 +73,9 @@ export async function figureAsReport(
   profile: AgentProfile
 ) {
   const { total, estimated, listing, hasSamples } = behind;
-  const columns = entryColumns(address.measure, behind).filter(({ title }) => !NOT_PRINTED.includes(title));
+  const columns = entryColumns(address.measure, behind).filter(
+    ({ title }) => !NOT_PRINTED.includes(title)
+  );
   const body = await listAsPdfTable(columns, entryPages(behind));
   return renderReport({
     kicker: kickerOf(profile, hasSamples),

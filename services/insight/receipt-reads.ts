@@ -65,7 +65,7 @@ const { policyNo, dueDate, paidOn, premium, commission, month, ppt, doc } = getT
 
 /** The columns of a `BillRow`, for receipts with their policies left-joined. */
 const billRowColumns = {
- id: r.id,
+  id: r.id,
   policyNo,
   dueDate,
   paidOn,

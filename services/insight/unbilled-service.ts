@@ -42,6 +42,13 @@ async function readWholeBills(db: Db) {
   };
 }
 
+/** Leaves out the samples, and policies on the due list of an agency code that has no bill here. */
+const isBilledHereSql = () => sql`not ${policies.isSample} and ${policies.policyNo} not in (
+  select ${listings.policyNo} from ${listings} where ${listings.statementId} in (
+    select list.id from ${statements} list where list.agent_code is not null and not exists (
+      select 1 from ${statements} bill
+      where bill.kind = 'commissionBill' and coalesce(bill.agent_code, list.agent_code) = list.agent_code)))`;
+
 /** A bill for a later installment shows that this one was paid by then. */
 function evidenceOfBills({ receipts }: InsightPolicy, dueDate: Day) {
   const month = monthOf(dueDate);
@@ -121,7 +128,7 @@ const readUnbilled = keptRead(async (db: Db, today: Day) => {
         ...evidenceOfBills(policy, dueDate),
       });
   });
-  await scanBook(db, walk, eq(policies.isSample, false), (next, number) => {
+  await scanBook(db, walk, isBilledHereSql(), (next, number) => {
     policy = next;
     policyNo = number;
     visit(next);
