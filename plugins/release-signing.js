@@ -1,5 +1,5 @@
 // A config plugin that takes the template's public debug key off release builds. They are signed with
-// the key that scripts/phone.mjs passes to Gradle, and fail without one.
+// the key that scripts/phone.mjs passes to Gradle, or not at all.
 const { withAppBuildGradle } = require('expo/config-plugins');
 
 const RELEASE_KEY = `signingConfigs {

@@ -1,8 +1,8 @@
-// Puts the app on a phone: `go`, `apk`, `android` or `ios`. docs/install.md describes each.
+// Puts the app on a phone: `go`, `apk`, `android`, `ios` or `prebuild`. docs/install.md describes each.
 import { copyFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { KEY_FOLDER, signingEnvironment } from './phone/signing-key.mjs';
+import { KEY_FOLDER, refuseToDeleteKeys, signingEnvironment } from './phone/signing-key.mjs';
 import { expo, prebuild, Refusal, run } from './phone/tools.mjs';
 
 const STUDIO_SDKS = ['Library/Android/sdk', 'Android/Sdk', 'AppData/Local/Android/Sdk'];
@@ -17,6 +17,7 @@ function prepareAndroid() {
       'No Android SDK was found. Install it, for example with Android Studio, and set ANDROID_HOME to its folder. To try the app without one, use `npm run phone`.'
     );
   }
+  refuseToDeleteKeys();
   const env = { ANDROID_HOME: sdk, ...signingEnvironment() };
   prebuild('android');
   return env;
@@ -58,7 +59,10 @@ const COMMANDS = {
     if (!existsSync('ios')) prebuild('ios');
     expo(['run:ios', ...options]);
   },
-  prebuild: (platforms) => platforms.forEach(prebuild),
+  prebuild(platforms) {
+    if (platforms.includes('android')) refuseToDeleteKeys();
+    platforms.forEach(prebuild);
+  },
 };
 
 const [name, ...options] = process.argv.slice(2);

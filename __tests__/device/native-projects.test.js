@@ -213,6 +213,18 @@ describe('the APK command', () => {
     });
   });
 
+  test('neither deletes nor replaces a key that was made by hand in android/', () => {
+    fs.writeFileSync(at('android/app/mine.keystore'), 'key');
+    expect(phone(['apk'], { APK_KEY_DIR: at('new-key') })).toEqual({
+      status: 1,
+      said: expect.stringMatching(/mine\.keystore would be deleted/),
+    });
+    expect([read('android/app/mine.keystore'), fs.existsSync(at('new-key'))]).toEqual([
+      'key',
+      false,
+    ]);
+  });
+
   test('says what to install where there is no SDK', () => {
     expect(phone(['apk'], { ANDROID_HOME: at('nowhere') })).toEqual({
       status: 1,

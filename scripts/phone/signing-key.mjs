@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { homedir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { Refusal, run } from './tools.mjs';
 
 /** Outside the checkout, so that neither prebuild nor a fresh clone can lose it. */
@@ -26,6 +26,18 @@ function makeKey() {
   );
   writeFileSync(SETTINGS, `${JSON.stringify(key, null, 2)}\n`, { mode: 0o600 });
   console.log(`Made a new signing key in ${KEY_FOLDER}`);
+}
+
+/** Generating the Android project empties its folder, where a key made by hand is usually kept. */
+export function refuseToDeleteKeys() {
+  const [key] = ['android', 'android/app']
+    .filter(existsSync)
+    .flatMap((folder) => readdirSync(folder).map((name) => join(folder, name)))
+    .filter((path) => /\.(?:keystore|jks|p12)$/.test(path) && basename(path) !== 'debug.keystore');
+  if (!key) return;
+  throw new Refusal(
+    `${key} would be deleted. Move it to ${KEY_FOLDER} and describe it in signing.json, as docs/install.md shows.`
+  );
 }
 
 /** The key as Gradle's environment. One is made only where there is no trace of an earlier one. */
