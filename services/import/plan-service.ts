@@ -91,6 +91,7 @@ export async function planOpened(
   }
   const settled = await settlePlan(builder, today, within(pace, 0.7, 1));
   const details = await readBook((db) => findDisagreements(db, builder.said));
+  await pace(1);
 
   const layouts = new Map(
     tables.flatMap((table) => table.layouts).map((layout) => [layout.key, layout])

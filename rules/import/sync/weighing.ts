@@ -1,8 +1,8 @@
 import type { Month, PolicyFacts } from '@/types/policy-types';
 import type { PaidRun } from '@/types/statement-types';
 import type { Evidence, HeldListing, HeldReceipt, WholeList } from '@/types/sync-types';
-import { dateOf, dayIn, monthOf } from '@/utils/days';
-import { closingMonth, STEP_MONTHS } from '../../policies/installments';
+import { dateOf, dayIn, LAST_DAY, monthOf } from '@/utils/days';
+import { closingMonth, isFupUnknown, STEP_MONTHS } from '../../policies/installments';
 import { OWING_STATUSES } from '../../policies/status';
 import { listedMonth } from './listed-terms';
 import { standingReceipts } from './receipts';
@@ -50,7 +50,7 @@ export class Weighing {
   ) {
     this.step = STEP_MONTHS[policy.mode];
     this.end = closingMonth(policy);
-    this.stored = policy.statedFup === null ? UNKNOWN : this.capped(policy.statedFup);
+    this.stored = isFupUnknown(policy) ? UNKNOWN : this.capped(policy.fup ?? LAST_DAY);
     this.floor = this.stored;
     for (let run; !isArriving && (run = this.runUpTo(this.floor));) {
       this.presumed.push(run);
