@@ -19,6 +19,8 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
   const navigation = useNavigation();
   const ticks = useImportStore((state) => state.ticks);
   const { rejected, layouts, preview } = plan;
+  // Statements that add up, with every row read, leave no column in doubt.
+  const isProved = rejected.length === 0 && plan.files.every(({ statement }) => statement?.isWhole);
   const openRows = (group: GroupKey) => navigation.navigate('ImportRows', { group });
   const noteOf = ({ tickGroup, rows }: ShownGroup) =>
     tickGroup && ticks[tickGroup]
@@ -67,9 +69,7 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
       {preview.map((policy, index) => (
         <ChangeCard key={policy.policyNo} tone="brand" after={policy} showsAll={index === 0} />
       ))}
-      {layouts.map((layout) => (
-        <ColumnsPanel key={layout.key} layout={layout} />
-      ))}
+      {!isProved && layouts.map((layout) => <ColumnsPanel key={layout.key} layout={layout} />)}
     </>
   );
 }

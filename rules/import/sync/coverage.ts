@@ -7,7 +7,7 @@ type Dated = Pick<Statement, 'kind' | 'month' | 'batch'>;
 
 /** Bills are drawn on the 15th and at the month's end, and take a few days to reach the portal. */
 const DAYS_TO_APPEAR = 3;
-const MONTHS_SHOWN = 12;
+const MONTHS_SHOWN = 13;
 
 export function latestBill(today: Day): BillPeriod {
   const month = monthOf(today);
@@ -44,7 +44,7 @@ export function missingFiles(held: readonly Dated[], today: Day) {
 /** `coming` is a bill that the portal does not have yet. */
 export type FileState = 'in' | 'missing' | 'coming';
 
-/** The last twelve months, newest first, each with its due list and its two bills. */
+/** This month and the twelve before, newest first, each with its due list and its two bills. */
 export function coverage(held: readonly Dated[], today: Day) {
   const latest = latestBill(today);
   const billState = (month: Month, batch: number): FileState => {
