@@ -1,6 +1,5 @@
-const { writeFileSync } = require('node:fs');
-const { join } = require('node:path');
 const { test, expect, csvOf } = require('./support/app');
+const { chooseLanguage, pagesOf } = require('./support/paper');
 
 const NAME = 'A&B #1+ <b>{amount} रमेश';
 const SIGNATURE = 'R&D #2 + <b>{name}';
@@ -38,18 +37,6 @@ async function share(app, name) {
 }
 
 const lastLink = async (app) => (await app.openedLinks()).at(-1);
-const keep = (name, bytes) =>
-  process.env.SHOTS && writeFileSync(join(process.env.SHOTS, name), bytes);
-
-/** Prints a document as the browser would, and counts its pages. */
-async function pagesOf(app, html, name) {
-  const sheet = await app.page.context().newPage();
-  await sheet.setContent(html);
-  const pdf = await sheet.pdf({ preferCSSPageSize: true });
-  await sheet.close();
-  keep(`${name}.pdf`, pdf);
-  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
-}
 
 test('each channel gets the exact text and address', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -130,7 +117,7 @@ test('the list filters, exports, and takes payments back', async ({ app }) => {
   await expect.poll(() => holders(app)).toEqual(expect.arrayContaining(['Joseph', 'Venkat']));
   await app.tap('Export this list');
   await app.audit('due-export');
-  expect(await pagesOf(app, await app.printed('PDF to carry'), 'due-list')).toBe(1);
+  expect(await pagesOf(app.page, await app.printed('PDF to carry'), 'due-list')).toBe(1);
 
   await app.search('iyer');
   await expect(totals).toContainText('on 2 policies₹12,045.00');
@@ -218,9 +205,7 @@ test('a family’s quote goes as a PDF or a picture, in the client’s language'
   );
   await openDues(app, rows);
   await app.tap(/^Share quote: .*200000001/);
-  await app.tap('Language: English');
-  await app.role('radio', /^Hindi/).click();
-  await app.tap('Accept and use Hindi');
+  await chooseLanguage(app, 'Language', 'Hindi');
   await app.role('switch', 'Family quote').click();
   await expect(app.id('quote-total')).toHaveText('₹7,00,000.00');
   await app.audit('quote-large-family');
@@ -233,7 +218,6 @@ test('a family’s quote goes as a PDF or a picture, in the client’s language'
   await app.audit('card-sheet');
   const png = await app.download('Share image');
   expect(png.toString('latin1', 1, 4)).toBe('PNG');
-  keep('card.png', png);
   await expect(app.text('Nobody is left to send to')).toBeVisible();
   await app.tap('Done');
   await app.tap(/^Share quote: .*200000001/);
@@ -351,7 +335,7 @@ test('Lapsed shows arrears, and has search, export and a round', async ({ app })
   ]);
   await app.tap('Clear search');
   await app.tap('Export this list');
-  expect(await pagesOf(app, await app.printed('PDF to carry'), 'lapsed-list')).toBe(1);
+  expect(await pagesOf(app.page, await app.printed('PDF to carry'), 'lapsed-list')).toBe(1);
   await app.tap('Send one by one');
   await expect(app.field('Message')).toHaveValue(/^Dear Lapsed Client[^₹]*revive[^₹]*$/);
   await app.audit('round-lapsed');
