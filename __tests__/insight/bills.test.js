@@ -74,6 +74,13 @@ test('a lone short row is no rate where the policy’s due list says otherwise',
   expect((await checkBills()).offers).toEqual([]);
 });
 
+test('a plan’s only row is offered as a rate, and until then counts as short', async () => {
+  const policy = policyOf(1);
+  await storeBook([policy]);
+  await storeBill(MARCH, 1, [rowOf(policy, 20260310, 250_00)]);
+  expect(await checkBills()).toMatchObject({ bills: [{ short: 250_00 }], offers: [{ rows: 1 }] });
+});
+
 describe('an invented agency', () => {
   /** Plan 873 pays one rate throughout, and the others' first year fell for sales from July 2025. */
   const trueRate = ({ planNo, doc }, year) =>

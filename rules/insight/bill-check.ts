@@ -24,7 +24,13 @@ export const differenceOf = (row: RatedRow, rates: RateCard) =>
  * Returns a function that looks at a difference again in the light of the offers, so that an agent
  * whose rates are merely out of date is not told that they were paid short.
  */
-export function explainer(offers: readonly RateOffer[]) {
+export function explainer(all: readonly RateOffer[]) {
+  // One row at a rate that nothing else pays could as well be a short payment.
+  const offers = all.filter(
+    (offer) =>
+      offer.rows > 1 ||
+      all.some((other) => other !== offer && other.basisPoints === offer.basisPoints)
+  );
   const corrected = offers.map(({ policyNos }) => new Set(policyNos));
   return (row: RatedRow, difference: Expectation): Expectation => {
     const band = bandOf(billedYear(row.doc, row.dueDate));
