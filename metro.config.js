@@ -3,13 +3,11 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
-// These packages' `browser` fields lead to files that their `exports` leave out.
-const MISEXPORTED = /^(@exodus\/bytes\/|@noble\/hashes\/crypto$)/;
+// These packages' `browser` and `react-native` fields lead to files that their `exports` leave out.
+const MISEXPORTED = /^(@exodus\/bytes\/utf16\.js|@noble\/hashes\/crypto)$/;
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
-    platform === 'web' && MISEXPORTED.test(name)
-      ? { ...context, unstable_enablePackageExports: false }
-      : context,
+    MISEXPORTED.test(name) ? { ...context, unstable_enablePackageExports: false } : context,
     name,
     platform
   );

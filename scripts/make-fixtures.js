@@ -1,92 +1,63 @@
-// Saves this schema version's database and backup, which every later version must open:
+// Saves this schema version's database and backups, which every later version must open:
 // npm run fixtures. It runs under Jest, whose set-up stands in for the phone's attachment folder.
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { connect, readBook } from '@/db/connection';
+import { existsSync, writeFileSync } from 'node:fs';
 import { SCHEMA_VERSION } from '@/db/migrate';
-import { countRows, readTableShapes } from '@/db/whole-book';
-import { BUNDLED_PLANS, withRates } from '@/rules/calculator/plans';
-import { calculateQuote } from '@/rules/calculator/premium';
-import { wordNotice } from '@/rules/messages/due-notice';
-import { makeBackup } from '@/services/backup/backup-service';
-import { loadPlanRates } from '@/services/calculator/plan-service';
-import { newQuote, saveQuote } from '@/services/calculator/quote-service';
-import { loadDueNotice, recordShare } from '@/services/due/due-notice-service';
-import { commitImport } from '@/services/import/commit-service';
-import { planImport } from '@/services/import/plan-service';
-import { saveRates } from '@/services/insight/rate-service';
-import { saveTemplate } from '@/services/messages/template-service';
-import { markPaid } from '@/services/policies/payment-service';
-import { listPolicies } from '@/services/policies/policy-list-service';
-import { linkContact, saveNotes } from '@/services/policies/policy-service';
-import { saveFilter } from '@/services/policies/saved-filter-service';
-import { saveProfile } from '@/services/settings/profile-service';
-import { addAttachment } from '@/services/utilities/attachment-service';
-import { openNodeDriver } from './node/sqlite-driver';
+import { deriveKey } from '@/services/backup/encryption';
+import { setClientLanguage, setClientPhone } from '@/services/clients/client-service';
+import { saveTargets } from '@/services/insight/target-service';
+import { addNote } from '@/services/messages/activity-service';
+import { makeMonth } from '@/utils/days';
+import { makeBackup, restore } from '../__tests__/backup/support';
+import {
+  allPolicies,
+  csvOf,
+  dump,
+  fixture,
+  fixturePath,
+  freshBook,
+  importFiles,
+} from '../__tests__/support/book';
+import { asCsvs, billFile, listFile } from '../__tests__/support/invented-agency';
 
-const FOLDER = '__tests__/fixtures/released';
-const TODAY = 20270106;
+const [AGENT, DECEMBER] = ['LIC0123407B', makeMonth(2026, 12)];
+const row = (text) => text.split(',');
+const pathOf = (ending) => fixturePath(`released/v${SCHEMA_VERSION}${ending}`);
 
-const bookCsv = (
-  ravisFup
-) => `Policy No,Holder Name,DOB,Phone,Plan No,Term,Mode,Sum Assured,Premium,DOC,FUP
-000000001,Asha Rao,06/01/1985,9000000001,714,20,YLY,200000,9000,10/01/2020,10/01/2027
-200000002,रवि कुमार,29/02/1980,9000000002,715,25,QLY,500000,5432.10,28/09/2021,${ravisFup}
-200000003,Zoë D'Souza,,,736,16,MLY,300000,2250,31/01/2024,31/12/2026
-`;
-
-function fileOf(text) {
-  const bytes = Buffer.from(text);
-  return { name: 'book.csv', mimeType: 'text/csv', size: bytes.length, read: async () => bytes };
-}
-
-async function fillPolicies() {
-  await commitImport(await planImport(fileOf(bookCsv('28/12/2026')), TODAY));
-  const sync = await planImport(fileOf(bookCsv('28/03/2027')), TODAY);
-  await commitImport({ ...sync, choices: { 'ref,client': { 0: 'policyNo', 1: 'holderName' } } });
-  const { listing } = await listPolicies({ search: '', filter: {}, sort: 'name' }, TODAY);
-  const [asha, zoe] = listing.firstPage;
-  await linkContact(asha, { id: '42', name: 'Asha (office)', phones: [] });
-  await saveNotes(asha.id, 'Call after 6.\n"Prefers" हिंदी');
-  await addAttachment(asha.id, 'Status', Buffer.from('%PDF-1.4\n%%EOF\n'));
-  const quote = await loadDueNotice(asha.id, TODAY);
-  await recordShare(wordNotice(quote, { language: 'en', familyIds: [] }), 'WhatsApp');
-  await markPaid(zoe.id, zoe.fup, 1, TODAY);
-}
-
-async function fillTheRest() {
-  await saveRates({ planNo: 715, bands: [{ fromYear: 1, toYear: null, basisPoints: 650 }] });
-  await saveFilter({ name: 'Monthly', filter: { modes: ['MLY'] }, sort: 'premium' });
-  await saveTemplate('Birthday', 'hi', 'जन्मदिन मुबारक, {name}!');
-  await loadPlanRates(715, fileOf('Age,Term,Rate\n30,25,50.05\n'));
-  const figures = calculateQuote(withRates(BUNDLED_PLANS[0]), {
-    age: 30,
-    term: 25,
-    mode: 'YLY',
-    basis: 'SA',
-    inputAmount: 200_000_00,
+/** The first release's book, with something of each kind that has been added since. */
+async function fillBook() {
+  await restore(fixture('released/v1-backup.zip'));
+  const listed = row(
+    '200000002,रवि कुमार,28/09/2021,715/25,Qly,12/2026,,5432.10,1,0.00,5432.10,271.60'
+  );
+  const billed = row(
+    'RAVI KUMAR,200000002,715-25,28/12/2026,28/09/2021,EPS1,29/12/2026,5432.10,271.60'
+  );
+  await importFiles({
+    ...asCsvs([listFile([listed], DECEMBER, AGENT), billFile([billed], DECEMBER, 2, AGENT)]),
+    'rejects.csv': csvOf([{ 'Policy No': '12', DOC: '20/03/2020', FUP: '20/03/2027' }]),
   });
-  await saveQuote(newQuote(figures, 'Imran Khan', TODAY));
+  const [asha, zoe] = await allPolicies();
+  await setClientPhone(zoe.clientId, '+919000000001');
+  await setClientLanguage(zoe.clientId, 'hi');
+  await addNote({ clientId: asha.clientId, policyNo: null }, 'Moving house in May');
+  await saveTargets(
+    { from: 20260401, to: 20270331 },
+    { policies: 40, lives: 30, firstYearPremium: null, firstYearCommission: 1_00_000_00 }
+  );
 }
 
 test(`saves version ${SCHEMA_VERSION} with a row in every table`, async () => {
-  const driver = openNodeDriver();
-  await connect(driver);
-  await saveProfile({
-    agentCode: 'A1',
-    name: 'Meera Nair',
-    signature: '90000 00000',
-    autoSms: true,
-  });
-  await fillPolicies();
-  await fillTheRest();
+  // A released fixture never changes.
+  expect(existsSync(pathOf('.db'))).toBe(false);
+  const driver = await freshBook();
+  await fillBook();
+  expect(Object.entries(dump(driver)).filter(([, rows]) => rows.length === 0)).toEqual([]);
 
-  const empty = [];
-  for (const table of await readBook(readTableShapes)) {
-    if ((await readBook((db) => countRows(db, table))) === 0) empty.push(table.name);
-  }
-  expect(empty).toEqual([]);
-
-  mkdirSync(FOLDER, { recursive: true });
-  writeFileSync(`${FOLDER}/v${SCHEMA_VERSION}.db`, driver.database.serialize());
-  writeFileSync(`${FOLDER}/v${SCHEMA_VERSION}-backup.zip`, await makeBackup());
+  driver.database.exec('vacuum');
+  writeFileSync(pathOf('.db'), driver.database.serialize());
+  writeFileSync(pathOf('-backup.zip'), await makeBackup());
+  writeFileSync(
+    pathOf('-backup.atbackup'),
+    await makeBackup({ key: await deriveKey('mango train lamp') })
+  );
 });

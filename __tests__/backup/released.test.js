@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SCHEMA_VERSION } from '@/db/migrate';
 import { listQuotes } from '@/services/calculator/quote-service';
+import { listHistory } from '@/services/messages/activity-service';
 import { loadTemplates } from '@/services/messages/template-service';
 import { listSavedFilters } from '@/services/policies/saved-filter-service';
 import { loadProfile } from '@/services/settings/profile-service';
@@ -28,6 +29,19 @@ test('this version has its fixtures (npm run fixtures)', () => {
   expect(VERSIONS).toContain(`v${SCHEMA_VERSION}`);
 });
 
+test('v2’s encrypted backup opens with its password, and holds clients, the log and bills', async () => {
+  const expected = dump(await openReleased('v2'));
+  const driver = await bookOf('Ravi', 3);
+  await restore(fixture('released/v2-backup.atbackup'), { password: 'mango train lamp' });
+  expect(dump(driver)).toEqual(expected);
+  const [asha, zoe] = await allPolicies();
+  expect(zoe).toMatchObject({ phone: '+919000000001', language: 'hi', familyId: asha.familyId });
+  expect(await listHistory({ clientId: asha.clientId, policyNo: null }, 9)).toContainEqual(
+    expect.objectContaining({ note: 'Moving house in May' })
+  );
+  expect(expected.receipts).toMatchObject([{ premium: 543210, commission: 27160 }]);
+});
+
 describe.each(VERSIONS)('%s', (version) => {
   test('its database migrates to the tables of a new book', async () => {
     expect(schemaOf(await openReleased(version))).toEqual(schemaOf(await freshBook()));
@@ -43,7 +57,7 @@ describe.each(VERSIONS)('%s', (version) => {
         notes: 'Call after 6.\n"Prefers" हिंदी',
       },
       { holderName: "Zoë D'Souza", fup: 20270131 },
-      { holderName: 'रवि कुमार', installmentPremium: 543210, changeFlag: 'Paid' },
+      { holderName: 'रवि कुमार', installmentPremium: 543210, fup: 20270328 },
     ]);
     expect(await listSavedFilters()).toMatchObject([{ filter: { modes: ['MLY'] } }]);
     expect((await loadTemplates()).hi.Birthday).toBe('जन्मदिन मुबारक, {name}!');
