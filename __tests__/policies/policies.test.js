@@ -71,6 +71,7 @@ test('every sort and filter, read in pages, agrees with doing it by hand', () =>
         const paying = wanted.filter((p) => p.status === 'InForce' && p.fup !== null);
         const perYear = { YLY: 1, LTD: 1, HLY: 2, QLY: 4, MLY: 12 };
         expect(await loadMatchTotals({ search: '', filter }, today)).toEqual({
+          count: wanted.length,
           sumAssured: wanted.reduce((sum, p) => sum + p.sumAssured, 0),
           yearlyPremium: paying.reduce((sum, p) => sum + p.installmentPremium * perYear[p.mode], 0),
         });
@@ -122,11 +123,8 @@ const throughForm = (policy, today) => readTypedPolicy(formCellsOf(policy), toda
 test('the form gives back any policy that it was opened with', () => {
   fc.assert(
     fc.property(anyPolicy, (any) => {
-      const policy = { ...any, statedFup: any.fup ?? LAST_DAY };
-      expect(throughForm(policy, TODAY)).toMatchObject({
-        ...policy,
-        pptSource: expect.any(String),
-      });
+      const policy = { ...any, statedFup: any.fup ?? LAST_DAY, pptSource: 'file' };
+      expect(throughForm(policy, TODAY)).toEqual(policy);
     })
   );
 });

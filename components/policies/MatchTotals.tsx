@@ -11,7 +11,7 @@ import { Tap, Txt } from '../kit';
 
 /** Waits for the list, so that its rows are read first. */
 const loadTotals = async (view: PolicyView | undefined, today: Day) =>
-  view && loadMatchTotals({ search: view.search, filter: view.filter }, today);
+  view && loadMatchTotals(view, today);
 
 /** The totals of the list that is on screen, in lakh or crore. A tap shows them to the paisa. */
 export const MatchTotals = memo(function MatchTotals({ view }: { view: PolicyView | undefined }) {

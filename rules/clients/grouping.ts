@@ -66,7 +66,7 @@ function sharing(units: readonly Unit[], links: (unit: Unit) => string[]) {
   return shared.sort().map((link) => groups.get(link)!);
 }
 
-/** Each of a unit's names with each of its birth dates, or phones. */
+/** Each name of a unit with its birth date, or phone. A typed one goes with every name. */
 function linksOf(
   { holders, held }: Unit,
   detail: 'dob' | 'phone',
@@ -77,10 +77,8 @@ function linksOf(
     value !== null && !ignored.includes(value) && links.push(`${key} ${value}`);
   holders.forEach((holder) => add(holder.key, holder[detail]));
   for (const client of held) {
-    const { pinned, known } = client;
-    const values = new Set([known, ...pinned].map((said) => said[detail]));
-    const keys = new Set((pinned[0] ? pinned : [client]).map(({ key }) => key));
-    keys.forEach((key) => values.forEach((value) => add(key, value)));
+    const named = client.pinned[0] ? client.pinned : [client];
+    named.forEach(({ key }) => add(key, client.known[detail]));
   }
   return links;
 }

@@ -56,17 +56,16 @@ function tablesOf({ held, calendar, maturing, paid }: Statement, voice: Voice) {
     },
     calendar: {
       columns: [words('month'), words('policies'), figure('premium'), figure('total')],
-      rows: calendar.map(({ month, premiums }) => [
-        voice.month(month),
-        lines(
-          premiums.map(
-            ({ date, policy }) =>
-              `${voice.dayOfYear(date)} · ${cleanName(policy.holderName)} · ${policy.policyNo}`
-          )
-        ),
-        lines(premiums.map(({ amount }) => formatMoney(amount))),
-        premiums.length > 0 ? totalOf(premiums) : '—',
-      ]),
+      rows: calendar.flatMap(({ month, premiums }) =>
+        premiums.length === 0
+          ? [[voice.month(month), '', '', '—']]
+          : premiums.map(({ date, policy, amount }, at) => [
+              at === 0 ? voice.month(month) : '',
+              `${voice.dayOfYear(date)} · ${cleanName(policy.holderName)} · ${policy.policyNo}`,
+              formatMoney(amount),
+              at === premiums.length - 1 ? totalOf(premiums) : '',
+            ])
+      ),
       totals: [say('total'), '', '', totalOf(calendar.flatMap(({ premiums }) => premiums))],
     },
     maturing: {

@@ -4,7 +4,7 @@ import { filterSql, orderSql, policyColumns, searchSql, yearlyPremiumSql } from 
 import { policies } from '@/db/schema/policies';
 import { shownFields } from '@/rules/policies/shown-fields';
 import type { Day, Paise, Policy } from '@/types/policy-types';
-import type { Listing, PolicyView, Sort } from '@/types/query-types';
+import type { Listing, PolicyFilter, PolicyView, Sort } from '@/types/query-types';
 import { PAGE_SIZE } from '@/utils/listing';
 
 type Matching = Omit<PolicyView, 'sort'>;
@@ -36,38 +36,47 @@ export function readPolicyPage(
 }
 
 /** Any set of policies, as a list that is read in pages. */
-export const listPoliciesWhere = (key: string, where: SQL | undefined, sort: Sort, today: Day) =>
+export const listPoliciesWhere = (
+  key: string,
+  where: SQL | undefined,
+  sort: Sort,
+  today: Day,
+  countOf = async (db: Db): Promise<number> => db.$count(policies, where)
+) =>
   readBook(async (db) => {
     const firstPage = await readPolicyPage(db, where, sort, today, 0, PAGE_SIZE);
-    const count =
-      firstPage.length < PAGE_SIZE ? firstPage.length : await db.$count(policies, where);
+    const count = firstPage.length < PAGE_SIZE ? firstPage.length : await countOf(db);
     const read: Listing<Policy>['read'] = (offset, limit) =>
       readBook((later) => readPolicyPage(later, where, sort, today, offset, limit));
     return { count, listing: { key, count, firstPage, read } };
   });
 
-export const listPolicies = async (view: PolicyView, today: Day) => ({
-  ...(await listPoliciesWhere(JSON.stringify(view), viewSql(view, today), view.sort, today)),
-  view,
-  fields: shownFields(view.filter, view.sort),
-});
-
-export type PolicyMatches = Awaited<ReturnType<typeof listPolicies>>;
-
-const readTotals = keptRead(async (db, view: Matching, today: Day) => {
+const readTotals = keptRead(async (db, search: string, filter: PolicyFilter, today: Day) => {
   const [totals] = await db
     .select({
+      count: sql<number>`count(*)`,
       sumAssured: sql<Paise>`total(${policies.sumAssured})`,
       yearlyPremium: sql<Paise>`total(${yearlyPremiumSql(today)})`,
     })
     .from(policies)
-    .where(viewSql(view, today));
+    .where(viewSql({ search, filter }, today));
   return totals!;
 });
 
-/** It reads every match, so a list is drawn without waiting for it. */
-export const loadMatchTotals = (view: Matching, today: Day) =>
-  readBook((db) => readTotals(db, view, today));
+/** It reads every match, so the whole book is drawn without waiting for it. */
+export const loadMatchTotals = ({ search, filter }: Matching, today: Day) =>
+  readBook((db) => readTotals(db, search, filter, today));
+
+export async function listPolicies(view: PolicyView, today: Day) {
+  const { search, filter, sort } = view;
+  const where = viewSql(view, today);
+  // Counting matches takes a scan, which can work out their totals on its way.
+  const countOf = where && (async (db: Db) => (await readTotals(db, search, filter, today)).count);
+  const found = await listPoliciesWhere(JSON.stringify(view), where, sort, today, countOf);
+  return { ...found, view, fields: shownFields(filter, sort) };
+}
+
+export type PolicyMatches = Awaited<ReturnType<typeof listPolicies>>;
 
 export const countMatches = (view: Matching, today: Day) =>
   readBook((db) => db.$count(policies, viewSql(view, today)));

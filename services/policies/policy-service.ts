@@ -7,8 +7,6 @@ import type { Day } from '@/types/policy-types';
 import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
 import { readPolicyPage } from './policy-list-service';
 
-export { savePolicy } from './policy-form-service';
-
 const MOST_OTHERS = 25;
 
 /** Null once the policy has been deleted. */
