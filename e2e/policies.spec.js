@@ -126,6 +126,26 @@ test('closing the filter keeps its ticks, and a period moves with the calendar',
   await expect(app.id('policy-card')).toHaveText([/200000002/]);
 });
 
+test('Home’s new business opens its policies, and leaves the tab’s own search alone', async ({
+  app,
+}) => {
+  await app.start();
+  await app.importFile(
+    csvOf([
+      { DOC: '04/01/2027', FUP: '04/01/2028' },
+      { DOC: '20/03/2020', FUP: '20/03/2027' },
+    ])
+  );
+  await app.search('200000002');
+  await app.openTab('Home');
+  await app.tap(/New business/);
+  await expect(app.id('policy-card')).toHaveText([/200000001.*DOC 04 Jan 2027/]);
+  await app.audit('new-business');
+  await app.tap('Back');
+  await app.openTab('Policies');
+  await expect(app.id('policy-card')).toHaveText([/200000002/]);
+});
+
 test('a policy is added, edited, noted and deleted by hand', async ({ app }) => {
   await app.start();
   await app.openTab('Policies');

@@ -52,7 +52,9 @@ test('a family’s figures count the policies in force, and its arrears apart', 
 
 test('the statement lists the family’s premiums, is recorded, and shows no commission', async () => {
   const text = await statement();
-  expect(text).toMatch(/Mar 2027 .*200000001 ₹1,000.00\s+10 Mar · Vijay Rao · 200000003 ₹5,000.00 ₹6,000.00/);
+  expect(text).toMatch(
+    /Mar 2027 .*200000001 ₹1,000.00\s+10 Mar · Vijay Rao · 200000003 ₹5,000.00 ₹6,000.00/
+  );
   expect(text).toContain('Total ₹22,000.00');
   expect(text).toContain('Total 9 ₹13,000.00');
   expect(text).toContain('premium-paid certificate');

@@ -8,6 +8,7 @@ import { clientTexts, readClientTexts } from '@/rules/clients/client-form';
 import { formCellsOf, readTypedPolicy } from '@/rules/import/policy-cells';
 import { formDoubts, formFaults } from '@/rules/policies/form-checks';
 import { linkContact, saveClient, setClientPhone } from '@/services/clients/client-service';
+import { undoLastSync } from '@/services/import/undo-service';
 import { savePolicy } from '@/services/policies/policy-form-service';
 import { addSampleBook, removeSampleBook } from '@/services/policies/sample-service';
 import { allPolicies, csvOf, dump, freshBook, importFile, TODAY } from '../support/book';
@@ -41,6 +42,28 @@ test('only what the agent changed is safe from files', async () => {
     { phone: P2, dob: 19800915 },
     { phone: P2, dob: 19800915 },
   ]);
+});
+
+test('the old file puts back no phone, name or status', async () => {
+  await importFile(csvOf([{ ...ASHA, Status: 'In force' }]));
+  const typed = { holderName: 'Asha Patil', statedStatus: 'Surrendered' };
+  await edit(await policyAt(1), { ...typed, phone: '9000000002' });
+  await importFile(csvOf([{ ...ASHA, Status: 'In force' }, {}]));
+  expect(await policyAt(1)).toMatchObject({ ...typed, phone: P2 });
+  await undoLastSync();
+  expect(await allPolicies()).toMatchObject([{ ...typed, phone: P2 }]);
+});
+
+test('a phones-only file joins namesakes until it is undone, and a typed phone outlives an undo', async () => {
+  const names = csvOf([{ 'Holder Name': 'Asha Rao' }, { 'Holder Name': 'ASHA RAO-LA' }]);
+  await importFile(names);
+  await setClientPhone(await clientAt(1), P1);
+  await undoLastSync();
+  await importFile(names);
+  await importFile('Policy No,Phone\n200000002,9000000001');
+  expect(await people()).toEqual([[1, 2]]);
+  await undoLastSync();
+  expect(await allPolicies()).toMatchObject([{ phone: P1 }, { phone: null }]);
 });
 
 test('a mended spelling stays with the client, and another person’s name leaves', async () => {

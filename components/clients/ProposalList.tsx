@@ -21,7 +21,10 @@ export function ProposalList(props: {
   const [ticks, setTicks] = useState<ReadonlyMap<number, ContactMatch>>(new Map());
   const listing = useMemo(() => listingOf(tab, found[tab]), [tab, found]);
   /** A choice of numbers, or of clients for one number, is ticked only one at a time. */
-  const plain = useMemo(() => found[tab].filter(({ matches, rivals }) => !matches[1] && rivals === 0), [tab, found]);
+  const plain = useMemo(
+    () => found[tab].filter(({ matches, rivals }) => !matches[1] && rivals === 0),
+    [tab, found]
+  );
   const isAllTicked = plain.every(({ clientId }) => ticks.has(clientId));
   const tickEach = useCallback(
     (changes: [number, ContactMatch | null][]) =>
