@@ -104,7 +104,7 @@ function fileDifferences(differing: Differing[], offers: RateOffer[]) {
 }
 
 /** Every bill, newest first, with each row held against the rates. */
-export const readBillCheck = keptRead(async (db: Db) => {
+const readBillCheck = keptRead(async (db: Db) => {
   const bills = await readBills(db);
   const byId = new Map(bills.map((bill) => [bill.id, bill]));
   const rates = await readRateCard(db);
