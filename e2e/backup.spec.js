@@ -103,3 +103,23 @@ test('a wrong file and a cancelled preview change nothing', async ({ app, page }
   await app.tap('Cancel');
   expect(contentsOf(await plainBackup(app))).toEqual(before);
 });
+
+test('Home asks for a backup after a week of unsaved work, across restarts', async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  await app.importFile(csvOf([{}]));
+  await page.clock.setSystemTime(new Date('2027-01-13T10:00:00+05:30'));
+  await page.reload();
+  await app.button('Back up').scrollIntoViewIfNeeded();
+  await app.audit('home-backup-prompt');
+  await app.tap('Back up');
+  await app.role('switch', 'Without a password').click();
+  await app.download('Back up now');
+  await app.tap('Yes');
+  await expect(app.text(/^Last backup 13 Jan 2027/)).toBeVisible();
+  await page.reload();
+  await expect(app.text(/^Synced/)).toBeVisible();
+  await expect(app.button('Back up')).toHaveCount(0);
+});
