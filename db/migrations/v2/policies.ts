@@ -1,5 +1,4 @@
 import { diffOf } from '@/rules/import/sync/undoing';
-import { UNSAID_FACTS } from '@/rules/policies/facts';
 import { defaultPpt, printsCoverAsTerm } from '@/rules/policies/plan-directory';
 import { sampleBook } from '@/rules/policies/sample-book';
 import type { PolicyFacts, TypedFields } from '@/types/policy-types';
@@ -39,6 +38,7 @@ function payingTerm({ planNo, term, ppt, mode, doc, dob }: OldFacts, isHandEdite
   return isRealTerm ? given : byPlan;
 }
 
+/** Changes `old` in place: copying every policy would double the time of a large upgrade. */
 function upgraded(old: OldFacts, isHandEdited: boolean): PolicyFacts {
   const { planNo, term, mode, doc, fup, maturityDate, statedStatus } = old;
   const paying = payingTerm(old, isHandEdited);
@@ -46,17 +46,11 @@ function upgraded(old: OldFacts, isHandEdited: boolean): PolicyFacts {
     printsCoverAsTerm(planNo) && mode !== 'SGL' && maturityDate === addMonths(doc, term * 12);
   // Files leave out the FUP of a lapsed or surrendered policy far more often than it is fully paid.
   const isUnknown = mode !== 'SGL' && (statedStatus === 'Lapsed' || statedStatus === 'Surrendered');
-  return {
-    ...UNSAID_FACTS,
-    ...old,
-    ...paying,
+  const paidUpOn = paying.pptSource === 'unknown' ? null : addMonths(doc, paying.ppt * 12);
+  return Object.assign(old, paying, {
     statedFup: fup ?? (isUnknown ? null : LAST_DAY),
-    maturityDate: !hangsOnPpt
-      ? maturityDate
-      : paying.pptSource === 'unknown'
-        ? null
-        : addMonths(doc, paying.ppt * 12),
-  };
+    maturityDate: hangsOnPpt ? paidUpOn : maturityDate,
+  });
 }
 
 /** Schema 1 noted only that a policy was edited, so all that a file could replace counts as typed. */
@@ -86,14 +80,15 @@ async function carrySome(driver: SqlDriver, olds: OldPolicy[], samples: PolicyFa
   const corrections: unknown[] = [];
   const rows = olds.map((old) => {
     const isHandEdited = old.isHandEdited === 1;
+    const { ppt, maturityDate } = old;
     const now = upgraded(old, isHandEdited);
     // An edit since the last sync cannot be told from what that sync did, so undo leaves it alone.
     if (old.before && !isHandEdited) {
       const { before, after } = diffOf(upgraded(old.before, false), now);
       changes.push([old.id, old.changeFlag === 'Paid' ? 'paid' : 'edited', before, after]);
     }
-    if (now.ppt !== old.ppt || now.maturityDate !== old.maturityDate)
-      corrections.push([old.id, old.ppt]);
+    if (now.ppt !== ppt || now.maturityDate !== maturityDate)
+      corrections.push([old.id, ppt]);
     const isMadeReal =
       isHandEdited && (old.phone || old.email || old.holderName !== samples[old.number - 1]?.holderName);
     const isSample = old.isSample && !isMadeReal;
