@@ -32,7 +32,7 @@ export function pastDay(written: WrittenDate | Problem, today: Day): Day | Probl
 /** As `pastDay`, but tomorrow written 07/01/27 is not a policy of 1927. */
 export function docDay(written: WrittenDate | Problem, today: Day): Day | Problem {
   const day = pastDay(written, today);
-  if (day instanceof Problem || yearOf(day) >= INSURER_FOUNDED) return day;
+  if (typeof day !== 'number' || yearOf(day) >= INSURER_FOUNDED) return day;
   return new Problem(
     (written as WrittenDate).year < 100
       ? `is either in the future or in ${yearOf(day)}: write the year in full`
@@ -43,7 +43,7 @@ export function docDay(written: WrittenDate | Problem, today: Day): Day | Proble
 /** 1 January 1900 is a spreadsheet's day one, which registers hold where nobody knew the date. */
 export function birthDay(written: WrittenDate | Problem, today: Day): Day | Problem {
   const day = pastDay(written, today);
-  if (day instanceof Problem) return day;
+  if (typeof day !== 'number') return day;
   if (day > today) return new Problem('is in the future');
   return yearOf(day) <= 1904 ? new Problem('is a stand-in, not a real birth date') : day;
 }
@@ -74,7 +74,7 @@ export function laterDay(
 /** As `laterDay`. A month alone agrees with a known FUP in that month, whatever its day. */
 export function fupDay(written: WrittenDate | Problem, doc: Day, term: number, known?: Day | null) {
   const day = laterDay(written, doc, term + 1);
-  if (day instanceof Problem) return day;
+  if (typeof day !== 'number') return day;
   // A mistyped year would otherwise pass as "fully paid", and the client would never be chased.
   if (yearOf(day) > yearOf(doc) + term + 1) return new Problem('is after the end of the term');
   const isSameMonth = known && known >= doc && monthOf(known) === monthOf(day);

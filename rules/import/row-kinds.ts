@@ -62,8 +62,9 @@ const isAmount = (use: ColumnUse | undefined) =>
 
 /** Whether 9,500 was written without quotation marks, and so became 9 and a next cell of 500. */
 export function isSplitAmount(row: string[], fields: ColumnUse[], column: number): boolean {
-  const [cell = '', next = ''] = [row[column], row[column + 1]];
-  if (cell.length > 8 || next.length > 9 || next.length < 2) return false;
+  const cell = row[column] ?? '';
+  if (cell.length > 8 || +cell >= 1000) return false;
+  const next = row[column + 1] ?? '';
   const start = /^\D*([1-9]\d{0,2})$/.exec(cell);
   const rest = /^\d\d$/.test(next) ? row[column + 2] : next;
   if (!start || !/^\d{3}(?:\.\d+)?(?:\/-)? *$/.test(rest ?? '')) return false;

@@ -24,11 +24,11 @@ export class RowReader {
   ) {}
 
   /** The cell's value, or undefined when it is blank or unreadable. */
-  read<Value>(field: Field, reader: (cell: string) => Value | Problem, into = this.problems) {
-    const cell = this.cells[field];
+  read<Value>(field: Field, reader: (cell: string) => Value | Problem, into?: FieldProblem[]) {
+ const cell = this.cells[field];
     if (cell === '') return undefined;
     const value = cell.length > LONGEST_VALUE ? TOO_LONG : reader(cell);
-    if (!(value instanceof Problem)) return value;
+    if (typeof value !== 'object' || !(value instanceof Problem)) return value as Value;
     if (!isBlank(cell)) this.fault(field, value.why, into);
     return undefined;
   }

@@ -2,7 +2,7 @@ import { CLOSING_HEADINGS } from '@/constants/fields';
 import type { TableLayout } from '@/types/import-types';
 import type { SkippedRow, SourceRow, Table } from '@/types/table-types';
 import { readPolicyNo } from './cells/codes';
-import { isDitto, tidyCell } from './cells/text';
+import { isDitto, isPlainRow, tidyCell } from './cells/text';
 import { Columns, type LayoutChoices } from './columns';
 import { headingScore, layoutKey } from './headings';
 import { DAMAGE } from './rejects';
@@ -57,9 +57,6 @@ export interface RowVisitor {
   /** A title, footer or total. */
   note(note: SkippedRow, tidy: string[], columns: Columns): void;
 }
-
-/** In a row joined by tabs: anything that tidying would change, and anything like a ditto. */
-const NEEDS_CARE = /[^\t !#-&(-<>-~]| [ \t]|\t |^ | $|,,|\b(?:do|ditto|above)\b/i;
 
 /** Sorts a table's rows into policies and notes, and follows its headings as they change. */
 export class RowScan {
@@ -122,7 +119,7 @@ export class RowScan {
   ): SourceRow | undefined {
     const { columns } = this;
     const raw = rows[index]!;
-    const isPlain = !NEEDS_CARE.test(raw.join('\t'));
+    const isPlain = isPlainRow(raw);
     const tidy = isPlain ? raw : this.tidy(raw);
     const cells = columns.cells(tidy);
     const read = readPolicyNo(cells.policyNo);

@@ -17,10 +17,10 @@ const LONGEST_COVER_YEARS = 85;
 
 function statedYears(row: RowReader, field: 'term' | 'ppt', plan: PlanCell | undefined) {
   const own = row.read(field, readYears);
-  const isCover = field === 'term' && plan && printsCoverAsTerm(plan.planNo);
-  if (own && plan?.[field] && own !== plan[field] && !isCover)
+  const beside = plan?.[field];
+  if (own && beside && own !== beside && !(field === 'term' && printsCoverAsTerm(plan.planNo)))
     row.fault(field, `disagrees with the plan “${row.cells.planNo}”`);
-  return own ?? plan?.[field];
+  return own ?? beside;
 }
 
 /** Plan, term and PPT. A PPT that neither the row, the agent nor a file gave follows the plan. */

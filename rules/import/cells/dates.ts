@@ -2,6 +2,7 @@ import type { Day } from '@/types/policy-types';
 import { daysIn, fromSpreadsheetSerial, makeDay, makeMonth } from '@/utils/days';
 import { MONTH_NAMES } from '@/utils/format';
 import { Problem } from './problem';
+import { remembering } from './remembering';
 
 export interface WrittenDate {
   /** Below 100 when it was written with two digits. */
@@ -74,7 +75,7 @@ function readUsualDate(cell: string): WrittenDate | undefined {
 }
 
 /** Reads any spelling of a date or a month. A two-digit year is left for the caller to place. */
-export function readWrittenDate(cell: string): WrittenDate | Problem {
+export const readWrittenDate = remembering((cell): WrittenDate | Problem => {
   const usual = readUsualDate(cell);
   if (usual) return usual;
   let digits = DIGITS.exec(cell);
@@ -93,7 +94,7 @@ export function readWrittenDate(cell: string): WrittenDate | Problem {
   if (digits) return fromDigits(digits[1]!, digits[2]!, digits[3]);
   const named = NAMED.exec(text);
   return named ? fromNamed(named[1], named[2]!, named[3], named[4]!) : NOT_A_DATE;
-}
+});
 
 /** The same digits with the month first. */
 export const swapped = (read: WrittenDate): WrittenDate =>

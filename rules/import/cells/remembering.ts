@@ -1,6 +1,7 @@
-const MOST_REMEMBERED = 2000;
+/** More than the days of a lifetime. */
+const MOST_REMEMBERED = 40_000;
 
-/** For a column that repeats a few values down thousands of rows: reads each of them once. */
+/** For a column that repeats its values down thousands of rows: reads each of them once. */
 export function remembering<Value extends string | number | object>(read: (cell: string) => Value) {
   const values = new Map<string, Value>();
   return (cell: string): Value => {

@@ -28,10 +28,26 @@ export const isBlank = (cell: string) => cell === '' || (cell.length < 30 && NO_
 export const wordKey = (text: string) => text.toLowerCase().replace(/[^a-z0-9\u0900-\u0dff]/g, '');
 
 const DITTO =
-  /^(?:[-–—" ]*(?:do|ditto)[-–—." ]*|[-– ]*(?:["“”〃]{1,2}|''|,,)[-– ]*|(?:same )?as above)$/i;
+  /^(?:[-–—" ]*(?:do|ditto)[-–—." ]*|[-– ]*(?:["“”〃]{1,2}|'')[-– ]*|(?:same )?as above)$/i;
 
 /** Whether a tidy cell says "the same as above". */
 export const isDitto = (cell: string) => cell.length < 14 && DITTO.test(cell);
+
+/** Printable ASCII, but for quotation marks and =. */
+const PLAIN_TEXT = /^[ !#-&(-<>-~]*$/;
+
+/**
+ * Whether a row surely needs no tidying and has no ditto, as most do not. On Hermes, one simple
+ * pattern and a few searches over the row take a fifth of the time of any test of each cell.
+ */
+export function isPlainRow(row: string[]) {
+  const joined = `|${row.join('|')}|`;
+const text = joined.toLowerCase();
+return (PLAIN_TEXT.test(joined) &&
+    !(text.includes('  ') || text.includes('| ') || text.includes(' |')) &&
+    !(text.includes('do') || text.includes('ditto') || text.includes('above'))
+  );
+}
 
 export const SAVE_AS_UTF8 = 'save the file as CSV UTF-8';
 
