@@ -61,6 +61,14 @@ test('parts with prefixed tags and whole paths read the same', async () => {
   ]);
 });
 
+test.each([
+  ['1900', 43895],
+  ['1904', 42433],
+])('a date shown as a bare number follows the %s calendar of its workbook', async (dateSystem, serial) => {
+  const file = await workbook([{ rows: [HEADINGS, rowOf(1, 'Asha', serial)] }], { dateSystem });
+  expect((await readFile(file)).policies).toMatchObject([{ doc: 20200305 }]);
+});
+
 test('a name merged down several rows belongs to each', async () => {
   const merges = [{ startRow: 1, endRow: 2, startCol: 1, endCol: 1 }];
   const { policies } = await readFile(

@@ -2,10 +2,11 @@ import type { RejectedRow } from '@/types/import-types';
 import type { SourceRow, Spelling } from '@/types/table-types';
 import { formatDecimal } from '@/utils/format';
 import { readAmount } from './cells/amounts';
-import { swapped, readWrittenDate } from './cells/dates';
+
 import { Problem } from './cells/problem';
 import { SAVE_AS_UTF8 } from './cells/text';
 import { BLANK_CELLS } from './policy-cells';
+import { readDate } from './row-dates';
 
 export const DAMAGE = {
   undecodable: `The row has characters that cannot be read: ${SAVE_AS_UTF8}.`,
@@ -41,11 +42,11 @@ export function rejectOf(source: SourceRow, reason: string, spelling: Spelling):
       if (typeof amount === 'number') plain[field] = formatDecimal(amount);
     }
   }
-  if (spelling.dateOrder === 'monthFirst') {
+  if (spelling.dateOrder === 'monthFirst' || spelling.countsFrom1904) {
     for (const field of ['dob', 'doc', 'fup', 'maturityDate'] as const) {
-      const written = readWrittenDate(cells[field]);
-      if (written instanceof Problem || !written.isYearLast) continue;
-      const { date, month, year } = swapped(written);
+      const written = readDate(cells[field], spelling);
+if (written instanceof Problem || written.date === 0) continue;
+const { date, month, year } = written;
       plain[field] = `${date}/${month}/${String(year).padStart(2, '0')}`;
     }
   }

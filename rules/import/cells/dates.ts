@@ -100,7 +100,7 @@ export const readWrittenDate = remembering((cell): WrittenDate | Problem => {
 export const swapped = (read: WrittenDate): WrittenDate =>
   read.isYearLast && read.date <= 12 ? { ...read, month: read.date, date: read.month } : read;
 
-export const NOT_A_DAY = 'Enter a date as dd/mm/yyyy.';
+const NOT_A_DAY = 'Enter a date as dd/mm/yyyy.';
 
 /** A whole date with a four-digit year, as typed in a range, or null. */
 export function readFullDay(text: string): Day | null {

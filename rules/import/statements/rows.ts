@@ -1,16 +1,16 @@
 import type { RejectedRow } from '@/types/import-types';
 import type { Day } from '@/types/policy-types';
-import type { AmountStyle, Listed, ReceiptRow, SourceRow } from '@/types/table-types';
+import type { AmountStyle, Listed, ReceiptRow, SourceRow, Spelling } from '@/types/table-types';
 import { addMonths } from '@/utils/days';
 import { readSignedAmount } from '../cells/amounts';
 import { readPlan, readPolicyNo } from '../cells/codes';
-import { readWrittenDate } from '../cells/dates';
+
 import { Problem } from '../cells/problem';
 import { isBlank, readName } from '../cells/text';
 import { cellAt } from '../columns';
 import { findColumn, STATEMENT_COLUMNS, type StatementColumn } from '../headings';
 import { BLANK_CELLS } from '../policy-cells';
-import { pastDay } from '../row-dates';
+import { pastDay, readDate } from '../row-dates';
 
 export type StatementColumns = Record<StatementColumn, number>;
 
@@ -41,8 +41,7 @@ export function readReceipt(
   source: SourceRow,
   tidy: string[],
   at: StatementColumns,
-  style: AmountStyle,
-  today: Day
+  spelling: Spelling, today: Day
 ): ReceiptRow | RejectedRow {
   const { file, row, cells, policyNo, damage } = source;
   const problems: string[] = [];
@@ -55,8 +54,8 @@ export function readReceipt(
     return undefined;
   };
   const latest = addMonths(today, ADVANCE_MONTHS);
-  const day = (cell: string) => pastDay(readWrittenDate(cell), latest);
-  const amount = (cell: string) => readSignedAmount(cell, style);
+  const day = (cell: string) => pastDay(readDate(cell, spelling), latest);
+  const amount = (cell: string) => readSignedAmount(cell, spelling.amounts);
   if (!policyNo) need('Policy number', cells.policyNo, readPolicyNo);
   const dueDate = need('Due date', cells.fup, day);
   const paidOn = need('Adj. date', cellAt(tidy, at.paidOn), day);

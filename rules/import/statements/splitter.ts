@@ -1,7 +1,7 @@
 import type { TableLayout } from '@/types/import-types';
 import type { Day } from '@/types/policy-types';
 import type { StatementKind } from '@/types/statement-types';
-import type { AmountStyle, SkippedRow, SourceRow } from '@/types/table-types';
+import type { SkippedRow, SourceRow, Spelling } from '@/types/table-types';
 import type { Columns } from '../columns';
 import type { RowVisitor } from '../row-scan';
 import { statementColumns, type StatementColumns } from './rows';
@@ -32,7 +32,7 @@ export class StatementSplitter implements RowVisitor {
 
   constructor(
     private kind: StatementKind,
-    private readonly style: AmountStyle,
+    private readonly spelling: Spelling,
     private readonly today: Day
   ) {}
 
@@ -44,7 +44,7 @@ export class StatementSplitter implements RowVisitor {
       current.kind !== this.kind ||
       differ(current.titles, this.pending)
     )
-      this.statements.push((current = new Statement(this.kind, {}, this.style, this.today)));
+      this.statements.push((current = new Statement(this.kind, {}, this.spelling, this.today)));
     current.titles = { ...this.pending, ...current.titles };
     this.pending = NOTHING;
     return current;
@@ -70,9 +70,9 @@ export class StatementSplitter implements RowVisitor {
   note(note: SkippedRow, tidy: string[], columns?: Columns) {
     if (columns) this.follow(columns.layout);
     const line = lineOf(tidy);
-    const titles = readTitle(line, this.style);
+    const titles = readTitle(line, this.spelling.amounts);
     const current = this.statements.at(-1);
-    if (isGrandTotal(line)) this.open().grandTotal = amountsIn(line, this.style);
+    if (isGrandTotal(line)) this.open().grandTotal = amountsIn(line, this.spelling.amounts);
     else if (current && isFooter(line) && !differ(current.titles, titles))
       current.titles = { ...titles, ...current.titles };
     else this.pending = { ...this.pending, ...titles };

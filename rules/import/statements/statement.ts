@@ -2,19 +2,18 @@ import type { RejectedRow } from '@/types/import-types';
 import type { Day, Month, Paise } from '@/types/policy-types';
 import type { StatementKind } from '@/types/statement-types';
 import type {
-  AmountStyle,
   ReceiptRow,
   SkippedRow,
   SourceRow,
-  StatementFacts,
+ Spelling, StatementFacts,
 } from '@/types/table-types';
 import { makeMonth, monthOf } from '@/utils/days';
 import { formatMoney } from '@/utils/format';
 import { STEP_MONTHS } from '../../policies/installments';
 import { readSignedAmount } from '../cells/amounts';
 import { readPaying } from '../cells/codes';
-import { readWrittenDate } from '../cells/dates';
 import { cellAt } from '../columns';
+import { readDate } from '../row-dates';
 import { orNull, readListed, readReceipt, type StatementColumns } from './rows';
 import type { Titles } from './titles';
 
@@ -39,12 +38,12 @@ export class Statement {
   constructor(
     readonly kind: StatementKind,
     public titles: Titles,
-    private readonly style: AmountStyle,
+    private readonly spelling: Spelling,
     private readonly today: Day
   ) {}
 
   add(source: SourceRow, tidy: string[], at: StatementColumns) {
-    const amount = (cell: string) => orNull(readSignedAmount(cell, this.style)) ?? 0;
+    const amount = (cell: string) => orNull(readSignedAmount(cell, this.spelling.amounts)) ?? 0;
     this.count++;
     const serial = parseInt(cellAt(tidy, at.serial), 10);
     if (at.serial >= 0 && serial !== this.count)
@@ -56,18 +55,18 @@ export class Statement {
       this.hasCommission = true;
       this.premium += premium;
       this.commission += amount(cellAt(tidy, at.commission));
-      const read = readReceipt(source, tidy, at, this.style, this.today);
+      const read = readReceipt(source, tidy, at, this.spelling, this.today);
       if ('reason' in read) return void this.rejected.push(read);
       this.receipts.push(read);
       return this.reach(monthOf(read.paidOn));
     }
-    const listed = (source.listed = readListed(tidy, at, this.style));
+    const listed = (source.listed = readListed(tidy, at, this.spelling.amounts));
     this.rows.push(source);
     this.hasCommission = at.estimatedCommission >= 0;
     this.premium += premium * (listed.dueCount ?? 1);
     this.totalPremium += amount(cellAt(tidy, at.totalPremium));
     this.commission += listed.estimatedCommission ?? 0;
-    const fup = orNull(readWrittenDate(source.cells.fup));
+    const fup = orNull(readDate(source.cells.fup, this.spelling));
     const mode = orNull(readPaying(source.cells.mode))?.mode;
     if (fup && mode) {
       const month = makeMonth(fup.year + (fup.year < 100 ? 2000 : 0), fup.month);

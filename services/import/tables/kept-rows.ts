@@ -7,14 +7,16 @@ export const tableOf = (
   file: string,
   sheet: string | null,
   rows: string[][],
-  isPrinted = false
+  traits: Partial<Pick<Table, 'isPrinted' | 'countsFrom1904'>>
 ): Table => ({
   file,
   sheet,
   rowCount: rows.length,
   delimiter: null,
   endsMidLine: false,
-  isPrinted,
+  isPrinted: false,
+countsFrom1904: false,
+...traits,
   *batches() {
     for (let start = 0; start < rows.length; start += BATCH_ROWS)
       yield { firstRow: start + 1, rows: rows.slice(start, start + BATCH_ROWS) };

@@ -134,5 +134,5 @@ export async function pdfTable(file: string, bytes: Uint8Array, pace: Pace): Pro
     (error) => (/password|encrypt/i.test(String(error)) ? LOCKED : DAMAGED),
     () => readRows(library, bytes, pace)
   );
-  return tableOf(file, null, rows, true);
+  return tableOf(file, null, rows, { isPrinted: true });
 }

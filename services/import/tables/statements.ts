@@ -32,7 +32,7 @@ export async function readStatements(
   const first = tables.find(({ kind }) => kind)!;
   const scan = new RowScan(first.start, reading.choices);
   const { spelling } = await surveySpelling(first.table, scan.current, reading);
-  const splitter = new StatementSplitter(first.kind!, spelling.amounts, reading.today);
+  const splitter = new StatementSplitter(first.kind!, spelling, reading.today);
   const { file, isPrinted } = first.table;
 
   for (const [position, { table, start }] of tables.entries()) {

@@ -25,9 +25,9 @@ function checkSheets({ length }: unknown[]) {
   if (length > IMPORT_LIMITS.sheets) throw pastLimit(IMPORT_LIMITS.sheets, 'sheets');
 }
 
-function tablesOf(file: string, sheets: { name: string; rows: string[][] }[]) {
+function tablesOf(file: string, sheets: { name: string; rows: string[][] }[], countsFrom1904: boolean) {
   const filled = sheets.filter(({ rows }) => rows.length > 0);
-  return filled.map(({ name, rows }) => tableOf(file, filled.length > 1 ? name : null, rows));
+  return filled.map(({ name, rows }) => tableOf(file, filled.length > 1 ? name : null, rows, { countsFrom1904 }));
 }
 
 export async function xlsxTables(
@@ -84,7 +84,7 @@ export async function xlsxTables(
         });
         sheets.push({ name: String(name), rows: rows.finish(spans) });
       }
-      return tablesOf(file, sheets);
+      return tablesOf(file, sheets, is1904);
     }
   );
 }
@@ -123,5 +123,5 @@ export async function xlsTables(file: string, bytes: Uint8Array, pace: Pace): Pr
     }
     sheets.push({ name, rows: rows.finish(merges) });
   }
-  return tablesOf(file, sheets);
+  return tablesOf(file, sheets, workbook.dateSystem === '1904');
 }

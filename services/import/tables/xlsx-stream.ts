@@ -5,7 +5,7 @@ import type { Pace } from '@/utils/pacing';
 // reads a sheet's rows as they come, but first all shared strings at once, and again for each sheet.
 // So each sheet goes to it as a workbook of its own, unpacked, with its strings written in place.
 
-const SLICE_BYTES = 32 * 1024;
+const SLICE_BYTES = 16 * 1024;
 const OFFICE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const SHARED_STRING = /<(?:\w+:)?si\/>|<(?:\w+:)?si>([^]*?)<\/(?:\w+:)?si>/g;
 const SHARED_CELL = / t=["']s["']([^>]*)>\s*<(?:\w+:)?v>(\d+)<\/(?:\w+:)?v>/g;
