@@ -1,7 +1,11 @@
 const { dueList } = require('../__tests__/support/statements');
 const { test, expect, csvOf, fixture } = require('./support/app');
 
-test('a list reprinted by the browser, and a workbook, are read with the network off', async ({ app, page, context }) => {
+test('a list reprinted by the browser, and a workbook, are read with the network off', async ({
+  app,
+  page,
+  context,
+}) => {
   const { titles, headings, rows, totals } = dueList({ count: 60, hasCommas: true });
   const cells = (row, tag) => `<tr>${row.map((cell) => `<${tag}>${cell}`).join('')}`;
   const printer = await context.newPage();
@@ -24,7 +28,11 @@ test('a list reprinted by the browser, and a workbook, are read with the network
 
 test('columns that match no field can be kept as details, shown and exported', async ({ app }) => {
   await app.start();
-  await app.chooseImport(csvOf([{ DOC: '20/03/2020', FUP: '03/2027', Nominee: 'Ravi Rao', Address: '12 MG Road', Ref: 'A7' }]));
+  await app.chooseImport(
+    csvOf([
+      { DOC: '20/03/2020', FUP: '03/2027', Nominee: 'Ravi Rao', Address: '12 MG Road', Ref: 'A7' },
+    ])
+  );
   await app.button('Keep 3 other columns as details').scrollIntoViewIfNeeded();
   await app.audit('import-columns');
   await app.tap('Keep 3 other columns as details');
@@ -36,7 +44,9 @@ test('columns that match no field can be kept as details, shown and exported', a
   await app.tap('Done');
 
   await app.tap('Import and export');
-  expect(String(await app.download(/^Export/))).toMatch(/Status today,Nominee,Address\r\n.*Ravi Rao,12 MG Road/);
+  expect(String(await app.download(/^Export/))).toMatch(
+    /Status today,Nominee,Address\r\n.*Ravi Rao,12 MG Road/
+  );
   await app.text('Client 01').click();
   await expect(app.text('Ravi Rao')).toBeVisible();
 });

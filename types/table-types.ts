@@ -22,8 +22,8 @@ export interface Table {
   endsMidLine: boolean;
   /** It was laid out on pages, which can be lost or misread, so its totals must prove it. */
   isPrinted: boolean;
-/** Its workbook numbers days from 1904, so a date shown as a bare number is four years on. */
-countsFrom1904: boolean;
+  /** Its workbook numbers days from 1904, so a date shown as a bare number is four years on. */
+  countsFrom1904: boolean;
   /** From the first row, each time it is called. */
   batches(): Iterable<RowBatch>;
 }
@@ -104,7 +104,7 @@ export interface Spelling {
   dateOrder: DateOrder;
   /** A spreadsheet turns 03/2027 into 01/03/2027, which is not the day that the premium is due. */
   firstIsMonth: boolean;
-countsFrom1904: boolean;
+  countsFrom1904: boolean;
   amounts: AmountStyle;
 }
 

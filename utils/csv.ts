@@ -10,7 +10,8 @@ export const CSV_START = '\uFEFF';
 
 /** CSV lines in which no cell runs as a formula. */
 export const csvLines = (rows: CsvCell[][]) =>
-  `${unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+  // Joined, so that the engine makes one string of the many pieces now, and not when the file is whole.
+  [unparse(rows, { escapeFormulae: FORMULA_START }), '\r\n'].join('');
 
 /** A whole CSV file. */
 export const csvFile = (rows: CsvCell[][]) => CSV_START + csvLines(rows);

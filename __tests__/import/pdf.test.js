@@ -124,6 +124,19 @@ test('merged PDFs give each statement, and a list with nobody on it is whole', a
   ]);
 });
 
+test.each([
+  ['wraps', () => layOut({ ...LIST, totals: LIST.totals[0].split(/ (?=\S+$)/) })],
+  ['is in the summary too', () => layOut({ ...LIST, titles: [...LIST.titles, ...LIST.totals] })],
+  [
+    'is on every page',
+    () => layOut(LIST).map((page, at) => (at > 0 ? page : [...page, [20, 60, LIST.totals[0]]])),
+  ],
+])('a Grand Total that %s still proves the list', async (_, pages) => {
+  expect((await readFile(print(pages()))).tables).toMatchObject([
+    { rowCount: 14, statement: { isWhole: true } },
+  ]);
+});
+
 const changed = (row, column, cell) => ({
   ...LIST,
   rows: LIST.rows.with(row, LIST.rows[row].with(column, cell)),

@@ -64,9 +64,19 @@ test('parts with prefixed tags and whole paths read the same', async () => {
 test.each([
   ['1900', 43895],
   ['1904', 42433],
-])('a date shown as a bare number follows the %s calendar of its workbook', async (dateSystem, serial) => {
-  const file = await workbook([{ rows: [HEADINGS, rowOf(1, 'Asha', serial)] }], { dateSystem });
-  expect((await readFile(file)).policies).toMatchObject([{ doc: 20200305 }]);
+])(
+  'a date shown as a bare number follows the %s calendar of its workbook',
+  async (dateSystem, serial) => {
+    const file = await workbook([{ rows: [HEADINGS, rowOf(1, 'Asha', serial)] }], { dateSystem });
+    expect((await readFile(file)).policies).toMatchObject([{ doc: 20200305 }]);
+  }
+);
+
+test('an old workbook says which calendar it has', async () => {
+  const file = Buffer.from(fixture('portal/book.xls'));
+  expect((await readFile(file)).table.spelling.countsFrom1904).toBe(false);
+  file[file.indexOf('"\0\x02\0') + 4] = 1;
+  expect((await readFile(file)).table.spelling.countsFrom1904).toBe(true);
 });
 
 test('a name merged down several rows belongs to each', async () => {

@@ -12,7 +12,7 @@ import { impliedFup, readFup, readMaturity, readPlanTerms } from './row-terms';
 const PLAIN_SPELLING: Spelling = {
   dateOrder: 'dayFirst',
   firstIsMonth: false,
-countsFrom1904: false,
+  countsFrom1904: false,
   amounts: 'decimalPoint',
 };
 

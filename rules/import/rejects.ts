@@ -45,8 +45,8 @@ export function rejectOf(source: SourceRow, reason: string, spelling: Spelling):
   if (spelling.dateOrder === 'monthFirst' || spelling.countsFrom1904) {
     for (const field of ['dob', 'doc', 'fup', 'maturityDate'] as const) {
       const written = readDate(cells[field], spelling);
-if (written instanceof Problem || written.date === 0) continue;
-const { date, month, year } = written;
+      if (written instanceof Problem || written.date === 0) continue;
+      const { date, month, year } = written;
       plain[field] = `${date}/${month}/${String(year).padStart(2, '0')}`;
     }
   }

@@ -11,8 +11,8 @@ const DAYS_TO_1904 = 1462;
 
 /** A date as its table writes them. */
 export function readDate(cell: string, { dateOrder, countsFrom1904 }: Spelling) {
-const isSerial = countsFrom1904 && /^\d{5}(?:\.\d+)?$/.test(cell);
-const written = readWrittenDate(isSerial ? String(Number(cell) + DAYS_TO_1904) : cell);
+  const isSerial = countsFrom1904 && /^\d{5}(?:\.\d+)?$/.test(cell);
+  const written = readWrittenDate(isSerial ? String(Number(cell) + DAYS_TO_1904) : cell);
   return dateOrder === 'monthFirst' && !(written instanceof Problem) ? swapped(written) : written;
 }
 

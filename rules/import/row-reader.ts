@@ -25,7 +25,7 @@ export class RowReader {
 
   /** The cell's value, or undefined when it is blank or unreadable. */
   read<Value>(field: Field, reader: (cell: string) => Value | Problem, into?: FieldProblem[]) {
- const cell = this.cells[field];
+    const cell = this.cells[field];
     if (cell === '') return undefined;
     const value = cell.length > LONGEST_VALUE ? TOO_LONG : reader(cell);
     if (typeof value !== 'object' || !(value instanceof Problem)) return value as Value;

@@ -42,8 +42,9 @@ const PLAIN_TEXT = /^[ !#-&(-<>-~]*$/;
  */
 export function isPlainRow(row: string[]) {
   const joined = `|${row.join('|')}|`;
-const text = joined.toLowerCase();
-return (PLAIN_TEXT.test(joined) &&
+  const text = joined.toLowerCase();
+  return (
+    PLAIN_TEXT.test(joined) &&
     !(text.includes('  ') || text.includes('| ') || text.includes(' |')) &&
     !(text.includes('do') || text.includes('ditto') || text.includes('above'))
   );

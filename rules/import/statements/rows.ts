@@ -41,7 +41,8 @@ export function readReceipt(
   source: SourceRow,
   tidy: string[],
   at: StatementColumns,
-  spelling: Spelling, today: Day
+  spelling: Spelling,
+  today: Day
 ): ReceiptRow | RejectedRow {
   const { file, row, cells, policyNo, damage } = source;
   const problems: string[] = [];

@@ -1,5 +1,5 @@
 import type { TableLayout } from '@/types/import-types';
-import type { Day } from '@/types/policy-types';
+import type { Day, Paise } from '@/types/policy-types';
 import type { StatementKind } from '@/types/statement-types';
 import type { SkippedRow, SourceRow, Spelling } from '@/types/table-types';
 import type { Columns } from '../columns';
@@ -27,6 +27,7 @@ export class StatementSplitter implements RowVisitor {
   readonly statements: Statement[] = [];
   /** What has been said since the last row, which may be of the next statement. */
   private pending = NOTHING;
+  private unfinished = '';
   private layout: TableLayout | undefined;
   private at!: StatementColumns;
 
@@ -50,6 +51,13 @@ export class StatementSplitter implements RowVisitor {
     return current;
   }
 
+  /** A total of something before any row is a summary's. A total of nothing is an empty statement's. */
+  private close(total: Paise[]) {
+    const current = this.statements.at(-1);
+    if ((current && !current.grandTotal) || total.every((amount) => amount === 0))
+      this.open().grandTotal = total;
+  }
+
   /** Takes the kind of the rows to come from their headings. */
   follow(layout: TableLayout) {
     if (layout === this.layout) return;
@@ -62,6 +70,8 @@ export class StatementSplitter implements RowVisitor {
   policy(source: SourceRow, tidy: string[], { layout }: Columns) {
     this.follow(layout);
     const current = this.statements.at(-1);
+    // A Grand Total can be printed on every page.
+    if (current?.grandTotal && current.goesOnWith(tidy, this.at)) current.grandTotal = undefined;
     const goesOn =
       current && this.pending === NOTHING && !current.grandTotal && current.kind === this.kind;
     (goesOn ? current : this.open()).add(source, tidy, this.at);
@@ -69,10 +79,14 @@ export class StatementSplitter implements RowVisitor {
 
   note(note: SkippedRow, tidy: string[], columns?: Columns) {
     if (columns) this.follow(columns.layout);
-    const line = lineOf(tidy);
+    const line = `${this.unfinished} ${lineOf(tidy)}`.trim();
+    // A Grand Total that wraps has its last figure on the next line.
+    const wraps = this.unfinished === '' && isGrandTotal(line) && /(?:total|:)$/i.test(line);
+    this.unfinished = wraps ? line : '';
+    if (wraps) return;
     const titles = readTitle(line, this.spelling.amounts);
     const current = this.statements.at(-1);
-    if (isGrandTotal(line)) this.open().grandTotal = amountsIn(line, this.spelling.amounts);
+    if (isGrandTotal(line)) this.close(amountsIn(line, this.spelling.amounts));
     else if (current && isFooter(line) && !differ(current.titles, titles))
       current.titles = { ...titles, ...current.titles };
     else this.pending = { ...this.pending, ...titles };

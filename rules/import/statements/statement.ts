@@ -5,7 +5,8 @@ import type {
   ReceiptRow,
   SkippedRow,
   SourceRow,
- Spelling, StatementFacts,
+  Spelling,
+  StatementFacts,
 } from '@/types/table-types';
 import { makeMonth, monthOf } from '@/utils/days';
 import { formatMoney } from '@/utils/format';
@@ -74,12 +75,13 @@ export class Statement {
     }
   }
 
-  private reach(month: Month) {
-    this.rowsMonth = Math.max(month, this.rowsMonth ?? month);
+  /** Whether this row's serial number is the next one. */
+  goesOnWith(tidy: string[], at: StatementColumns) {
+    return this.count > 0 && parseInt(cellAt(tidy, at.serial), 10) === this.count + 1;
   }
 
-  get isEmpty() {
-    return this.count === 0;
+  private reach(month: Month) {
+    this.rowsMonth = Math.max(month, this.rowsMonth ?? month);
   }
 
   /** Why it cannot be shown to have all its rows, as the end of a sentence. */

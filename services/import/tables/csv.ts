@@ -133,7 +133,7 @@ export function csvTable(file: string, bytes: Uint8Array): Table {
     delimiter,
     endsMidLine: !text.endsWith('\n'),
     isPrinted: false,
-countsFrom1904: false,
+    countsFrom1904: false,
     batches: () => rowBatches(text, delimiter),
   };
 }

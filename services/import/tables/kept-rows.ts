@@ -15,8 +15,8 @@ export const tableOf = (
   delimiter: null,
   endsMidLine: false,
   isPrinted: false,
-countsFrom1904: false,
-...traits,
+  countsFrom1904: false,
+  ...traits,
   *batches() {
     for (let start = 0; start < rows.length; start += BATCH_ROWS)
       yield { firstRow: start + 1, rows: rows.slice(start, start + BATCH_ROWS) };

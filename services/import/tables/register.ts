@@ -31,7 +31,7 @@ export async function surveySpelling(table: Table, columns: Columns, { pace }: R
   const spelling: Spelling = {
     dateOrder: 'dayFirst',
     firstIsMonth: survey.firstIsMonth,
-countsFrom1904: table.countsFrom1904,
+    countsFrom1904: table.countsFrom1904,
     amounts: survey.hasDecimalComma
       ? 'decimalComma'
       : table.delimiter === ';'

@@ -25,9 +25,15 @@ function checkSheets({ length }: unknown[]) {
   if (length > IMPORT_LIMITS.sheets) throw pastLimit(IMPORT_LIMITS.sheets, 'sheets');
 }
 
-function tablesOf(file: string, sheets: { name: string; rows: string[][] }[], countsFrom1904: boolean) {
+function tablesOf(
+  file: string,
+  sheets: { name: string; rows: string[][] }[],
+  countsFrom1904: boolean
+) {
   const filled = sheets.filter(({ rows }) => rows.length > 0);
-  return filled.map(({ name, rows }) => tableOf(file, filled.length > 1 ? name : null, rows, { countsFrom1904 }));
+  return filled.map(({ name, rows }) =>
+    tableOf(file, filled.length > 1 ? name : null, rows, { countsFrom1904 })
+  );
 }
 
 export async function xlsxTables(
@@ -89,20 +95,27 @@ export async function xlsxTables(
   );
 }
 
+const isAt = (bytes: Uint8Array, at: number, text: string) =>
+  [...text].every((char, index) => bytes[at + index] === char.charCodeAt(0));
+
 /** An encrypted package among the container's names, or a password record after a workbook's first. */
 function hasPassword(bytes: Uint8Array) {
-  const isAt = (at: number, text: string) =>
-    [...text].every((char, index) => bytes[at + index] === char.charCodeAt(0));
   for (let at = 512; at < bytes.length; at += 64) {
-    if (bytes[at] === 0x45 && isAt(at, [...'EncryptedPackage'].join('\0'))) return true;
+    if (bytes[at] === 0x45 && isAt(bytes, at, [...'EncryptedPackage'].join('\0'))) return true;
     if (
       bytes[at] === 9 &&
-      isAt(at, '\x09\x08\x10\0') &&
-      (isAt(at + 20, '/\0') || isAt(at + 20, '\x86\0\0\0/\0'))
+      isAt(bytes, at, '\x09\x08\x10\0') &&
+      (isAt(bytes, at + 20, '/\0') || isAt(bytes, at + 20, '\x86\0\0\0/\0'))
     )
       return true;
   }
   return false;
+}
+
+/** The library does not say. The record that does comes before any cell. */
+function isFrom1904(bytes: Uint8Array) {
+  const at = bytes.findIndex((byte, at) => byte === 0x22 && isAt(bytes, at, '"\0\x02\0'));
+  return at >= 0 && bytes[at + 4] === 1;
 }
 
 export async function xlsTables(file: string, bytes: Uint8Array, pace: Pace): Promise<Table[]> {
@@ -123,5 +136,5 @@ export async function xlsTables(file: string, bytes: Uint8Array, pace: Pace): Pr
     }
     sheets.push({ name, rows: rows.finish(merges) });
   }
-  return tablesOf(file, sheets, workbook.dateSystem === '1904');
+  return tablesOf(file, sheets, isFrom1904(bytes));
 }
