@@ -48,7 +48,7 @@ test('a client’s screen shows the family, and shares its statement', async ({ 
   const statement = await app.printed('Share the PDF');
   expect(statement).toContain('Premiums paid in the financial year 2026-27');
   expect(statement).toContain('200000003');
-  if (process.env.SHOTS) await expect(app.id('history-item')).toHaveText([/PDF/]);
+  await expect(app.id('history-item')).toHaveText([/PDF/]);
   await app.id('likely-match').scrollIntoViewIfNeeded();
   await app.audit('client-middle');
   await app.button('Two different people').scrollIntoViewIfNeeded();
