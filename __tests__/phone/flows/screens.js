@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { PALETTE } from '@/constants/theme';
+import { readBook } from '@/db/connection';
+import { statements } from '@/db/schema/statements';
 import { addAttachment, listAttachments } from '@/services/utilities/attachment-service';
 import { allPolicies, fixture } from '../../support/book';
 import { app, until } from '../support/app';
@@ -8,7 +10,7 @@ import { openQuote } from '../support/books';
 const FIGURE = { range: { from: 20260401, to: 20270331 }, filter: {} };
 
 /** What a screen needs to open. One that is not here is opened with nothing. */
-const paramsOf = ({ id, policyNo, clientId, quote, attachment }) => ({
+const paramsOf = ({ id, policyNo, clientId, quote, attachment, billId }) => ({
   PolicyDetail: { id },
   PolicyForm: { id },
   PolicyList: { title: 'Some policies', filter: {} },
@@ -17,7 +19,8 @@ const paramsOf = ({ id, policyNo, clientId, quote, attachment }) => ({
   DueRound: { list: 'Due', search: '', segment: 'All', sort: 'deadline', filters: [] },
   InsightFigure: { ...FIGURE, measure: 'renewals' },
   InsightIncome: { ...FIGURE, measure: 'commissionReceived' },
-  Bill: { id: 1 },
+  MissingSales: FIGURE.range,
+  Bill: { id: billId },
   Quote: { quote },
   Rework: { quote },
   Selfie: { quote, language: null },
@@ -32,7 +35,9 @@ async function makeSubjects() {
   await openQuote();
   const { quote } = app.navigation.getState().routes.at(-1).params;
   app.navigation.popToTop();
-  return { ...policy, quote, attachment: (await listAttachments(policy.id))[0] };
+  const held = await readBook((db) => db.select().from(statements));
+  const billId = held.find(({ kind }) => kind === 'commissionBill').id;
+  return { ...policy, quote, billId, attachment: (await listAttachments(policy.id))[0] };
 }
 
 async function look(name) {
@@ -78,7 +83,7 @@ test('an empty book’s screens draw in dark mode, over a dark navigator', async
   await app.start({ scheme: 'dark' });
   await visitTabs();
   const heading = app.front().getByText('Backup and restore');
-  expect(StyleSheet.flatten(heading.props.style).color).toBe(PALETTE.dark.ink);
+  expect(StyleSheet.flatten(heading.props.style).color).toBe(PALETTE.dark.ink.toLowerCase());
   const [navigator] = app.findAll(({ props }) => props.theme?.dark !== undefined);
   expect(navigator.props.theme.colors.background).toBe(PALETTE.dark.page);
   for (const name of stackScreens()) if (!(name in paramsOf({}))) await visit(name);
