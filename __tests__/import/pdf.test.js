@@ -126,6 +126,11 @@ test('merged PDFs give each statement, and a list with nobody on it is whole', a
 
 test.each([
   ['wraps', () => layOut({ ...LIST, totals: LIST.totals[0].split(/ (?=\S+$)/) })],
+  [
+    'follows its figures',
+    () =>
+      layOut({ ...LIST, totals: [`${LIST.premium / 100} ${LIST.commission / 100} Grand Total`] }),
+  ],
   ['is in the summary too', () => layOut({ ...LIST, titles: [...LIST.titles, ...LIST.totals] })],
   [
     'is on every page',

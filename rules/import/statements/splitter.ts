@@ -81,7 +81,7 @@ export class StatementSplitter implements RowVisitor {
     if (columns) this.follow(columns.layout);
     const line = `${this.unfinished} ${lineOf(tidy)}`.trim();
     // A Grand Total that wraps has its last figure on the next line.
-    const wraps = this.unfinished === '' && isGrandTotal(line) && /(?:total|:)$/i.test(line);
+    const wraps = this.unfinished === '' && isGrandTotal(line) && /:$|^\D*$/.test(line);
     this.unfinished = wraps ? line : '';
     if (wraps) return;
     const titles = readTitle(line, this.spelling.amounts);
