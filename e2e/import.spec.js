@@ -1,4 +1,5 @@
 const { test, expect, csvOf, fixture } = require('./support/app');
+const { tapDatabase } = require('./support/database');
 
 test('each count opens its rows, an older FUP can be taken, and the sync undone', async ({
   app,
@@ -129,4 +130,22 @@ test('a phone that the agent typed stays until they take the file’s', async ({
   await app.tap('Done');
   await app.id('policy-card').click();
   await expect(app.text(/90000 00001/).first()).toBeVisible();
+});
+
+test('Home says once which PPTs an upgrade corrected', async ({ app, page }) => {
+  await tapDatabase(page);
+  await app.start();
+  await app.importFile(csvOf([{ 'Plan No': 736, Term: 21 }, {}]));
+  await page.evaluate(() =>
+    window.sqlite.exec(
+      'insert into ppt_corrections select id, term from policies where plan_no = 736'
+    )
+  );
+  await page.reload();
+  await app.tap('See which');
+  await expect(app.id('corrected-policy')).toHaveText([/Client 01.*PPT21 → 15 years/]);
+  await app.audit('corrected-ppts');
+  await app.tap('I have seen these');
+  await expect(app.role('tab', 'Home')).toBeVisible();
+  await expect(app.button('See which')).toBeHidden();
 });

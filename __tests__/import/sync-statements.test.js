@@ -235,6 +235,14 @@ describe('a bill', () => {
     expect(await syncEach(SEPTEMBER, ...files)).toMatchObject(wanted)
   );
 
+  test('a silence that stopped at a reversal does not pass it later', async () => {
+    const august = list('08/2026', [{ mode: 'Mly', fup: '07/2026', due: 2 }]);
+    const earlier = bill('08/2026', 1, [{ due: '10/07/2026', paid: '05/08/2026' }]);
+    expect(await syncEach(august, list('12/2026', []), REVERSAL, earlier)).toMatchObject({
+      fup: UNPAID,
+    });
+  });
+
   test('a payment marked after a reversal is not reversed again', async () => {
     await syncEach(SEPTEMBER, PAYMENT, REVERSAL);
     await markPaid((await first()).id, UNPAID, 1, TODAY);

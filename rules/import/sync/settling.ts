@@ -4,6 +4,7 @@ import type { Evidence, Outcome, PolicyChange, Saving, WholeList } from '@/types
 import { dateOf, dayIn, monthOf } from '@/utils/days';
 import type { RateCard } from '../../policies/commission';
 import { closingDay, fupOrSettled, withFup } from '../../policies/installments';
+import { FINAL_STATUSES } from '../../policies/status';
 import { guarded, type Draft } from './draft';
 import { insurerRates, listedMonth, withInsurerPpt } from './listed-terms';
 import {
@@ -126,7 +127,9 @@ function withFupIn(policy: PolicyFacts, month: Month, from: Month) {
 /** A reversed first premium closes a policy, and paying it again reopens it. */
 function withCancellation(draft: Draft, policy: PolicyFacts, weighing: Weighing): PolicyFacts {
   const { isCancelled } = weighing;
-  if (isCancelled === (policy.statedStatus === 'Closed')) return policy;
+  const { statedStatus } = policy;
+  if (isCancelled ? FINAL_STATUSES.includes(statedStatus!) : statedStatus !== 'Closed')
+    return policy;
   const wasCancelled = draft.stored !== undefined && weighing.earlier.isCancelled;
   if (isCancelled === wasCancelled) return policy;
   return guarded(draft, { ...policy, statedStatus: isCancelled ? 'Closed' : null });

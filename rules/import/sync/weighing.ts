@@ -144,15 +144,20 @@ export class Weighing {
     );
   }
 
-  /** FUP once the list of `month` has left the policy out. */
-  private afterSilence(fup: Month, month: Month, isAccepted = false) {
+  /**
+   * FUP once the list of `month` has left the policy out. Up to `accepted` the book has taken that
+   * silence already, so there only new rows can stand against it.
+   */
+  private afterSilence(fup: Month, month: Month, accepted = UNKNOWN) {
     if (fup > month || fup < month - MONTHS_LISTED) return fup;
     // It was too far behind to be listed, and came back within reach only after the list was drawn.
-    const isRevival = ({ dueDate, paidOn }: HeldReceipt) =>
-      monthOf(paidOn) >= month && monthOf(dueDate) < month - MONTHS_LISTED;
-    if (!isAccepted && this.evidence.receipts.some(isRevival)) return fup;
+    const isRevival = ({ dueDate, paidOn, id }: HeldReceipt) =>
+      monthOf(paidOn) >= month &&
+      monthOf(dueDate) < month - MONTHS_LISTED &&
+      (id === null || accepted === UNKNOWN);
+    if (this.evidence.receipts.some(isRevival)) return fup;
     const until = this.after(month);
-    while (fup < until && !(isAccepted ? this.isNewlyReversed(fup) : this.reversed.has(fup)))
+    while (fup < until && !(fup < accepted ? this.isNewlyReversed(fup) : this.reversed.has(fup)))
       fup += this.step;
     return Math.min(fup, this.end);
   }
@@ -209,7 +214,7 @@ export class Weighing {
     for (const { knownOn, until, run } of presumptions.sort((a, b) => a.knownOn - b.knownOn)) {
       const next =
         until === null
-          ? this.afterSilence(month, monthOf(knownOn), run !== null)
+          ? this.afterSilence(month, monthOf(knownOn), run ? monthOf(run.untilDue) : UNKNOWN)
           : Math.max(month, this.beforeNewReversals(until));
       const isStored = run && monthOf(run.fromDue) <= month && this.capped(run.untilDue) === next;
       if (next > month && until === null && !isStored)
