@@ -26,8 +26,9 @@ import { utilityScreens } from './utilities/screens';
 
 const Stack = createNativeStackNavigator();
 
+/** Each is behind a function, so that its code runs only when it is first opened. */
 const SCREENS = {
-  Tabs: TabNavigator,
+  Tabs: () => TabNavigator,
   ...policyScreens,
   ...clientScreens,
   ...importScreens,
@@ -74,7 +75,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} />
         ))}
       </Stack.Navigator>
       <DuePrompts />

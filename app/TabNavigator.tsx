@@ -12,11 +12,11 @@ import { RemindersScreen } from './reminders/RemindersScreen';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  ['Home', HomeScreen, 'home'],
-  ['Policies', PoliciesScreen, 'documents'],
-  ['Reminders', RemindersScreen, 'notifications'],
-  ['Calculator', CalculatorScreen, 'calculator'],
-  ['More', MoreScreen, 'grid'],
+  ['Home', () => HomeScreen, 'home'],
+  ['Policies', () => PoliciesScreen, 'documents'],
+  ['Reminders', () => RemindersScreen, 'notifications'],
+  ['Calculator', () => CalculatorScreen, 'calculator'],
+  ['More', () => MoreScreen, 'grid'],
 ] as const;
 
 export function TabNavigator() {
@@ -41,7 +41,7 @@ export function TabNavigator() {
         <Tab.Screen
           key={name}
           name={name}
-          component={screen}
+          getComponent={screen}
           options={{
             tabBarAccessibilityLabel: name,
             tabBarIcon: ({ focused }) => (

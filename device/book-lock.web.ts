@@ -21,32 +21,28 @@ const holdLock = () =>
       .catch(() => refused(openElsewhere()));
   });
 
-const sqliteFolder = async () =>
-  (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-
 /** A page that closed in the middle of a write keeps SQLite's files a little longer than its lock. */
-async function areFilesBusy() {
-  try {
-    const folder = await sqliteFolder();
-    for await (const file of folder.values()) {
-      if (file.kind === 'file') await (await file.createWritable()).abort();
-    }
-    return false;
-  } catch (error) {
-    return (error as Error).name === 'NoModificationAllowedError';
-  }
+async function areBusy(files: FileSystemFileHandle[]) {
+  const tries = await Promise.allSettled(
+    files.map(async (file) => (await file.createWritable()).abort())
+  );
+  return tries.some(
+    (tried) => tried.status === 'rejected' && tried.reason.name === 'NoModificationAllowedError'
+  );
 }
 
 /**
  * SQLite makes its pool of files at the first start, and only while there is none. A reload halfway
- * leaves it too few to open a book with, so the rest are made here.
+ * would leave it too few to open a book with, so the pool is completed here.
  */
 async function completePool() {
-  const folder = await sqliteFolder().catch(() => null);
-  if (!folder) return;
-  let files = 0;
-  for await (const file of folder.values()) if (file.kind === 'file') files++;
-  while (files++ < POOL_FILES) await folder.getFileHandle(crypto.randomUUID(), { create: true });
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  const files: FileSystemFileHandle[] = [];
+  for await (const file of folder.values()) if (file.kind === 'file') files.push(file);
+  while (files.length < POOL_FILES)
+    files.push(await folder.getFileHandle(crypto.randomUUID(), { create: true }));
+  return files;
 }
 
 /** Asks that the book be kept for good. A browser that refuses may clear it when space runs short. */
@@ -58,10 +54,10 @@ export const askToKeepBook = () => navigator.storage.persist();
  */
 export async function claimBook() {
   if (!isHeld) await holdLock();
-  for (let tries = 1; await areFilesBusy(); tries++) {
+  const files = await completePool();
+  for (let tries = 1; await areBusy(files); tries++) {
     if (tries === FILE_WAIT.tries) throw openElsewhere();
     await new Promise((resume) => setTimeout(resume, FILE_WAIT.pauseMs));
   }
-  await completePool();
   void askToKeepBook();
 }

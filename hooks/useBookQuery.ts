@@ -16,7 +16,7 @@ export interface BookQuery<Data> {
 /**
  * Calls a service, and again whenever its arguments (compared as JSON) or a table that it
  * read change.
- * A hidden screen waits until it is shown.
+ * A hidden screen reads once, and then waits until it is shown.
  */
 export function useBookQuery<Args extends unknown[], Data>(
   load: (...args: Args) => Promise<Data>,
@@ -29,7 +29,7 @@ export function useBookQuery<Args extends unknown[], Data>(
   const navigation = use(NavigationContext);
   useEffect(() => {
     function refresh() {
-      if (navigation?.isFocused() === false) return;
+      if (answered !== null && navigation?.isFocused() === false) return;
       review();
       if (store.getState().edition === edition) request(key, () => load(...args));
     }

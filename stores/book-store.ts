@@ -3,7 +3,6 @@ import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { onBookChange } from '@/db/connection';
 import { currentRevision, isOutdated, newReading } from '@/db/revisions';
 import { currentDay, onClockTick } from '@/device/clock';
-import { fetchLateScripts } from '@/device/late-scripts';
 import { loadProfile } from '@/services/settings/profile-service';
 import { openBook } from '@/services/startup-service';
 import type { Day } from '@/types/policy-types';
@@ -43,18 +42,22 @@ function followBook() {
   });
 }
 
-export async function startBook() {
+async function open() {
   setState({ error: null });
   const wasOpen = useBookStore.getState().isOpen;
   try {
     if (!wasOpen) await openBook();
     setState({ isOpen: true, profile: await loadProfile() });
     if (!wasOpen) followBook();
-    fetchLateScripts();
   } catch (error) {
     setState({ error: explain(error) });
   }
 }
+
+let opening: Promise<void> | undefined;
+
+/** Opens the book, or joins the opening that is under way. It can be called again after a failure. */
+export const startBook = () => (opening ??= open().finally(() => (opening = undefined)));
 
 export const useToday = () => useBookStore((state) => state.today);
 export const useProfile = () => useBookStore((state) => state.profile);

@@ -9,5 +9,5 @@ declare global {
 }
 
 export const backupScreens = {
-  Backup: BackupScreen,
+  Backup: () => BackupScreen,
 };

@@ -19,10 +19,10 @@ declare global {
 }
 
 export const calculatorScreens = {
-  Quote: QuoteScreen,
-  Rework: ReworkScreen,
-  Selfie: SelfieScreen,
-  SavedQuotes: SavedQuotesScreen,
-  PlanRates: PlanRatesScreen,
-  Brochures: BrochuresScreen,
+  Quote: () => QuoteScreen,
+  Rework: () => ReworkScreen,
+  Selfie: () => SelfieScreen,
+  SavedQuotes: () => SavedQuotesScreen,
+  PlanRates: () => PlanRatesScreen,
+  Brochures: () => BrochuresScreen,
 };

@@ -13,7 +13,7 @@ declare global {
 }
 
 export const clientScreens = {
-  Client: ClientScreen,
-  Clients: ClientsScreen,
-  FindPhones: FindPhonesScreen,
+  Client: () => ClientScreen,
+  Clients: () => ClientsScreen,
+  FindPhones: () => FindPhonesScreen,
 };

@@ -3,5 +3,11 @@ import { wholeList } from '@/rules/due/views';
 import type { ScreenProps } from '@/types/route-types';
 
 export function PremiumDueScreen({ route }: ScreenProps<'PremiumDue'>) {
-  return <DueListPage initial={{ ...wholeList('Due'), ...route.params }} />;
+  // The screen may have been drawn ahead, before its view was known.
+  return (
+    <DueListPage
+      key={JSON.stringify(route.params)}
+      initial={{ ...wholeList('Due'), ...route.params }}
+    />
+  );
 }

@@ -12,7 +12,7 @@ declare global {
 }
 
 export const dueScreens = {
-  PremiumDue: PremiumDueScreen,
-  DueRound: DueRoundScreen,
-  Lapsed: LapsedScreen,
+  PremiumDue: () => PremiumDueScreen,
+  DueRound: () => DueRoundScreen,
+  Lapsed: () => LapsedScreen,
 };

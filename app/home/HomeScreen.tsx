@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { AdSlot } from '@/components/home/AdSlot';
 import { HomeTiles } from '@/components/home/HomeTiles';
@@ -8,14 +9,19 @@ import { CorrectedPptNotice } from '@/components/import/CorrectedPptNotice';
 import { HeroAmount, Loaded, Page } from '@/components/kit';
 import { EmptyBook } from '@/components/policies/EmptyBook';
 import { SampleBanner } from '@/components/policies/SampleBanner';
+import { fetchLateScripts } from '@/device/late-scripts';
 import { useBookQuery } from '@/hooks/useBookQuery';
+import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { loadHome, type HomeFigures } from '@/services/home/home-service';
 import { useProfile, useToday } from '@/stores/book-store';
 import { addDays } from '@/utils/days';
 import { formatDay, formatMoney } from '@/utils/format';
 
+const OPENED_NEXT = ['PremiumDue', 'Policies'] as const;
+
 /** What lies below the tiles reads the book only once they are drawn. */
 function HomeBody({ figures }: { figures: HomeFigures }) {
+  useDrawAhead(OPENED_NEXT);
   // An agent who keeps a register, and has never used the portal's files, is told more quietly.
   const { hasAny, message } = figures.missing;
   return (
@@ -35,6 +41,8 @@ export function HomeScreen() {
   const { name, leadDays } = useProfile();
   const today = useToday();
   const home = useBookQuery(loadHome, today, leadDays);
+  const isDrawn = home.data !== undefined;
+  useEffect(() => (isDrawn ? fetchLateScripts() : undefined), [isDrawn]);
   return (
     <Page
       title="Home"

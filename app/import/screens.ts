@@ -14,8 +14,8 @@ declare global {
 }
 
 export const importScreens = {
-  Import: ImportScreen,
-  ImportRows: ImportRowsScreen,
-  Changes: ChangesScreen,
-  CorrectedPpts: CorrectedPptsScreen,
+  Import: () => ImportScreen,
+  ImportRows: () => ImportRowsScreen,
+  Changes: () => ChangesScreen,
+  CorrectedPpts: () => CorrectedPptsScreen,
 };

@@ -24,13 +24,13 @@ declare global {
 }
 
 export const insightScreens = {
-  Insight: InsightScreen,
-  InsightFigure: FigureScreen,
-  InsightIncome: IncomeScreen,
-  MissingSales: MissingSalesScreen,
-  Bills: BillsScreen,
-  Bill: BillScreen,
-  Targets: TargetsScreen,
-  Plotter: PlotterScreen,
-  CommissionRates: CommissionRatesScreen,
+  Insight: () => InsightScreen,
+  InsightFigure: () => FigureScreen,
+  InsightIncome: () => IncomeScreen,
+  MissingSales: () => MissingSalesScreen,
+  Bills: () => BillsScreen,
+  Bill: () => BillScreen,
+  Targets: () => TargetsScreen,
+  Plotter: () => PlotterScreen,
+  CommissionRates: () => CommissionRatesScreen,
 };

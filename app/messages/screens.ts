@@ -1,5 +1,5 @@
 import { TemplatesScreen } from './TemplatesScreen';
 
 export const messageScreens = {
-  Templates: TemplatesScreen,
+  Templates: () => TemplatesScreen,
 };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MenuGroup, MenuRow, Page } from '@/components/kit';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { StorageNotice } from '@/components/StorageNotice';
+import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { formatLastBackup } from '@/rules/backup/backup-text';
 import { useProfile, useToday } from '@/stores/book-store';
 
@@ -46,7 +47,10 @@ const GROUPS = [
   },
 ] as const;
 
+const OPENED_NEXT = ['Insight'] as const;
+
 export function MoreScreen() {
+  useDrawAhead(OPENED_NEXT);
   const navigation = useNavigation();
   const lastBackup = formatLastBackup(useProfile().lastBackupAt, useToday());
   return (

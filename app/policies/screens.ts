@@ -13,7 +13,7 @@ declare global {
 }
 
 export const policyScreens = {
-  PolicyDetail: PolicyDetailScreen,
-  PolicyForm: PolicyFormScreen,
-  PolicyList: PolicyListScreen,
+  PolicyDetail: () => PolicyDetailScreen,
+  PolicyForm: () => PolicyFormScreen,
+  PolicyList: () => PolicyListScreen,
 };

@@ -1,5 +1,5 @@
 import { OutboxScreen } from './OutboxScreen';
 
 export const reminderScreens = {
-  Outbox: OutboxScreen,
+  Outbox: () => OutboxScreen,
 };

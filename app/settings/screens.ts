@@ -1,5 +1,5 @@
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsScreens = {
-  Settings: SettingsScreen,
+  Settings: () => SettingsScreen,
 };

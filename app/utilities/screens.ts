@@ -14,7 +14,7 @@ declare global {
 }
 
 export const utilityScreens = {
-  Utilities: UtilitiesScreen,
-  Portal: PortalScreen,
-  Attachment: AttachmentScreen,
+  Utilities: () => UtilitiesScreen,
+  Portal: () => PortalScreen,
+  Attachment: () => AttachmentScreen,
 };
