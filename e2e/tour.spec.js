@@ -9,6 +9,9 @@ const READERS = [
   'Premium due',
   'Lapsed policies',
   'Business insight',
+  'Check my bill',
+  'Targets',
+  'Clients',
   'NB plotter',
   'Changed since last sync',
   'SMS outbox',
@@ -16,6 +19,7 @@ const READERS = [
 ];
 const OTHERS = [
   'Import or sync',
+  'Find phone numbers',
   'Backup and restore',
   'Saved quotes',
   'Brochures',

@@ -3,7 +3,7 @@ import type { Listing } from '@/types/query-types';
 import { explain } from '@/utils/errors';
 import { PAGE_SIZE } from '@/utils/listing';
 
-const PAGES_KEPT = 8;
+const PAGES_KEPT = 16;
 
 interface PageState<Row> {
   pages: ReadonlyMap<number, { listing: Listing<Row>; rows: Row[] }>;

@@ -1,6 +1,6 @@
 import type { Listing } from '@/types/query-types';
 
-export const PAGE_SIZE = 40;
+export const PAGE_SIZE = 20;
 
 export async function openListing<Row>(
   key: string,

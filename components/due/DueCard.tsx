@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS } from '@/constants/labels';
+import { useNavigator } from '@/hooks/useNavigator';
 import { formatChase } from '@/rules/due/activity-text';
 import { takesPremiums } from '@/rules/due/dues';
 import { isResting } from '@/rules/due/holds';
@@ -38,7 +38,7 @@ interface Props {
 /** A row of Premium Due or of Lapsed. */
 export const DueCard = memo(function DueCard({ row, today, onAct }: Props) {
   const { policy, owed, ofClient } = row;
-  const navigation = useNavigation();
+  const navigation = useNavigator();
   const isLapsed = policy.status === 'Lapsed';
   const who = `${policy.holderName}, ${policy.policyNo}`;
   const { shared, since } = formatChase(policy, today);

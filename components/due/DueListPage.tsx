@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatSyncAge, LIST_TITLES, SEGMENT_LABELS } from '@/rules/due/due-text';
 import { wholeList } from '@/rules/due/views';
 import { listDues } from '@/services/due/due-service';
 import { useProfile, useToday } from '@/stores/book-store';
-import { DUE_SEGMENTS, type DueView } from '@/types/due-types';
+import { DUE_SEGMENTS, type DueRow, type DueView } from '@/types/due-types';
 import { CountTabs, FindBox, IconAction, Loaded, Page, PagedList } from '../kit';
 import { DueCard } from './DueCard';
 import { DueExportSheet } from './DueExportSheet';
@@ -29,6 +29,10 @@ export function DueListPage({ initial }: { initial: DueView }) {
   const { act, sheet } = useDueSheets();
   const [open, setOpen] = useState<'filters' | 'export' | null>(null);
   const close = () => setOpen(null);
+  const renderRow = useCallback(
+    (row: DueRow) => <DueCard row={row} today={today} onAct={act} />,
+    [today, act]
+  );
   const Hero = view.list === 'Due' ? DueTotalsHero : LapsedTotalsHero;
 
   return (
@@ -80,7 +84,7 @@ export function DueListPage({ initial }: { initial: DueView }) {
                 />
               ) : undefined
             }
-            renderRow={(row) => <DueCard row={row} today={today} onAct={act} />}
+            renderRow={renderRow}
             empty={<NoDues view={shown} onShowAll={() => setTyped(wholeList(view.list))} />}
           />
         )}

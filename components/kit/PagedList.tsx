@@ -50,7 +50,7 @@ function Cell<Row>({ index, listing, store, renderRow, rowHeight }: CellProps<Ro
   );
 }
 
-const FIRST_REACH = 5 * PAGE_SIZE;
+const FIRST_REACH = 3 * PAGE_SIZE;
 /** Rows beyond the screen's edge are drawn only once the agent scrolls. */
 const DRAWN_AHEAD = { still: 0, scrolled: 250 };
 const FIRST_BATCH = { initialDrawBatchSize: 8 };

@@ -1,8 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { MODE_LABELS, STATUS_LABELS } from '@/constants/labels';
 import { STATUS_TONES } from '@/constants/theme';
+import { useNavigator } from '@/hooks/useNavigator';
 import { formatFupLine, formatPlan } from '@/rules/policies/policy-text';
 import { formatShownFields, type ShownField } from '@/rules/policies/shown-fields';
 import type { Policy } from '@/types/policy-types';
@@ -24,7 +25,7 @@ export const PolicyCard = memo(function PolicyCard({
   showsChange,
   onPress,
 }: Props) {
-  const navigation = useNavigation();
+  const navigation = useNavigator();
   const tone = STATUS_TONES[policy.status];
   const open = () => navigation.dispatch(StackActions.push('PolicyDetail', { id: policy.id }));
   return (
