@@ -1,4 +1,4 @@
-import type { Mode, Payer, Status } from '@/types/policy-types';
+import type { Mode, Payer, StatedStatus } from '@/types/policy-types';
 import type { Period, Sort } from '@/types/query-types';
 
 export const MODE_LABELS: Record<Mode, string> = {
@@ -10,13 +10,14 @@ export const MODE_LABELS: Record<Mode, string> = {
   LTD: 'Limited',
 };
 
-export const STATUS_LABELS: Record<Status, string> = {
+export const STATUS_LABELS: Record<StatedStatus, string> = {
   InForce: 'In force',
   Lapsed: 'Lapsed',
   PaidUp: 'Paid-up',
   Matured: 'Matured',
   Surrendered: 'Surrendered',
   Closed: 'Closed',
+  DeathClaim: 'Death claim',
 };
 
 export const PAYER_LABELS: Record<Payer, string> = {

@@ -1,10 +1,10 @@
-import { and, between, eq, gte, sql } from 'drizzle-orm';
-import { quietRange } from '@/rules/due/quiet';
+import { and, eq, gte, not, sql } from 'drizzle-orm';
 import { alertMoment } from '@/rules/reminders/alert-time';
 import { MOST_SMS_TRIES, PAYOUT_SMS_DAYS } from '@/rules/reminders/auto-sms';
 import type { Day } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
 import { addDays } from '@/utils/days';
+import { hasDiedSql, isPaidLatelySql } from './activity-marks';
 import { countActivitySql, hasActivitySql, isAutoSmsSql, mayAutoSmsSql } from './activity-sql';
 import { ofClientSql, searchSql } from './policy-sql';
 import {
@@ -25,17 +25,6 @@ import { policies } from './schema/policies';
 
 const NO_SMS = sql`(select 0 as policy_no, '' as kind, 0 as event_date, 0 as tries, '' as list where false)`;
 
-/** A client who has just paid is left in peace, though the next premium may be near. */
-function wasMarkedPaidLatelySql(today: Day) {
-  const { from, to } = quietRange(today);
-  const isMarked = and(
-    eq(payments.policyNo, policies.policyNo),
-    eq(payments.source, 'agent'),
-    between(payments.knownOn, from, to)
-  );
-  return sql`exists (select 1 from ${payments} where ${isMarked})`;
-}
-
 /**
  * The automatic SMS that have not gone, as a table of `policy_no`, `kind`, `event_date`, `tries` and
  * `list`. `runDay` is the latest day whose alert time has come.
@@ -43,10 +32,11 @@ function wasMarkedPaidLatelySql(today: Day) {
 export function unsentSmsSql(profile: AgentProfile, today: Day, runDay: Day, search = '') {
   if (!profile.autoSms) return NO_SMS;
   const dues = dueSource(today, addDays(runDay, profile.leadDays));
+  const isJustPaid = and(eq(payments.policyNo, policies.policyNo), isPaidLatelySql(today));
   const sources = [
-    narrowed(dues, sql`not ${wasMarkedPaidLatelySql(today)}`),
+    narrowed(dues, sql`not exists (select 1 from ${payments} where ${isJustPaid})`),
     ...payoutSources(today, profile, runDay, PAYOUT_SMS_DAYS),
-  ].map((source) => narrowed(source, searchSql(search)));
+  ].map((source) => narrowed(source, not(hasDiedSql(policies.clientId)), searchSql(search)));
   if (runDay === today) sources.push(birthdaySource([today], today, search));
 
   const hasFailed = eq(activity.delivery, 'Failed');

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, lt, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, lt, ne, not, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import { benefitYears } from '@/rules/reminders/benefits';
 import { birthDatesOn } from '@/rules/reminders/birthdays';
 import { PAYOUT_LISTED_DAYS } from '@/rules/reminders/reminders';
@@ -6,6 +6,7 @@ import type { Day } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
 import type { ReminderKind } from '@/types/reminder-types';
 import { addDays } from '@/utils/days';
+import { hasDiedSql } from './activity-marks';
 import { hasActivitySql } from './activity-sql';
 import { isDueSql, searchSql, statusSql } from './policy-sql';
 import { activity } from './schema/activity';
@@ -95,7 +96,7 @@ export const isLiveSql = (today: Day) =>
 
 /**
  * One row for each client who has a birthday on one of these days, on a live policy where there is
- * one. The book does not say why a policy is Closed, so any Closed policy may be a death claim.
+ * one, and never on a Closed one.
  */
 export function birthdaySource(days: readonly Day[], today: Day, search = ''): ReminderSource {
   const dates = days.flatMap((day) => birthDatesOn(day).map((date) => ({ date, day })));
@@ -105,13 +106,13 @@ export function birthdaySource(days: readonly Day[], today: Day, search = ''): R
     event: 'Birthday',
     eventDate: sql`(case ${birthDate} ${sql.raw(dates.map(({ date, day }) => `when ${date} then ${day}`).join(' '))} end)`,
     from: sql`${clients} cross join ${p} on ${p.policyNo} =
-      (select ${p.policyNo} ${theirs()} order by ${isLiveSql(today)} desc, ${p.policyNo})`,
+      (select ${p.policyNo} ${theirs(ne(p.baseStatus, 'Closed'))} order by ${isLiveSql(today)} desc, ${p.policyNo})`,
     where: and(
       inArray(
         birthDate,
         dates.map(({ date }) => date)
       ),
-      sql`not exists (select 1 ${theirs(eq(p.baseStatus, 'Closed'))})`,
+      not(hasDiedSql(clients.id)),
       search ? sql`exists (select 1 ${theirs(searchSql(search))})` : undefined
     )!,
   };

@@ -53,10 +53,10 @@ export interface Due {
 }
 
 /**
- * Why a round passes a policy over: a message went lately, its client has promised a later day, a
- * bank or an employer will pay it, or the agent skipped it today.
+ * Why a round passes a policy over: its client has died, a message went or a payment was marked
+ * lately, a later day is promised, a bank or an employer will pay it, or it was skipped today.
  */
-export const HOLDS = ['Sent', 'Promised', 'Collected', 'Skipped'] as const;
+export const HOLDS = ['Died', 'Sent', 'Paid', 'Promised', 'Collected', 'Skipped'] as const;
 export type Hold = (typeof HOLDS)[number];
 
 /** A policy with what the log says about its unpaid premium. */
@@ -86,7 +86,7 @@ export interface Owed {
 export interface DueNotice extends MessageContext {
   profile: AgentProfile;
   policy: ChasedPolicy;
-  /** The other due policies of the client and their family. */
+  /** The other policies of the client and their family that stand in the same list. */
   family: ChasedPolicy[];
   getsFamilyMessage: boolean;
 }

@@ -25,6 +25,9 @@ export const STATUSES = [
 ] as const;
 export type Status = (typeof STATUSES)[number];
 
+/** What a file or the agent can say. A death claim is Closed, and also silences the client. */
+export type StatedStatus = Status | 'DeathClaim';
+
 /** Who hands over the premium: the client, their bank (NACH, ECS) or their employer (SSS). */
 export const PAYERS = ['self', 'bank', 'salary'] as const;
 export type Payer = (typeof PAYERS)[number];
@@ -82,7 +85,7 @@ export interface PolicyFacts extends Omit<PremiumTerms, 'fupDate'> {
   /** Columns of a file that match no field, by heading. */
   details: Record<string, string> | null;
   /** A status that the file or the agent gave. Null leaves it to the dates. */
-  statedStatus: Exclude<Status, 'InForce'> | null;
+  statedStatus: Exclude<StatedStatus, 'InForce'> | null;
 }
 
 /** The fields of a policy that a file never replaces once the agent has typed them. */

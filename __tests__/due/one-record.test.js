@@ -83,6 +83,7 @@ class Agent {
   /** The day on which each event last went out. */
   went = new Map();
   promised = new Set();
+  paid = new Set();
   /** By holder, and by policy number. */
   typed = { phone: {}, language: {}, notes: {} };
   history = [];
@@ -135,7 +136,7 @@ class Agent {
       const { holderName, policyNo, fup, paidBy } = policy;
       const key = eventKey('Due', policy);
       const isOwed = takesPremiums(policy) && fup <= this.today && paidBy === 'self';
-      if (isOwed && !isRecent(key) && !this.promised.has(holderName)) {
+      if (isOwed && !isRecent(key) && !this.promised.has(holderName) && !this.paid.has(policyNo)) {
         expect(offers).toContainEqual([key, 'a round']);
       }
       const { phone, language, notes } = this.typed;
@@ -185,7 +186,9 @@ const DEEDS = {
     if (await previewUndo(agent.today).catch(() => null)) await undoLastSync();
   },
   async pay(agent, policy) {
-    if (policy && takesPremiums(policy)) await markPaid(policy.id, policy.fup, 1, agent.today);
+    if (!policy || !takesPremiums(policy)) return;
+    await markPaid(policy.id, policy.fup, 1, agent.today);
+    agent.paid.add(policy.policyNo);
   },
   async undoPay(_agent, policy) {
     const payment = policy && (await loadUndoablePayment(policy.id));

@@ -112,6 +112,61 @@ describe('a round', () => {
     expect(await sendAll({ list: 'Lapsed' })).toEqual(['Asha', 'Bala']);
     expect(await namesIn({ list: 'Lapsed', filters: ['NotContacted'] })).toEqual([]);
   });
+
+  test('invites a client once for all their lapsed policies', async () => {
+    const lapsed = [
+      named('Asha', '07/01/2026'),
+      named('Asha', '07/01/2026', { FUP: '', Status: 'Lapsed' }),
+    ];
+    await bookOf([...lapsed, THREE[0]]);
+    const { message, total } = await sendNext({ list: 'Lapsed' });
+    expect(message.text).toMatch(
+      /200000001.*has lapsed[^]*Also lapsed:\nPolicy 200000002, New Endowment/
+    );
+    expect([total, message.text.includes('₹')]).toEqual([null, false]);
+    expect(await sendAll({ list: 'Lapsed' })).toEqual([]);
+    expect(await sendAll()).toEqual(['Asha']);
+  });
+
+  test('of bank payers tells each client once', async () => {
+    await bookOf(['01/01/2027', '15/01/2027'].map((fup) => named('Bank', fup, { Mode: 'NACH' })));
+    expect(await sendAll({ filters: ['bank'] })).toEqual(['Bank+Bank']);
+  });
+
+  test('goes back to a message with all that it covered', async () => {
+    const [first, second] = await bookOf([THREE[0], named('Asha', '12/01/2027')]);
+    await sendNext();
+    const { notice } = await loadRound(ALL, first.id, TODAY, 15);
+    expect(joinedByDefault(notice, true)).toEqual([second.id]);
+  });
+
+  test('does not ask for the next premium within a week of a marked payment', async () => {
+    const [asha] = await bookOf([named('Asha', '15/12/2026', { Mode: 'MLY' })]);
+    await undoPayment(await markPaid(asha.id, asha.fup, 1, TODAY));
+    expect((await round()).waiting).toBe(1);
+    await markPaid(asha.id, asha.fup, 1, TODAY);
+    expect(await round()).toMatchObject({ notice: null, held: { Paid: 1 } });
+    expect(await sendAll({}, TODAY + 8)).toEqual(['Asha']);
+  });
+
+  test.each([
+    ['Death Claim', []],
+    ['Cancelled', ['Asha']],
+  ])('after “%s” on another policy, asks %j', async (Status, asked) => {
+    const [, , , ravi] = await bookOf([
+      named('Asha', '06/01/2027'),
+      named('Asha', '06/01/2026'),
+      named('Asha', '06/03/2027', { Status }),
+      named('Ravi', '06/03/2027', { Phone: phoneOf('Asha') }),
+    ]);
+    await setFamilyMessage(ravi.clientId, true);
+    expect(joinedByDefault(await loadDueNotice(ravi.id, TODAY), false)).toHaveLength(asked.length);
+    expect((await loadToday(TODAY, 15)).count).toBe(asked.length);
+    expect(await namesIn({ filters: ['Urgent'] })).toEqual(asked);
+    expect(await sendAll()).toEqual(asked);
+    expect(await sendAll({ list: 'Lapsed' })).toEqual(asked);
+    expect((await dues()).totals.count).toBe(1);
+  });
 });
 
 describe('a family', () => {

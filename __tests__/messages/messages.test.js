@@ -216,6 +216,12 @@ test.each([
   }
 });
 
+test.each([855, 904])('the end of plan %i, which is only cover, promises no claim', (planNo) => {
+  const policy = policyWith({ planNo });
+  const text = textOf({ kind: 'Maturity', policy, eventDate: policy.maturityDate });
+  expect(text).toContain('is 31 Jan 2040. Please get in touch, so that we can review your cover.');
+});
+
 test.each([
   [{ fup: 20270131 }, 'The next premium is due on 31 Jan 2027.'],
   [{ fup: 20261231 }, 'Its premium has been unpaid since 31 Dec 2026.'],

@@ -64,6 +64,8 @@ test.each([
   ['AARAV DAS(LA) SO-RAVI', ADULT, null, 'Aarav Das'],
   ['AARAV DAS(LA)', null, null, 'Aarav Das'],
   ['AARAV DAS', CHILD, null, null],
+  ['AARAV DAS (MINOR)', null, null, null],
+  ['AARAV DAS (MINOR)', ADULT, null, 'Aarav Das'],
 ])('the payer of %s, born %s, with %j, is %s', (holderName, dob, details, name) => {
   expect(payerOf({ holderName, dob, details }, TODAY)).toEqual({ assured: 'Aarav Das', name });
 });

@@ -83,6 +83,12 @@ describe('the queue', () => {
     expect(await counts()).toEqual({ ...NOTHING, Queued: 2 });
   });
 
+  test('has nothing for any policy of a client who has died', async () => {
+    const others = [DUE, matured('30/12'), MONEY_BACK, { Status: 'Death Claim' }];
+    await load(others.map((row) => ({ ...row, ...BIRTHDAY })));
+    expect(await counts()).toEqual(NOTHING);
+  });
+
   test('costs each reminder only index look-ups, however long the log grows', async () => {
     await load([DUE, BIRTHDAY]);
     const query = jest.spyOn(driver, 'query');

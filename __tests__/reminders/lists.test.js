@@ -165,6 +165,13 @@ describe('birthdays', () => {
     expect((await loadHome(TODAY, 15)).birthdays).toBe(0);
   });
 
+  test('a cancelled or transferred policy stops the greeting only of a client with no other', async () => {
+    const [DOB, Status] = ['06/01/1980', 'Transferred'];
+    const asha = { 'Holder Name': 'Asha Rao', DOB };
+    await importFile(csvOf([{ ...asha, Status }, asha, { DOB, Status }]));
+    expect(await rowsOf('BirthdaysToday')).toMatchObject([{ policy: { policyNo: '200000002' } }]);
+  });
+
   test('run across the end of the year', async () => {
     await importFile(
       csvOf(['02/01/1980', '31/12/1980', '24/12/1980', '10/01/1980'].map((DOB) => ({ DOB })))

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import type { DueNoticeDraft } from '@/hooks/useDueNoticeDraft';
 import { formatChase } from '@/rules/due/activity-text';
-import { DUE_FILTER_LABELS } from '@/rules/due/due-text';
+import { DUE_FILTER_LABELS, HOLD_LABELS } from '@/rules/due/due-text';
 import { dueOf } from '@/rules/due/dues';
 import { joinedByDefault, MOST_JOINED } from '@/rules/due/holds';
 import { promiseUrgency } from '@/rules/due/urgency';
@@ -23,10 +23,10 @@ interface MemberProps {
 }
 
 function MemberRow({ member, today, isOn, disabled, onPress }: MemberProps) {
-  const { promisedFor, paidBy } = member;
+  const { promisedFor, paidBy, hold } = member;
   const { shared, since } = formatChase(member, today);
   const standing = [
-    shared,
+    hold === 'Died' || hold === 'Paid' ? HOLD_LABELS[hold] : shared,
     promisedFor === null ? since : promiseUrgency(promisedFor, today).label,
     paidBy !== 'self' && DUE_FILTER_LABELS[paidBy],
   ];
@@ -47,9 +47,11 @@ function MemberRow({ member, today, isOn, disabled, onPress }: MemberProps) {
           {standing.filter(Boolean).join(' · ')}
         </Txt>
       </View>
-      <Txt kind="strong" isFigure>
-        {formatMoney(dueOf(member, today).total)}
-      </Txt>
+      {member.status === 'InForce' && (
+        <Txt kind="strong" isFigure>
+          {formatMoney(dueOf(member, today).total)}
+        </Txt>
+      )}
     </Tap>
   );
 }
@@ -67,7 +69,8 @@ export function FamilyChoice({ draft: { notice, familyIds, pick } }: { draft: Du
       getsFamilyMessage || clientId === policy.clientId || familyIds.includes(id)
   );
   const isFull = familyIds.length >= MOST_JOINED;
-  const others = formatCounted(family.length, 'other policy is due', 'other policies are due');
+  const state = policy.status === 'Lapsed' ? 'lapsed' : 'due';
+  const others = `${formatCounted(family.length, 'other policy is', 'other policies are')} ${state}`;
   return (
     <View>
       <ToggleRow

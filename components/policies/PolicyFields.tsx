@@ -8,7 +8,7 @@ import { MODES, PAYERS, STATUSES, type PolicyFacts } from '@/types/policy-types'
 import { PhoneField } from '../clients/PhoneField';
 import { ChipChoice, DayField, FormField, Panel, Txt } from '../kit';
 
-const STATED = ['', ...STATUSES.filter((status) => status !== 'InForce')] as const;
+const STATED = ['', ...STATUSES.filter((status) => status !== 'InForce'), 'DeathClaim'] as const;
 
 export function PolicyFields({ control }: { control: Control<PolicyCells, unknown, PolicyFacts> }) {
   const planNo = useWatch({ control, name: 'planNo' });

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import { oldSyncWarning } from '@/rules/due/due-text';
 import { KIND_NAMES } from '@/rules/reminders/reminders';
 import type { UnconfirmedSms } from '@/services/reminders/outbox-service';
+import { useProfile, useToday } from '@/stores/book-store';
 import type { OutboxRun } from '@/stores/outbox-store';
 import { formatCount } from '@/utils/format';
 import { ActionButton, Notice, Txt } from '../kit';
@@ -15,6 +17,7 @@ interface Props {
 
 /** Starts and stops the sending, and asks about a message whose fate the phone cannot tell. */
 export function OutboxControls({ run, search, queued, unconfirmed, isOnline }: Props) {
+  const oldSync = oldSyncWarning(useProfile().lastSyncAt, useToday());
   const answerButton = ({ id }: UnconfirmedSms, wasSent: boolean) => (
     <ActionButton
       className="flex-1"
@@ -31,6 +34,7 @@ export function OutboxControls({ run, search, queued, unconfirmed, isOnline }: P
         tone="warn"
         message={!isOnline && 'Messages stay queued until the phone is online.'}
       />
+      <Notice tone="warn" message={!unconfirmed && oldSync} />
       {unconfirmed ? (
         <>
           <Txt kind="heading" aria-live="polite">

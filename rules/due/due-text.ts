@@ -45,7 +45,9 @@ export const DUE_FILTER_LABELS: Record<DueFilter, string> = {
 };
 
 export const HOLD_LABELS: Record<Hold, string> = {
+  Died: 'Death claim on another policy',
   Sent: `Sent within ${QUIET_DAYS} days`,
+  Paid: `Marked paid within ${QUIET_DAYS} days`,
   Promised: 'Promised a later day',
   Collected: 'Left to bank or salary',
   Skipped: 'Skipped today',

@@ -26,7 +26,7 @@ export const amountDue = (policy: PremiumTerms, today: Day, rates: RateCard) =>
 export const dueInstallments = (policy: PremiumTerms, today: Day) =>
   unpaidInstallments(policy, dueUntil(policy, today));
 
-export const graceDays = (mode: Mode) => (mode === 'MLY' ? 15 : 30);
+const graceDays = (mode: Mode) => (mode === 'MLY' ? 15 : 30);
 
 export const lastDayOfGrace = (fup: Day, mode: Mode): Day => addDays(fup, graceDays(mode));
 
@@ -64,6 +64,9 @@ export const takesPremiums = ({ fup, status }: Pick<Policy, 'fup' | 'status'>) =
 /** Whether there is anything to ask the client for. A lapsed policy's FUP may not be known. */
 export const canBeChased = (policy: Pick<Policy, 'fup' | 'status'>) =>
   takesPremiums(policy) || policy.status === 'Lapsed';
+
+export const listOf = ({ status }: Pick<Policy, 'status'>) =>
+  status === 'Lapsed' ? 'Lapsed' : 'Due';
 
 /** What the log calls a policy's unpaid premium. DOC stands in for a FUP that is not known. */
 export const dueEventOf = ({ clientId, policyNo, statedFup, doc }: Policy): ClientEvent => ({

@@ -12,15 +12,14 @@ interface Choice {
 /** The policies that a notice covers, its total and its message, for what the agent has chosen. */
 export function wordNotice(notice: DueNotice, choice: Choice) {
   const { policy, profile, templates, today } = notice;
-  const isLapsed = policy.status === 'Lapsed';
-  const family = isLapsed ? [] : notice.family.filter(({ id }) => choice.familyIds.includes(id));
+  const family = notice.family.filter(({ id }) => choice.familyIds.includes(id));
   const policies = [policy, ...family];
   const { language, ...message } = wordMessage(
     { kind: 'Due', policy, family },
     notice,
     choice.language
   );
-  const total = isLapsed ? null : noticeTotal(policies, today);
+  const total = policy.status === 'Lapsed' ? null : noticeTotal(policies, today);
   return { policies, total, message, language, profile, templates, today };
 }
 

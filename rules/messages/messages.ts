@@ -4,6 +4,7 @@ import type { Day, PolicyFacts } from '@/types/policy-types';
 import { AgentError } from '@/utils/errors';
 import { formatMoney } from '@/utils/format';
 import { isFupUnknown } from '../policies/installments';
+import { isCoverOnly } from '../policies/plan-directory';
 import { statusOn } from '../policies/status';
 import { signatureOf } from './signature';
 import { dueDraft, type Draft } from './due-draft';
@@ -42,18 +43,45 @@ function afterPayment(policy: PolicyFacts, voice: Voice, today: Day) {
   );
 }
 
+const policiesOf = (occasion: Occasion) => [
+  occasion.policy,
+  ...(occasion.kind === 'Due' ? (occasion.family ?? []) : []),
+];
+
+/** An invitation to revive, with a line for each other lapsed policy that it covers. */
+function withOthersLapsed(draft: Draft, [first, ...others]: PolicyFacts[], voice: Voice): Draft {
+  if (others.length === 0) return draft;
+  const lines = others.map((policy) => {
+    const assured = cleanName(policy.holderName);
+    const whose = assured === cleanName(first!.holderName) ? '' : `${assured}, `;
+    return `${whose}${voice.say('policy')} ${policy.policyNo}, ${voice.plan(policy)}`;
+  });
+  return {
+    template: withLine(draft.template, 'apart'),
+    values: { ...draft.values, apart: [voice.say('alsoLapsed'), ...lines].join('\n') },
+  };
+}
+
+function maturityPhrase(policy: PolicyFacts, today: Day) {
+  if (isCoverOnly(policy.planNo)) return 'coverEnds';
+  return hadLapsed(policy, today) ? 'lapsedMaturity' : 'Maturity';
+}
+
 function draftOf(occasion: Occasion, voice: Voice, context: MessageContext): [Phrase, Draft] {
   const { policy } = occasion;
   const { today } = context;
+  const policies = policiesOf(occasion);
   const draft = (kind: Phrase, values: Draft['values']): Draft => {
-    const isUnfit = isCollected(policy) && asksToPay(voice.text(kind));
+    const isUnfit = policies.some(isCollected) && asksToPay(voice.text(kind));
     return { template: isUnfit ? voice.bundled[kind] : voice.text(kind), values };
   };
   switch (occasion.kind) {
-    case 'Due':
-      return statusOn(policy, today) === 'Lapsed'
-        ? ['revivalTitle', draft('Revival', { status: unpaidSince(policy, voice, today) })]
-        : ['dueTitle', dueDraft([policy, ...(occasion.family ?? [])], voice, context)];
+    case 'Due': {
+      if (statusOn(policy, today) !== 'Lapsed')
+        return ['dueTitle', dueDraft(policies, voice, context)];
+      const invitation = draft('Revival', { status: unpaidSince(policy, voice, today) });
+      return ['revivalTitle', withOthersLapsed(invitation, policies, voice)];
+    }
     case 'Thanks':
       return [
         'thanksTitle',
@@ -64,7 +92,7 @@ function draftOf(occasion: Occasion, voice: Voice, context: MessageContext): [Ph
         }),
       ];
     case 'Maturity': {
-      const kind = hadLapsed(policy, today) ? 'lapsedMaturity' : 'Maturity';
+      const kind = maturityPhrase(policy, today);
       return ['maturityTitle', draft(kind, { date: voice.day(occasion.eventDate) })];
     }
     case 'Benefit':
@@ -97,11 +125,12 @@ export function wordMessage(
   }
   const language = languageFor({ language: chosen ?? policy.language }, profile);
   const voice = voiceOf(language, templates);
-  const policies = [policy, ...(occasion.kind === 'Due' ? (occasion.family ?? []) : [])];
+  const policies = policiesOf(occasion);
   const [title, { template, values }] = draftOf(occasion, voice, context);
   const assured = cleanName(policy.holderName);
   const name = values.name ?? greeting(policies, voice, today);
-  const namesAssured = policies.length === 1 && !name.includes(assured);
+  const namesAssured =
+    (policies.length === 1 || title === 'revivalTitle') && !name.includes(assured);
   const body = fillMessage(namesAssured ? withLine(template, 'assured', 'greeting') : template, {
     name,
     assured: `${voice.say('holder')}: ${assured}`,

@@ -27,6 +27,7 @@ interface NameParts {
   parent?: string;
   /** The name is marked as the life assured's, so someone else proposed the policy. */
   hasOtherProposer?: boolean;
+  isMarkedMinor?: boolean;
 }
 
 function splitKin(text: string) {
@@ -53,7 +54,12 @@ function readName(holderName: string): NameParts {
     return { ...splitKin(assured), proposer: splitKin(proposer).own };
   }
   const { own, parent } = splitKin(holderName.replace(ROLE_MARK, ' ').trim());
-  return { own: own || holderName, parent, hasOtherProposer: assuredAt >= 0 };
+  return {
+    own: own || holderName,
+    parent,
+    hasOtherProposer: assuredAt >= 0,
+    isMarkedMinor: marks.some(([mark]) => /minor/i.test(mark)),
+  };
 }
 
 /** The holder's own name, without (LA), (PR), SO-… and their kin. */
@@ -69,7 +75,7 @@ function caseWord(word: string) {
 }
 
 /** A name all in capitals or all in small letters, in ordinary case. Any other stays as typed. */
-export function ordinaryCase(name: string) {
+function ordinaryCase(name: string) {
   const isMixed = name !== name.toUpperCase() && name !== name.toLowerCase();
   return name.replace(/[a-zÀ-ÖØ-öø-ž]+/gi, (word) =>
     !isMixed || (word.length > 3 && word === word.toUpperCase()) ? caseWord(word) : word
@@ -98,8 +104,9 @@ function namedIn({ details }: Pick<PolicyFacts, 'details'>, heading: RegExp) {
  * is null for a child whose parent nothing names.
  */
 export function payerOf(policy: Pick<PolicyFacts, 'holderName' | 'dob' | 'details'>, today: Day) {
-  const { own, proposer, parent, hasOtherProposer } = readName(policy.holderName);
-  const isChild = policy.dob !== null && wholeMonths(policy.dob, today) < ADULT_MONTHS;
+  const { own, proposer, parent, hasOtherProposer, isMarkedMinor } = readName(policy.holderName);
+  const isChild =
+    policy.dob === null ? isMarkedMinor : wholeMonths(policy.dob, today) < ADULT_MONTHS;
   const needsParent = isChild || (hasOtherProposer && policy.dob === null);
   const payer =
     namedIn(policy, PAYER_HEADING) ||

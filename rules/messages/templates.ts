@@ -1,7 +1,7 @@
 import { TEMPLATE_KINDS, type TemplateKind } from '@/types/message-types';
 import { en, type Phrase } from './wordings/en';
 
-export const LONGEST_TEMPLATE = 1000;
+const LONGEST_TEMPLATE = 1000;
 
 const ABOUT_POLICY = ['name', 'policyNo', 'plan'];
 const ABOUT_DUE = [...ABOUT_POLICY, 'amount', 'date', 'details', 'status'];

@@ -7,7 +7,7 @@ import type {
   PremiumTerms,
 } from '@/types/policy-types';
 import { policyYearOn } from './installments';
-import { OWING_STATUSES } from './status';
+import { isStatedOwing } from './status';
 
 /** The rate, in hundredths of a percent, in a policy year, for a plan sold on `doc`. */
 export type RateCard = (planNo: number, policyYear: number, doc: Day) => number;
@@ -64,6 +64,6 @@ export function commissionAtFup(
   rates: RateCard
 ): Paise {
   const { fup, statedStatus } = policy;
-  if (fup === null || !OWING_STATUSES.includes(statedStatus ?? 'InForce')) return 0;
+  if (fup === null || !isStatedOwing(statedStatus)) return 0;
   return commissionOn(policy, policyYearOn(policy.doc, fup), rates);
 }

@@ -8,6 +8,7 @@ import { withFup } from './installments';
 
 interface ListedPlan {
   name: string;
+  kind?: string;
   /** `chosen` is picked by the buyer, so it cannot be derived. */
   ppt?:
     | 'term'
@@ -30,6 +31,10 @@ export const survivalBenefits = (planNo: number) =>
     year: Number(year),
     percent,
   }));
+
+/** Term and health plans end with no sum assured to claim. */
+export const isCoverOnly = (planNo: number) =>
+  ['term', 'health'].includes(PLANS[planNo]?.kind ?? '');
 
 export const printsCoverAsTerm = (planNo: number) => planNo === JEEVAN_ANAND;
 

@@ -1,4 +1,4 @@
-import type { Day, PolicyFacts, Status } from '@/types/policy-types';
+import type { Day, PolicyFacts, StatedStatus, Status } from '@/types/policy-types';
 import { dateOf, dayIn, isMonthEnd, monthOf } from '@/utils/days';
 import { isFupUnknown } from './installments';
 
@@ -20,7 +20,8 @@ type StatusFacts = Pick<
 >;
 
 export function statusTimeline(policy: StatusFacts): StatusTimeline {
-  const { fup, maturityDate, statedStatus } = policy;
+  const { fup, maturityDate } = policy;
+  const statedStatus = policy.statedStatus === 'DeathClaim' ? 'Closed' : policy.statedStatus;
   if (statedStatus && FINAL_STATUSES.includes(statedStatus)) {
     return { baseStatus: statedStatus, lapsedAfter: null, maturedAfter: null };
   }
@@ -44,8 +45,17 @@ export function statusOn(policy: StatusFacts, today: Day): Status {
 /** The statuses under which premiums are still owed. */
 export const OWING_STATUSES: readonly Status[] = ['InForce', 'Lapsed'];
 
+/** Whether what was stated, if anything, leaves premiums owed. */
+export const isStatedOwing = (stated: PolicyFacts['statedStatus']) =>
+  stated === null || stated === 'Lapsed';
+
 /** A policy never comes back from these. */
-export const FINAL_STATUSES: readonly Status[] = ['Surrendered', 'Matured', 'Closed'];
+export const FINAL_STATUSES: readonly StatedStatus[] = [
+  'Surrendered',
+  'Matured',
+  'Closed',
+  'DeathClaim',
+];
 
 /** A payment revives a policy that was stated as Lapsed. */
 export const statedAfterPayment = (stated: PolicyFacts['statedStatus']) =>

@@ -7,7 +7,7 @@ import { readPolicy } from '@/db/policy-table';
 import { readProfile } from '@/db/profile-table';
 import { policies } from '@/db/schema/policies';
 import { dueLetter } from '@/rules/due/due-letter';
-import { canBeChased } from '@/rules/due/dues';
+import { canBeChased, listOf } from '@/rules/due/dues';
 import { wordNotice } from '@/rules/messages/due-notice';
 import { unpaidInstallments, withFup } from '@/rules/policies/installments';
 import type { Letter } from '@/types/activity-types';
@@ -23,7 +23,7 @@ import { listSql } from './due-entries';
 const MOST_LISTED = 24;
 
 async function readFamilyDues(db: Db, policy: ChasedPolicy, today: Day, leadDays: number) {
-  if (policy.status !== 'InForce') return [];
+  if (!canBeChased(policy)) return [];
   const { policyNo, clientId } = policies;
   const rows = await db
     .select({ policyNo })
@@ -32,7 +32,7 @@ async function readFamilyDues(db: Db, policy: ChasedPolicy, today: Day, leadDays
       and(
         inFamilySql(policy.clientId),
         ne(policyNo, policy.policyNo),
-        listSql('Due', today, leadDays)
+        listSql(listOf(policy), today, leadDays)
       )
     )
     .orderBy(wasSentLatelySql(NEXT_DUE, today), sql`${clientId} <> ${policy.clientId}`, policyNo)
@@ -42,7 +42,9 @@ async function readFamilyDues(db: Db, policy: ChasedPolicy, today: Day, leadDays
     rows.map((row) => row.policyNo),
     today
   );
-  return family.sort((a, b) => a.fup! - b.fup! || Number(a.policyNo) - Number(b.policyNo));
+  return family.sort(
+    (a, b) => (a.fup ?? 0) - (b.fup ?? 0) || Number(a.policyNo) - Number(b.policyNo)
+  );
 }
 
 export async function readDueNotice(db: Db, policy: ChasedPolicy, today: Day): Promise<DueNotice> {

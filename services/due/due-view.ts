@@ -1,12 +1,12 @@
 import { and, isNull, not, sql } from 'drizzle-orm';
-import { readMarks } from '@/db/activity-marks';
+import { NO_MARKS, readMarks } from '@/db/activity-marks';
 import { NEXT_DUE, wasReachedSql } from '@/db/activity-sql';
 import { readTuples } from '@/db/bulk';
 import { keptRead, type Db } from '@/db/connection';
 import { ofClientSql, searchSql } from '@/db/policy-sql';
 import { clients } from '@/db/schema/clients';
 import { policies } from '@/db/schema/policies';
-import { isBeingCollected, isResting } from '@/rules/due/holds';
+import { isBeingCollected, isResting, type Marks } from '@/rules/due/holds';
 import { policyYearOn } from '@/rules/policies/installments';
 import type { DueSegment, DueSort, DueView } from '@/types/due-types';
 import { PAYERS, type Day } from '@/types/policy-types';
@@ -53,10 +53,11 @@ export async function readNarrowed(db: Db, view: Narrowing, today: Day, leadDays
 }
 
 /** Whether a policy cannot wait: its promise has come, or its deadline is near. */
-export const isUrgent = ({ paidBy, deadline }: DueEntry, promisedFor: Day | null, today: Day) =>
-  promisedFor === null
+export const isUrgent = ({ paidBy, deadline }: DueEntry, marks: Marks, today: Day) =>
+  !marks.hasClientDied &&
+  (marks.promisedFor === null
     ? deadline.isNear && !isBeingCollected(paidBy, deadline.stage)
-    : !isResting(promisedFor, today);
+    : !isResting(marks.promisedFor, today));
 
 /** The view's entries in order, with its totals and the count of every segment. */
 export async function readDueView(db: Db, view: DueView, today: Day, leadDays: number) {
@@ -65,10 +66,10 @@ export async function readDueView(db: Db, view: DueView, today: Day, leadDays: n
   const marks = await readMarks(db, today);
   const narrowed = await readNarrowed(db, view, today, leadDays);
   const payers = PAYERS.filter((payer) => filters.includes(payer));
-  const passes = (entry: DueEntry, promisedFor: Day | null) =>
+  const passes = (entry: DueEntry, own: Marks) =>
     (payers.length === 0 || payers.includes(entry.paidBy)) &&
-    (!filters.includes('Urgent') || isUrgent(entry, promisedFor, today)) &&
-    (!filters.includes('Promised') || promisedFor !== null) &&
+    (!filters.includes('Urgent') || isUrgent(entry, own, today)) &&
+    (!filters.includes('Promised') || own.promisedFor !== null) &&
     (!filters.includes('FirstYear') ||
       (entry.fup !== null && policyYearOn(entry.doc, entry.fup) === 1));
 
@@ -82,11 +83,12 @@ export async function readDueView(db: Db, view: DueView, today: Day, leadDays: n
   const [leading, others, resting]: [DueEntry[], DueEntry[], DueEntry[]] = [[], [], []];
   for (const entry of sorted) {
     if (narrowed && !narrowed.has(entry.number)) continue;
-    const promisedFor = marks.get(entry.number)?.promisedFor ?? null;
-    if (filters.length > 0 && !passes(entry, promisedFor)) continue;
+    const own = marks.get(entry.number) ?? NO_MARKS;
+    if (filters.length > 0 && !passes(entry, own)) continue;
     counts.All += 1;
     counts[entry.deadline.stage] += 1;
     if (segment !== 'All' && segment !== entry.deadline.stage) continue;
+    const { promisedFor } = own;
     (promisedFor === null ? others : isResting(promisedFor, today) ? resting : leading).push(entry);
   }
   const entries = leading.concat(others, resting);

@@ -7,7 +7,7 @@ import { readProfile } from '@/db/profile-table';
 import { activity } from '@/db/schema/activity';
 import { policies } from '@/db/schema/policies';
 import { openLink } from '@/device/links';
-import { canBeChased, dueEventOf } from '@/rules/due/dues';
+import { canBeChased, dueEventOf, listOf } from '@/rules/due/dues';
 import { checkPromiseDay } from '@/rules/due/promises';
 import type { Party } from '@/types/activity-types';
 import type { Day, Policy } from '@/types/policy-types';
@@ -29,7 +29,7 @@ const closeCalls = (db: Db) => db.update(a).set({ delivery: null }).where(isOpen
  */
 async function readTalkedOf(db: Db, clientId: number, policy: Policy | undefined, today: Day) {
   const { leadDays } = await readProfile(db);
-  const isListed = listSql(policy?.status === 'Lapsed' ? 'Lapsed' : 'Due', today, leadDays);
+  const isListed = listSql(policy ? listOf(policy) : 'Due', today, leadDays);
   const rows = await db
     .select({ number: policies.policyNo })
     .from(policies)

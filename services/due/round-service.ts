@@ -7,7 +7,7 @@ import { activity } from '@/db/schema/activity';
 import { canBeChased } from '@/rules/due/dues';
 import { holdOf, isBeingCollected } from '@/rules/due/holds';
 import type { ClientEvent } from '@/types/activity-types';
-import type { DueView, Hold } from '@/types/due-types';
+import { HOLDS, type DueView, type Hold } from '@/types/due-types';
 import type { Day } from '@/types/policy-types';
 import { fromDate } from '@/utils/days';
 import { readChased, readChasedPolicy } from './chased-policies';
@@ -33,7 +33,9 @@ export const loadRound = (view: DueView, keptId: string | null, today: Day, lead
     const { entries, marks } = await readDueView(db, view, today, leadDays);
     const groups: Record<Hold | 'Waiting', DueEntry[]> = {
       Waiting: [],
+      Died: [],
       Sent: [],
+      Paid: [],
       Promised: [],
       Collected: [],
       Skipped: [],
@@ -56,12 +58,10 @@ export const loadRound = (view: DueView, keptId: string | null, today: Day, lead
     return {
       notice: policy ? await readDueNotice(db, policy, today) : null,
       waiting: countClients(groups.Waiting),
-      held: {
-        Sent: countClients(groups.Sent),
-        Promised: countClients(groups.Promised),
-        Collected: countClients(groups.Collected),
-        Skipped: countClients(groups.Skipped),
-      },
+      held: Object.fromEntries(HOLDS.map((hold) => [hold, countClients(groups[hold])])) as Record<
+        Hold,
+        number
+      >,
       skipped: groups.Skipped.map(({ number }) => number),
     };
   });

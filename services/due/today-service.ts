@@ -1,4 +1,4 @@
-import { readOpenPromises } from '@/db/activity-marks';
+import { NO_MARKS, readMarks, readOpenPromises } from '@/db/activity-marks';
 import { readBook, type Db } from '@/db/connection';
 import { dueOf } from '@/rules/due/dues';
 import { oldestStandingPromise } from '@/rules/due/promises';
@@ -13,12 +13,13 @@ const SHOWN = 5;
 /** The policy that stands for each client who cannot wait: promises first, then by deadline. */
 async function readUrgent(db: Db, today: Day, leadDays: number) {
   const promises = await readOpenPromises(db, today);
-  const promised = new Set(promises.map(({ number }) => number));
+  const marks = await readMarks(db, today);
+  const marksOf = (number: number) => marks.get(number) ?? NO_MARKS;
   const near = (await readList.Due(db, today, leadDays))
-    .filter((entry) => isUrgent(entry, null, today) && !promised.has(entry.number))
+    .filter((entry) => isUrgent(entry, marksOf(entry.number), today))
     .sort((a, b) => a.deadline.day - b.deadline.day || a.fup! - b.fup! || a.number - b.number);
   const come = promises
-    .filter(({ promisedFor }) => promisedFor <= today)
+    .filter(({ number, promisedFor }) => promisedFor <= today && !marksOf(number).hasClientDied)
     .sort((a, b) => b.promisedFor - a.promisedFor || a.number - b.number);
   const byClient = new Map<number, number>();
   for (const { clientId, number } of [...come, ...near]) {

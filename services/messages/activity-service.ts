@@ -1,5 +1,5 @@
 import { and, countDistinct, desc, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
-import { isRoundSkipSql } from '@/db/activity-marks';
+import { hasDiedSql, isRoundSkipSql } from '@/db/activity-marks';
 import { isOfClientSql } from '@/db/activity-sql';
 import {
   forgetActivity,
@@ -48,6 +48,11 @@ export const listHistory = ({ clientId, policyNo }: Party, limit: number): Promi
 
 export const loadLastContact = (clientId: number) =>
   readBook(async (db) => (await readLastContacts(db, [clientId])).get(clientId) ?? null);
+
+export const loadHasDied = (clientId: number) =>
+  readBook(
+    async (db) => (await db.values<[0 | 1]>(sql`select ${hasDiedSql(clientId)}`))[0]![0] === 1
+  );
 
 export async function addNote(party: Party, typed: string, now = new Date()) {
   const note = typed.trim();

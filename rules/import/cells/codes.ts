@@ -1,4 +1,4 @@
-import type { Mode, Payer, Status } from '@/types/policy-types';
+import type { Mode, Payer, StatedStatus } from '@/types/policy-types';
 import { Problem } from './problem';
 import { remembering } from './remembering';
 import { wordKey } from './text';
@@ -62,11 +62,9 @@ export const readPayer = remembering((cell): Payer | Problem => {
 });
 
 /** First match wins: "Lapsed without surrender value" is a lapse, and "Paid-up, matured" has matured. */
-const STATUS_WORDS: [RegExp, Status][] = [
-  [
-    /^(?:closed|transfer|cancel)|death|deceased|died|foreclos|cancell?ed|transferred|freelook|coolingoff/,
-    'Closed',
-  ],
+const STATUS_WORDS: [RegExp, StatedStatus][] = [
+  [/death|deceased|died/, 'DeathClaim'],
+  [/^(?:closed|transfer|cancel)|foreclos|cancell?ed|transferred|freelook|coolingoff/, 'Closed'],
   [/^surrender(?!value)|surrendered|^svpaid/, 'Surrendered'],
   [/^matur(?!ing|itydue)|matured|maturity(?:claim|paid)/, 'Matured'],
   [
@@ -79,13 +77,14 @@ const STATUS_WORDS: [RegExp, Status][] = [
 /** Wordings that name a status which the policy has not reached. */
 const NOT_YET = /\b(?:not|about to|likely|may|will|to be|applied|requested)\b/i;
 const NOT_A_STATUS = new Problem(
-  'is not one of In force, Lapsed, Paid-up, Matured, Surrendered or Closed'
+  'is not one of In force, Lapsed, Paid-up, Matured, Surrendered, Closed or Death claim'
 );
 
-export const readStatus = remembering((cell): Status | Problem => {
+export const readStatus = remembering((cell): StatedStatus | Problem => {
   const key = wordKey(cell).replace(/^fullylapse/, 'lapse');
   const status = STATUS_WORDS.find(([words]) => words.test(key))?.[1];
-  return status && (status === 'Lapsed' || !NOT_YET.test(cell)) ? status : NOT_A_STATUS;
+  const isReached = status === 'Lapsed' || status === 'DeathClaim' || !NOT_YET.test(cell);
+  return status && isReached ? status : NOT_A_STATUS;
 });
 
 export const readYears = remembering((cell): number | Problem => {

@@ -3,7 +3,7 @@ import type { PaidRun } from '@/types/statement-types';
 import type { Evidence, HeldListing, HeldReceipt, WholeList } from '@/types/sync-types';
 import { dateOf, dayIn, LAST_DAY, monthOf } from '@/utils/days';
 import { closingMonth, isFupUnknown, STEP_MONTHS } from '../../policies/installments';
-import { OWING_STATUSES } from '../../policies/status';
+import { isStatedOwing } from '../../policies/status';
 import { listedMonth } from './listed-terms';
 import { standingReceipts } from './receipts';
 
@@ -167,7 +167,7 @@ export class Weighing {
     const { listings } = this.evidence;
     let last = UNKNOWN;
     for (const listing of listings) last = Math.max(last, listedMonth(listing));
-    const isOwing = OWING_STATUSES.includes(this.policy.statedStatus ?? 'InForce');
+    const isOwing = isStatedOwing(this.policy.statedStatus);
     return lists.filter(
       (list) => isOwing && list.month >= last && !listings.some((one) => one.list === list)
     );

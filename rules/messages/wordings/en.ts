@@ -43,11 +43,14 @@ const sentences = {
     'It seems not to have been collected from your salary. The last day of grace was {date}, so a late fee applies and your cover may be affected. Please check your salary slip and get in touch.',
   collectedApart: 'Not in this total, as the bank or the employer hands it over:',
   unpaidSince: 'Its premium has been unpaid since {date}.',
+  alsoLapsed: 'Also lapsed:',
   nextPremium: 'The next premium is due on {date}.',
   lastPremium: 'That was the last premium.',
   parentOf: 'parent of {name}',
   lapsedMaturity:
     'Dear {name},\nThe maturity date of policy {policyNo}, {plan}, is {date}. My records show unpaid premiums on it, so its value may be reduced or nil. Please get in touch, and I will ask the insurer whether anything is payable.\nThank you,\n{signature}',
+  coverEnds:
+    'Dear {name},\nThe end date of policy {policyNo}, {plan}, is {date}. Please get in touch, so that we can review your cover.\nThank you,\n{signature}',
   enquiry:
     'Dear {name},\nTo get the details of policy {policyNo}, please send this SMS to {number} from your registered mobile, and forward the reply to me:\n{enquiry}\nThank you,\n{signature}',
   sample: 'SAMPLE: this policy is invented.',
