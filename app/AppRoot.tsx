@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FailedState, GhostRow, Page, TapShield } from '@/components/kit';
 import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
+import { fetchLateScripts } from '@/device/late-scripts';
 import { startBook, useBookStore } from '@/stores/book-store';
 import { followDailyJob } from '@/stores/daily-job-store';
 import { followUnsavedWork } from '@/stores/unsaved-work-store';
@@ -14,6 +15,8 @@ function BookGate() {
   const isOpen = useBookStore((state) => state.isOpen);
   const error = useBookStore((state) => state.error);
   const hasProfile = useBookStore((state) => state.profile.name !== '');
+  // Home does this once it is drawn. A new install has nothing else to wait for.
+  useEffect(() => (isOpen && !hasProfile ? fetchLateScripts() : undefined), [isOpen, hasProfile]);
   if (isOpen && !error) return hasProfile ? <RootNavigator /> : <OnboardingScreen />;
   return (
     <Page title="Agent Tracker">
