@@ -75,6 +75,9 @@ test.each([
 test.each([
   ['In Force (premium paying)', null],
   ['Fully paid-up', null],
+  ['In grace period', null],
+  ['Overdue', null],
+  ['Transferred in', null],
   ['Lapsed without surrender value', 'Lapsed'],
   ['Lapsed, will be revived', 'Lapsed'],
   ['Reduced Paid Up', 'PaidUp'],
@@ -104,6 +107,7 @@ test.each([
   [{ Phone: '+91 88888 88888' }, /mobile number/],
   [{ DOB: '01/01/1900' }, /stand-in/],
   [{ DOB: '14/09' }, /not a date/],
+  [{ 'Sum Assured': '2.5' }, /under ₹1,000/],
   [{ DOB: '14/09/2080' }, /future/],
 ])('%j is left out with a warning', async (row, warning) => {
   expect(await read(row)).toMatchObject({
@@ -116,6 +120,7 @@ test.each([
   [{ 'Policy No': '12345678' }, /leading zero/],
   [{ 'Policy No': '1.23E+08' }, /spreadsheet/],
   [{ 'Holder Name': '???? ?????' }, /CSV UTF-8/],
+  [{ 'Holder Name': 'Same' }, /not a name/],
   [{ 'Holder Name': '-do-' }, /name is missing/],
   [{ 'Holder Name': 'x'.repeat(30_000) }, /too long/],
   [{ DOC: '03/25/2020' }, /month before the day/],

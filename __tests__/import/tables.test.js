@@ -88,7 +88,7 @@ describe('rows', () => {
     );
   });
 
-  test.each(['-do-', 'Do.', '"', '""""', '〃', "''", '- " -', 'same as above'])(
+  test.each(['-do-', 'Do.', '"', '""""', '〃', "''", '- " -', '",,"', 'same as above'])(
     '%s repeats the cell above',
     async (ditto) => {
       const read = await readFile(

@@ -1,4 +1,4 @@
-import type { Day, PolicyFacts } from '@/types/policy-types';
+import type { Day, Paise, PolicyFacts } from '@/types/policy-types';
 import type { Spelling } from '@/types/table-types';
 import { fupOrSettled, STEP_MONTHS } from '../policies/installments';
 import { readAmount } from './cells/amounts';
@@ -20,6 +20,15 @@ const PLAIN_SPELLING: Spelling = {
 function withDetails(known: PolicyFacts['details'], stated: PolicyFacts['details']) {
   const isNews = stated && Object.keys(stated).some((name) => stated[name] !== known?.[name]);
   return isNews ? { ...known, ...stated } : known;
+}
+
+const LEAST_COVER: Paise = 1000_00;
+
+/** Registers often count cover in lakhs or thousands, so 5 is never five rupees. */
+function usableCover(row: RowReader, cover: Paise | undefined) {
+  if (!cover || cover >= LEAST_COVER) return cover;
+  row.fault('sumAssured', 'is under ₹1,000: write it in full, or as 5 lakh', row.warnings);
+  return undefined;
 }
 
 /**
@@ -44,7 +53,7 @@ export function readPolicyRow(
   const paying = row.read('mode', readPaying);
   const mode = row.need('mode', paying?.mode ?? known?.mode);
   const plan = readPlanTerms(row, mode, known);
-  const sumAssured = row.read('sumAssured', amount);
+  const sumAssured = usableCover(row, row.read('sumAssured', amount));
   // The old premium at a new interval would be a wrong amount.
   const knownPremium =
     known && (!mode || STEP_MONTHS[mode] === STEP_MONTHS[known.mode])

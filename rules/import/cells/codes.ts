@@ -63,6 +63,7 @@ export const readPayer = remembering((cell): Payer | Problem => {
 
 /** First match wins: "Lapsed without surrender value" is a lapse, and "Paid-up, matured" has matured. */
 const STATUS_WORDS: [RegExp, StatedStatus][] = [
+  [/^transfer(?:red)?in$|^(?:in|under|within)?grace|^(?:premium)?(?:over)?due$/, 'InForce'],
   [/death|deceased|died/, 'DeathClaim'],
   [/^(?:closed|transfer|cancel)|foreclos|cancell?ed|transferred|freelook|coolingoff/, 'Closed'],
   [/^surrender(?!value)|surrendered|^svpaid/, 'Surrendered'],

@@ -28,7 +28,7 @@ export const isBlank = (cell: string) => cell === '' || (cell.length < 30 && NO_
 export const wordKey = (text: string) => text.toLowerCase().replace(/[^a-z0-9\u0900-\u0dff]/g, '');
 
 const DITTO =
-  /^(?:[-–—" ]*(?:do|ditto)[-–—." ]*|[-– ]*(?:["“”〃]{1,2}|'')[-– ]*|(?:same )?as above)$/i;
+  /^(?:[-–—" ]*(?:do|ditto)[-–—." ]*|[-– ]*(?:["“”„〃]{1,2}|''|, ?,)[-– ]*|(?:same )?as above)$/i;
 
 /** Whether a tidy cell says "the same as above". */
 export const isDitto = (cell: string) => cell.length < 14 && DITTO.test(cell);
@@ -46,7 +46,8 @@ export function isPlainRow(row: string[]) {
   return (
     PLAIN_TEXT.test(joined) &&
     !(text.includes('  ') || text.includes('| ') || text.includes(' |')) &&
-    !(text.includes('do') || text.includes('ditto') || text.includes('above'))
+    !(text.includes('do') || text.includes('ditto') || text.includes('above')) &&
+    !(text.includes(',,') || text.includes('|,'))
   );
 }
 
@@ -55,6 +56,7 @@ export const SAVE_AS_UTF8 = 'save the file as CSV UTF-8';
 export function readName(text: string): string | Problem {
   // Excel's plain CSV writes a question mark for each letter of an Indian script.
   if (text.includes('??')) return new Problem(`has lost its letters: ${SAVE_AS_UTF8}`);
+  if (text.length === 4 && /same|self/i.test(text)) return new Problem('is not a name');
   if (text.length > 120) return new Problem('is longer than 120 characters');
   return text.includes('\n') ? text.replace(/\s+/g, ' ') : text;
 }
