@@ -52,3 +52,14 @@ export const wholeLists = (statements: readonly HeldStatement[]) =>
   statements
     .filter((one): one is WholeList => one.kind === 'dueList' && one.isWhole && one.agency !== null)
     .sort((a, b) => a.month - b.month);
+
+/**
+ * Whether `list` is a later download of the same month's list. Neither says when it was drawn, but a
+ * list shrinks as clients pay. Where that and the order of import disagree, neither is the later.
+ */
+export const isLaterDownload = (list: HeldStatement, earlier: HeldStatement) =>
+  list.isWhole &&
+  list.agency === earlier.agency &&
+  list.month === earlier.month &&
+  list.id > earlier.id &&
+  list.premium < earlier.premium;

@@ -6,6 +6,7 @@ import { closingMonth, isFupUnknown, STEP_MONTHS } from '../../policies/installm
 import { isStatedOwing } from '../../policies/status';
 import { listedMonth } from './listed-terms';
 import { standingReceipts } from './receipts';
+import { isLaterDownload } from './statements';
 
 // FUP is worked out from all that is known, not file by file, so the order of the files cannot matter.
 // Evidence that the book already held has had its say: where the stored FUP differs from it, the agent
@@ -168,9 +169,9 @@ export class Weighing {
     let last = UNKNOWN;
     for (const listing of listings) last = Math.max(last, listedMonth(listing));
     const isOwing = isStatedOwing(this.policy.statedStatus);
-    return lists.filter(
-      (list) => isOwing && list.month >= last && !listings.some((one) => one.list === list)
-    );
+    const isOn = (list: WholeList) =>
+      listings.some((one) => one.list === list || isLaterDownload(one.list, list));
+    return lists.filter((list) => isOwing && list.month >= last && !isOn(list));
   }
 
   /** The silences of the agency whose list last held the policy. */
@@ -194,13 +195,19 @@ export class Weighing {
 
   /** A list drawn since then still holds an installment that this run took as paid. */
   private isContradicted(run: PaidRun, lists: readonly WholeList[]) {
+    const knownIn = monthOf(run.knownOn);
+    // The silence was another agency's, or that of an earlier download.
+    const isVoidIn = (month: Month) =>
+      month === knownIn &&
+      run.source === 'silence' &&
+      !this.ownSilences(lists).some((list) => list.month === month);
     return this.evidence.listings.some(({ list, fup }) => {
       if (!list.isNew || list.month === null || fup === null) return false;
       const isNewest = !lists.some(
         ({ agency, month }) => agency === list.agency && month > list.month!
       );
       return (
-        monthOf(run.knownOn) < list.month &&
+        (knownIn < list.month || isVoidIn(list.month)) &&
         monthOf(fup) < monthOf(run.untilDue) &&
         (isNewest || run.source === 'silence')
       );
