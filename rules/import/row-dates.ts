@@ -43,11 +43,13 @@ export function docDay(written: WrittenDate | Problem, today: Day): Day | Proble
 }
 
 /** 1 January 1900 is a spreadsheet's day one, which registers hold where nobody knew the date. */
+export const isStandInBirth = (day: Day) => yearOf(day) <= 1904;
+
 export function birthDay(written: WrittenDate | Problem, today: Day): Day | Problem {
   const day = pastDay(written, today);
   if (typeof day !== 'number') return day;
   if (day > today) return new Problem('is in the future');
-  return yearOf(day) <= 1904 ? new Problem('is a stand-in, not a real birth date') : day;
+  return isStandInBirth(day) ? new Problem('is a stand-in, not a real birth date') : day;
 }
 
 /**

@@ -26,7 +26,8 @@ async function readNamesakes(driver: SqlDriver) {
         'dob', dob, 'phone', phone, 'email', email, 'clientId', null, 'pin', null, 'before', null,
         'isHandEdited', is_hand_edited, 'updatedAt', updated_at, 'contactId', contact_id,
         'contactName', contact_name)), max(policy_no)
-      from (select * from v1_policies where policy_no > ? order by policy_no limit ${ROWS_AT_ONCE})`,
+      from (select p.*, contact_id, contact_name from policies p join v1_policies using (policy_no)
+        where policy_no > ? order by policy_no limit ${ROWS_AT_ONCE})`,
       [after]
     );
     if (row![1] === null) return namesakes;

@@ -1,3 +1,6 @@
+import { readPhone } from '@/rules/import/cells/contact';
+import { tidyCell } from '@/rules/import/cells/text';
+import { isStandInBirth } from '@/rules/import/row-dates';
 import { diffOf } from '@/rules/import/sync/undoing';
 import { defaultPpt, printsCoverAsTerm } from '@/rules/policies/plan-directory';
 import { sampleBook } from '@/rules/policies/sample-book';
@@ -38,6 +41,13 @@ function payingTerm({ planNo, term, ppt, mode, doc, dob }: OldFacts, isHandEdite
   return isRealTerm ? given : byPlan;
 }
 
+/** Schema 1 kept stand-in phones and birth dates, which would join strangers, and untidy names. */
+const usableHolder = ({ holderName, dob, phone }: OldFacts) => ({
+  holderName: tidyCell(holderName).replace(/\s+/g, ' ') || holderName,
+  dob: dob !== null && isStandInBirth(dob) ? null : dob,
+  phone: phone !== null && typeof readPhone(phone) === 'string' ? phone : null,
+});
+
 /** Changes `old` in place: copying every policy would double the time of a large upgrade. */
 function upgraded(old: OldFacts, isHandEdited: boolean): PolicyFacts {
   const { planNo, term, mode, doc, fup, maturityDate, statedStatus } = old;
@@ -47,7 +57,7 @@ function upgraded(old: OldFacts, isHandEdited: boolean): PolicyFacts {
   // Files leave out the FUP of a lapsed or surrendered policy far more often than it is fully paid.
   const isUnknown = mode !== 'SGL' && (statedStatus === 'Lapsed' || statedStatus === 'Surrendered');
   const paidUpOn = paying.pptSource === 'unknown' ? null : addMonths(doc, paying.ppt * 12);
-  return Object.assign(old, paying, {
+  return Object.assign(old, paying, usableHolder(old), {
     statedFup: fup ?? (isUnknown ? null : LAST_DAY),
     maturityDate: hangsOnPpt ? paidUpOn : maturityDate,
   });
@@ -93,12 +103,17 @@ async function carrySome(driver: SqlDriver, olds: OldPolicy[], samples: PolicyFa
       isHandEdited && (old.phone || old.email || old.holderName !== samples[old.number - 1]?.holderName);
     const isSample = old.isSample && !isMadeReal;
     const typed = isHandEdited && !isSample ? typedOf(now) : null;
-    return [old.number, now.statedFup, now.ppt, now.pptSource, now.maturityDate, typed, isSample];
+    // prettier-ignore
+    return [
+      old.number, now.statedFup, now.ppt, now.pptSource, now.maturityDate, typed, isSample,
+      now.holderName, now.dob, now.phone,
+    ];
   });
   const run = (statement: string, values: unknown[]) => driver.query(statement, [JSON.stringify(values)]);
   await run(
     `update policies set stated_fup = value ->> 1, ppt = value ->> 2, ppt_source = value ->> 3,
-      maturity_date = value ->> 4, typed = value ->> 5, is_sample = value ->> 6
+      maturity_date = value ->> 4, typed = value ->> 5, is_sample = value ->> 6,
+      holder_name = value ->> 7, dob = value ->> 8, phone = value ->> 9
     from json_each(?) where policy_no = value ->> 0`,
     rows
   );
