@@ -1,6 +1,11 @@
 import { eq, or, sql } from 'drizzle-orm';
 import { TYPED_FLAGS } from '@/rules/clients/details';
-import { DETAILS, type ClientDetails, type DetailDisagreement } from '@/types/client-types';
+import {
+  DETAILS,
+  type ClientDetails,
+  type ClientRow,
+  type DetailDisagreement,
+} from '@/types/client-types';
 import { valueList } from './bulk';
 import { regroupClients } from './client-regrouping';
 import type { Db } from './connection';
@@ -8,7 +13,6 @@ import { clientPins, clients } from './schema/clients';
 import { policies } from './schema/policies';
 
 const c = clients;
-type ClientRow = typeof c.$inferSelect;
 
 const markOf = ({ field, inFile }: Pick<DetailDisagreement, 'field' | 'inFile'>) =>
   `${field} ${inFile}`;
@@ -64,7 +68,7 @@ async function changeClients(
   disagreements: readonly DetailDisagreement[],
   change: (client: ClientRow, disagreement: DetailDisagreement) => Partial<ClientRow>
 ) {
-  if (disagreements.length === 0) return;
+  if (disagreements.length === 0) return [];
   const owners = await readTypedClients(
     db,
     disagreements.map(({ policyNo }) => policyNo)
@@ -83,7 +87,7 @@ async function changeClients(
     sql`update ${c} set dob = value ->> 1, phone = value ->> 2, email = value ->> 3, raised = value ->> 4
       from json_each(${JSON.stringify(rows)}) where ${c.id} = value ->> 0`
   );
-  await regroupClients(
+  return regroupClients(
     db,
     changed.map(({ id }) => id),
     { formerPhones }

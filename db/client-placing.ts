@@ -66,7 +66,8 @@ const saysTheSame = (said: Said, facts: PolicyFacts) =>
 
 /**
  * Finds or makes the client of each policy, calls `write` with their ids in the same order, and
- * brings the families up to date. It moves policies that are already in the book by itself.
+ * brings the families up to date. It moves policies that are already in the book by itself,
+ * and returns what `regroupClients` does.
  */
 export async function writeWithClients(
   db: Db,
@@ -110,7 +111,7 @@ export async function writeWithClients(
   }
   if (stalePins.length > 0) await db.delete(clientPins).where(isIn(clientPins.policyNo, stalePins));
   const writeAll = () => write(places.map(({ clientId }) => clientId!));
-  await (arriving.length > 0
-    ? regroupClients(db, [...touched], { arriving, write: writeAll })
-    : writeAll());
+  if (arriving.length > 0) return regroupClients(db, [...touched], { arriving, write: writeAll });
+  await writeAll();
+  return [];
 }

@@ -6,6 +6,7 @@ import {
   type PlacedHolder,
   type Placing,
 } from '@/rules/clients/placing';
+import type { ClientJoin } from '@/types/client-types';
 import { chunksOf, pacer } from '@/utils/pacing';
 import { readTuples } from './bulk';
 import {
@@ -138,12 +139,15 @@ interface Regrouping {
   formerPhones?: string[];
 }
 
-/** Places these clients' policies again, with all their namesakes', and brings families up to date. */
+/**
+ * Places these clients' policies again, with all their namesakes', and brings families up to date.
+ * Returns the joins of clients on whom the agent had worked, which only `undoJoins` can take back.
+ */
 export async function regroupClients(
   db: Db,
   clientIds: readonly number[],
   { arriving = [], write, keep, formerPhones = [] }: Regrouping = {}
-) {
+): Promise<ClientJoin[]> {
   const stored = await readNamesakes(db, new Set(arriving.map(({ key }) => key)), clientIds);
   const replaced = new Set(stored.holders[0] ? arriving.map(({ number }) => number) : []);
   const known = new Map(stored.known.map((client) => [client.id, client]));
@@ -152,7 +156,7 @@ export async function regroupClients(
     known,
     { ownNumbers: await readOwnNumbers(db), newId: await idMaker(db), keep }
   );
-  await absorbClients(db, absorbed);
+  const joins = await absorbClients(db, absorbed);
   await writePlacedClients(db, changed);
   await dropClients(db, dropped);
   await movePolicies(db, moves);
@@ -175,10 +179,6 @@ export async function regroupClients(
     });
   }
   // A client made of two has both their names and details, and so may match yet another.
-  if (absorbed.length > 0)
-    await regroupClients(
-      db,
-      absorbed.map((pair) => pair[1]),
-      { keep }
-    );
+  const joined = absorbed.map((pair) => pair[1]);
+  return joined.length > 0 ? joins.concat(await regroupClients(db, joined, { keep })) : [];
 }

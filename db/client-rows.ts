@@ -1,9 +1,10 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { combineClients } from '@/rules/clients/combining';
+import { addTo } from '@/rules/clients/linking';
 import { personKey } from '@/rules/clients/person';
 import type { KnownClient, PlacedClient, PlacedHolder } from '@/rules/clients/placing';
-import type { ClientDetails } from '@/types/client-types';
+import type { ClientDetails, ClientJoin } from '@/types/client-types';
 import type { Day } from '@/types/policy-types';
 import { chunksOf } from '@/utils/pacing';
 import { recordActivity } from './activity-table';
@@ -159,12 +160,24 @@ export async function dropClients(db: Db, leaving: readonly Leaving[]) {
 const COLUMNS = Object.entries(getTableColumns(c));
 const PAIRS_AT_ONCE = 250;
 
+async function readByClient(db: Db, key: SQLiteColumn, owner: SQLiteColumn, ids: number[]) {
+  const found = new Map<number, number[]>();
+  const from = sql`from ${key.table} where ${isIn(owner, ids)}`;
+  for (const row of await readTuples<[number, number]>(db, [owner, key], from))
+    addTo(found, row[0], row[1]);
+  return found;
+}
+
 /** Makes one client of each pair. What only one of them can keep is written into their history. */
 export async function absorbClients(
   db: Db,
   pairs: readonly (readonly [other: number, kept: number])[]
 ) {
+  const joins: ClientJoin[] = [];
   for (const chunk of chunksOf(pairs, PAIRS_AT_ONCE)) {
+    const going = chunk.map((pair) => pair[0]);
+    const pins = await readByClient(db, clientPins.policyNo, clientPins.clientId, going);
+    const history = await readByClient(db, activity.id, activity.clientId, going);
     const found = await db
       .select()
       .from(c)
@@ -174,6 +187,8 @@ export async function absorbClients(
     for (const [otherId, clientId] of chunk) {
       const [kept, other] = [rows.get(clientId)!, rows.get(otherId)!];
       const { combined, note } = combineClients(kept, other);
+      const [numbers, activityIds] = [pins.get(otherId) ?? [], history.get(otherId) ?? []];
+      joins.push({ kept: { ...kept }, other, numbers, activityIds });
       Object.assign(kept, combined);
       rows.delete(otherId);
       if (other.chosenFamily && other.chosenFamily !== kept.chosenFamily) {
@@ -196,4 +211,5 @@ export async function absorbClients(
     await repoint(db, clientPins.clientId, chunk);
     await dropClients(db, chunk);
   }
+  return joins;
 }

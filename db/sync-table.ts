@@ -68,7 +68,7 @@ export async function writeFacts(
   { flags, isSample = false }: { flags?: readonly ChangeFlag[]; isSample?: boolean },
   afterChunk?: (rows: number) => Promise<void>
 ) {
-  if (facts.length === 0) return;
+  if (facts.length === 0) return [];
   const rates = await readRateCard(db);
   const updatedAt = Date.now();
   // One random UUID serves the whole batch, with each policy's number as its last digits. In key
@@ -87,7 +87,7 @@ export async function writeFacts(
       isSample, updatedAt, changeFlag,
     ];
   };
-  await writeWithClients(db, items, (clientIds) => {
+  return writeWithClients(db, items, (clientIds) => {
     let at = -1;
     return insertRows(db, {
       table: p,

@@ -35,3 +35,27 @@ export interface DetailDisagreement {
   typed: string | Day | null;
   inFile: string | Day;
 }
+
+/** All that the agent can have said about a client. */
+export interface SaidOfClient extends Omit<Client, 'id' | 'policyCount' | 'familyId'> {
+  isDobTyped: boolean;
+  isPhoneTyped: boolean;
+  isEmailTyped: boolean;
+  chosenFamily: number | null;
+  standsApart: boolean;
+  partings: string[] | null;
+  raised: string[] | null;
+}
+
+export interface ClientRow extends Client, SaidOfClient {
+  personKey: string;
+  otherKeys: string[] | null;
+}
+
+/** Two clients as they were before they became one, with the pins and history of the one who went. */
+export interface ClientJoin {
+  kept: ClientRow;
+  other: ClientRow;
+  numbers: number[];
+  activityIds: number[];
+}

@@ -1,4 +1,4 @@
-import type { DetailDisagreement } from './client-types';
+import type { ClientJoin, DetailDisagreement } from './client-types';
 import type { ColumnChoices, RejectedRow, RowNote, RowPlace, TableLayout } from './import-types';
 import type { Day, GuardedField, Month, Paise, PolicyFacts, TypedFields } from './policy-types';
 import type { Listing, PaidRun, Receipt, Statement } from './statement-types';
@@ -150,10 +150,11 @@ export interface FactsDiff {
   after: Partial<PolicyFacts>;
 }
 
-/** Rows that a sync took out of the book, as raw values, and the disagreements that it settled. */
+/** Rows that a sync took out of the book, as raw values, the disagreements that it settled and its joins. */
 export interface SyncTakings {
   statements: unknown[][];
   receipts: unknown[][];
   payments: unknown[][];
   details: DetailDisagreement[];
+  joins: ClientJoin[];
 }

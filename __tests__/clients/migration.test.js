@@ -64,12 +64,20 @@ test('a second number that only a file gave shows on the client’s screen', asy
 
 test('stand-in phones and birth dates join nobody and get no message', async () => {
   const standIns = { dob: 19000101, phone: '+919999999999' };
-  await upgraded(standIns, { ...standIns, is_hand_edited: 1 }, {
-    ...standIns,
-    holder_name: 'Vijay\n\u202eRao',
-  });
+  await upgraded(
+    standIns,
+    { ...standIns, is_hand_edited: 1 },
+    {
+      ...standIns,
+      holder_name: 'Vijay\n\u202eRao',
+    }
+  );
   expect(await families()).toEqual([[1], [2], [3]]);
   expect(await allPolicies()).toMatchObject(
-    ['Asha Rao', 'Asha Rao', 'Vijay Rao'].map((holderName) => ({ holderName, dob: null, phone: null }))
+    ['Asha Rao', 'Asha Rao', 'Vijay Rao'].map((holderName) => ({
+      holderName,
+      dob: null,
+      phone: null,
+    }))
   );
 });

@@ -15,9 +15,10 @@ import {
   leaveFamily,
   partPolicies,
 } from '@/services/clients/joining-service';
+import { undoLastSync } from '@/services/import/undo-service';
 import { listHistory } from '@/services/messages/activity-service';
 import { addSampleBook, removeSampleBook } from '@/services/policies/sample-service';
-import { allPolicies, dump, freshBook, TODAY } from '../support/book';
+import { allPolicies, csvOf, dump, freshBook, importFile, TODAY } from '../support/book';
 import {
   clientAt,
   families,
@@ -74,9 +75,37 @@ test.each([
     [{ dob: BORN, phone: P1 }, { phone: P1 }, { dob: BORN_LATER, phone: P1 }],
     [[1], [2], [3]],
   ],
+  [
+    'the wives of two men are two people, though both are put down as born on one day',
+    ['W/O Ram', 'W/O Shyam'].map((kin) => ({
+      holderName: `Asha Rao ${kin}`,
+      dob: 19700101,
+    })),
+    [[1], [2]],
+  ],
+  [
+    'a mark that is missing, cut short or of another kind parts nobody',
+    ['', 'W/O Ram', 'WO-RAM RAO', 'D/O Shyam'].map((kin) => ({
+      holderName: `Asha Rao ${kin}`,
+      phone: P1,
+    })),
+    [[1, 2, 3, 4]],
+  ],
 ])('%s', async (_name, details, wanted) => {
   await write(...details.map((more, at) => holder(at + 1, 'Asha Rao', more)));
   expect(await people()).toEqual(wanted);
+});
+
+test('a cousin of the same name on the family’s phone does not get a client’s typed values', async () => {
+  await write(holder(1, 'RAM SINGH SO-MOHAN', { phone: P1 }));
+  await setClientLanguage(await clientAt(1), 'hi');
+  await write(holder(2, 'RAM SINGH SO-SOHAN', { phone: P1 }));
+  expect(await policyAt(2)).toMatchObject({ language: null });
+  await setClientPhone(await clientAt(2), P1);
+  expect([await people(), await families()]).toEqual([[[1], [2]], [[1, 2]]]);
+  await joinClients(await clientAt(1), await clientAt(2));
+  await write(holder(2, 'RAM SINGH SO-SOHAN', { phone: P1, dob: BORN }));
+  expect(await people()).toEqual([[1, 2]]);
 });
 
 const anyDetails = fc.record({
@@ -207,6 +236,32 @@ test('a later phone joins two clients and their histories, and taking it back pa
   await write(...namesakes(null));
   expect(await people()).toEqual([[1], [2]]);
   expect(await notesOf(await clientAt(2))).toEqual(['second']);
+});
+
+describe('undoing a sync that joined two clients on whom the agent had worked', () => {
+  const namesakes = (DOB) => csvOf([1, 2].map(() => ({ 'Holder Name': 'Asha Rao', DOB })));
+  let before;
+  beforeEach(async () => {
+    await importFile(namesakes(''));
+    await setClientLanguage(await clientAt(1), 'mr');
+    await setClientPhone(await clientAt(2), P2);
+    await note(await clientAt(2), 'second');
+    before = dump(book);
+    await importFile(namesakes('14/09/1980'));
+    expect(await people()).toEqual([[1, 2]]);
+  });
+
+  test('parts them as they were', async () => {
+    await undoLastSync();
+    const { clients, client_pins, activity } = before;
+    expect(dump(book)).toMatchObject({ clients, client_pins, activity });
+  });
+
+  test('keeps a phone that was typed since', async () => {
+    await setClientPhone(await clientAt(1), P3);
+    await undoLastSync();
+    expect(await allPolicies()).toMatchObject([{ phone: P3 }, { phone: P2, language: null }]);
+  });
 });
 
 test('a typed phone joins a namesake, and the client on screen keeps their id', async () => {

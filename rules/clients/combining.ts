@@ -1,13 +1,5 @@
-import { DETAILS, type Client } from '@/types/client-types';
-import { describeDetail, TYPED_FLAGS, type TypedFlags } from './details';
-
-/** All that the agent can have said about a client. */
-export interface SaidOfClient extends Omit<Client, 'id' | 'policyCount' | 'familyId'>, TypedFlags {
-  chosenFamily: number | null;
-  standsApart: boolean;
-  partings: string[] | null;
-  raised: string[] | null;
-}
+import { DETAILS, type ClientRow, type SaidOfClient } from '@/types/client-types';
+import { describeDetail, TYPED_FLAGS } from './details';
 
 const orNull = (items: string[]) => (items.length > 0 ? items : null);
 
@@ -49,4 +41,17 @@ export function combineClients(kept: SaidOfClient, other: SaidOfClient) {
     leftOver.push(describeContact(other.contactName));
   }
   return { combined, note: leftOverNote(other.name, leftOver) };
+}
+
+/** A joined client without what `other` brought, apart from what the agent has changed since. */
+export function withoutCombined(now: ClientRow, kept: ClientRow, other: ClientRow): ClientRow {
+  const { combined } = combineClients(kept, other);
+  const isUntouched = (name: keyof SaidOfClient) =>
+    JSON.stringify(now[name]) === JSON.stringify(combined[name]);
+  const isRetyped = (name: string) =>
+    DETAILS.some((detail) => TYPED_FLAGS[detail] === name && !isUntouched(detail));
+  const names = (Object.keys(combined) as (keyof SaidOfClient)[]).filter(
+    (name) => isUntouched(name) && !isRetyped(name)
+  );
+  return { ...now, ...Object.fromEntries(names.map((name) => [name, kept[name]])) };
 }

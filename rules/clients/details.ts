@@ -12,8 +12,6 @@ export const TYPED_FLAGS = {
   email: 'isEmailTyped',
 } as const;
 
-export type TypedFlags = Record<(typeof TYPED_FLAGS)[Detail], boolean>;
-
 export const changedDetails = (
   before: ClientDetails,
   after: ClientDetails

@@ -1,6 +1,8 @@
 import { DETAILS, type ClientDetails } from '@/types/client-types';
 import type { Day } from '@/types/policy-types';
+import { kinOf } from '../messages/names';
 import { addTo } from './linking';
+import { haveOtherKin, personKey } from './person';
 
 /** A policy, as far as it says whose it is. Its details are what its file said. */
 export interface Holder extends ClientDetails {
@@ -32,8 +34,12 @@ interface Unit extends Person {
   joinedTo: Unit | null;
 }
 
-/** Whether the agent has said that two clients differ: in so many words, or by what was typed. */
+const clashesWith = (others: readonly Holder[]) => (holder: Holder) =>
+  others.some(({ name }) => haveOtherKin(holder.name, name));
+
+/** Whether two clients differ: by their names' marks, by the agent's word, or by what was typed. */
 const areApart = (a: HeldClient, b: HeldClient) =>
+  a.pinned.some(clashesWith(b.pinned)) ||
   a.partings.some((mark) => b.partings.includes(mark)) ||
   DETAILS.some((name) => name in a.typed && name in b.typed && a.typed[name] !== b.typed[name]);
 
@@ -99,12 +105,8 @@ function looseUnits(loose: readonly Holder[]) {
   return units;
 }
 
-/**
- * Who is the same person. Names must match, and so must a birth date or, where either lacks one, a
- * phone. A holder with no birth date whose phone is that of two namesakes born on different days
- * could be either, and joins neither. The result does not depend on the order of the holders.
- */
-export function groupHolders(
+/** A holder with no birth date, on the phone of two namesakes born on different days, joins neither. */
+function groupByDetails(
   loose: readonly Holder[],
   held: readonly HeldClient[],
   ownNumbers: readonly string[]
@@ -138,3 +140,26 @@ export function groupHolders(
   });
   return left();
 }
+
+/** Each name that clashes with another's kin is a person of its own. Pinned policies never leave. */
+function partedByKin(person: Person): Person[] {
+  const { holders, held } = person;
+  if (holders.every(({ name }) => name === holders[0]!.name)) return [person];
+  const named = [...new Map(holders.map((holder) => [holder.name, holder])).values()];
+  const pinned = held.flatMap((client) => client.pinned);
+  const clashes = clashesWith(pinned.length > 0 ? pinned : named);
+  const staying: Person = { holders: [], held };
+  const leaving = new Map<string, Holder[]>();
+  for (const holder of holders) {
+    if (pinned.includes(holder) || !clashes(holder)) staying.holders.push(holder);
+    else addTo(leaving, personKey(kinOf(holder.name)!.name), holder);
+  }
+  return [staying, ...Array.from(leaving.values(), (own) => ({ holders: own, held: [] }))];
+}
+
+/**
+ * Who is the same person. Names must match, and so must a birth date or, where either lacks one, a
+ * phone. The result does not depend on the order of the holders.
+ */
+export const groupHolders = (...found: Parameters<typeof groupByDetails>) =>
+  groupByDetails(...found).flatMap(partedByKin);

@@ -1,4 +1,4 @@
-import { stripMarks } from '../messages/names';
+import { kinOf, stripMarks } from '../messages/names';
 import { foldLowerCase } from '../policies/search';
 
 const TITLES = new Set(
@@ -31,4 +31,12 @@ export function sharesAWord(name: string, other: string) {
     personKey(name) === personKey(other) ||
     nameWords(name).some((word) => word.length > 1 && words.includes(word))
   );
+}
+
+/** Whether namesakes are marked as of different fathers or husbands. The insurer cuts long names short. */
+export function haveOtherKin(name: string, other: string) {
+  const [kin, otherKin] = name === other ? [] : [kinOf(name), kinOf(other)];
+  if (!kin || !otherKin || kin.relation !== otherKin.relation) return false;
+  const [key, otherKey] = [personKey(kin.name), personKey(otherKin.name)];
+  return !key.includes(otherKey) && !otherKey.includes(key);
 }

@@ -20,25 +20,31 @@ const tidy = (text: string) =>
     .replace(/^[ ,/&:-]+/, '')
     .replace(/[ ,/&(:-]+$/, '');
 
+/** Whose son, daughter or wife a holder is. */
+export interface Kin {
+  relation: 'parent' | 'husband';
+  name: string;
+}
+
 interface NameParts {
   /** The life assured, or the only name that there is. */
   own: string;
   proposer?: string;
-  parent?: string;
+  kin?: Kin;
   /** The name is marked as the life assured's, so someone else proposed the policy. */
   hasOtherProposer?: boolean;
   isMarkedMinor?: boolean;
 }
 
-function splitKin(text: string) {
+const RELATIONS: Record<string, Kin['relation']> = { S: 'parent', D: 'parent', W: 'husband' };
+
+function splitKin(text: string): NameParts {
   const mark = KIN_MARK.exec(text);
   if (!mark || mark.index === 0) return { own: tidy(text) };
-  const kin = (mark[1] ?? mark[2] ?? mark[3] ?? mark[4] ?? mark[5] ?? 'S')[0]!.toUpperCase();
+  const letter = (mark[1] ?? mark[2] ?? mark[3] ?? mark[4] ?? mark[5] ?? 'S')[0]!.toUpperCase();
   const relative = tidy(text.slice(mark.index + mark[0].length).replace(/\)\s*$/, ''));
-  return {
-    own: tidy(text.slice(0, mark.index)),
-    parent: 'SD'.includes(kin) ? relative : undefined,
-  };
+  const relation = RELATIONS[letter];
+  return { own: tidy(text.slice(0, mark.index)), kin: relation && { relation, name: relative } };
 }
 
 function readName(holderName: string): NameParts {
@@ -53,10 +59,10 @@ function readName(holderName: string): NameParts {
   if (assured && proposer && proposer.search(KIN_MARK) !== 0) {
     return { ...splitKin(assured), proposer: splitKin(proposer).own };
   }
-  const { own, parent } = splitKin(holderName.replace(ROLE_MARK, ' ').trim());
+  const { own, kin } = splitKin(holderName.replace(ROLE_MARK, ' ').trim());
   return {
     own: own || holderName,
-    parent,
+    kin,
     hasOtherProposer: assuredAt >= 0,
     isMarkedMinor: marks.some(([mark]) => /minor/i.test(mark)),
   };
@@ -64,6 +70,8 @@ function readName(holderName: string): NameParts {
 
 /** The holder's own name, without (LA), (PR), SO-… and their kin. */
 export const stripMarks = (holderName: string) => readName(holderName).own;
+
+export const kinOf = (holderName: string) => readName(holderName).kin;
 
 const INITIALS = /^(?:[a-z]{2}|[b-df-hj-np-tv-xz]{3,4})$/;
 const SHORT_WORD = /^(?:mrs?|ms|dr|smt|md|om|ed|jo|so|[aeu]l|ud|ur|d[aeiu]|l[aeiu]|ji|bi|ma)$/;
@@ -104,7 +112,8 @@ function namedIn({ details }: Pick<PolicyFacts, 'details'>, heading: RegExp) {
  * is null for a child whose parent nothing names.
  */
 export function payerOf(policy: Pick<PolicyFacts, 'holderName' | 'dob' | 'details'>, today: Day) {
-  const { own, proposer, parent, hasOtherProposer, isMarkedMinor } = readName(policy.holderName);
+  const { own, proposer, kin, hasOtherProposer, isMarkedMinor } = readName(policy.holderName);
+  const parent = kin?.relation === 'parent' && kin.name;
   const isChild =
     policy.dob === null ? isMarkedMinor : wholeMonths(policy.dob, today) < ADULT_MONTHS;
   const needsParent = isChild || (hasOtherProposer && policy.dob === null);

@@ -36,7 +36,8 @@ async function syncMended(db: Db, plan: ImportPlan, writes: PolicyWrite[]) {
     : undefined;
 }
 
-async function writeSync(db: Db, plan: ImportPlan, { writes, marks, details }: Chosen, pace: Pace) {
+async function writeSync(db: Db, plan: ImportPlan, chosen: Chosen, pace: Pace) {
+  const { writes, marks, details, takenDetails } = chosen;
   const { evidence } = plan;
   const changed = writes.filter(({ before }) => before);
   const runs = writes.flatMap((write) =>
@@ -69,7 +70,7 @@ async function writeSync(db: Db, plan: ImportPlan, { writes, marks, details }: C
     after: {},
   }));
   const flags = writes.map(({ outcome }) => flagOf(outcome));
-  await writeFacts(
+  const joins = await writeFacts(
     db,
     writes.map(({ after }) => after),
     { flags },
@@ -84,12 +85,14 @@ async function writeSync(db: Db, plan: ImportPlan, { writes, marks, details }: C
   );
   await writeRuns(db, runs, sync.id, afterChunk);
   const { statements, receipts } = await writeEvidence(db, evidence, sync.id, afterChunk);
+  const joinedByTicks = await settleDisagreements(db, details, takenDetails);
   const earlier = sync.takings;
   const takings = {
     statements: earlier?.statements ?? statements,
     receipts: earlier?.receipts ?? receipts,
     payments: [...(earlier?.payments ?? []), ...payments],
     details: [...(earlier?.details ?? []), ...details],
+    joins: [...(earlier?.joins ?? []), ...joins, ...joinedByTicks],
   };
   await db.update(lastSync).set({ takings });
 }
@@ -110,9 +113,8 @@ export function commitImport(plan: ImportPlan, ticks: Ticks = {}, watch?: Watch)
     if (isSync) {
       await removePolicies(db, eq(policies.isSample, true));
       await writeSync(db, plan, chosen, pace);
-    }
+    } else await settleDisagreements(db, details, []);
     await writeTyped(db, new Map(Array.from(marks, ([policyNo, { after }]) => [policyNo, after])));
-    await settleDisagreements(db, details, takenDetails);
     if (isSync || plan.rejected.length > 0) await keepRejects(db, plan.rejected);
     for (const [layout, choices] of Object.entries(plan.choices)) {
       await db

@@ -30,7 +30,15 @@ const KINDS: ReadTable['kind'][] = ['policies', 'dueList', 'commissionBill'];
 /** Registers keep their order. Of two copies of a statement, the whole or larger one comes first. */
 function inSyncOrder(tables: readonly ReadTable[]) {
   const rank = ({ kind, statement: s }: ReadTable) =>
-    s ? [KINDS.indexOf(kind), s.month ?? s.rowsMonth ?? 0, s.batch ?? 3, s.isWhole ? 0 : 1, -s.premium] : [0];
+    s
+      ? [
+          KINDS.indexOf(kind),
+          s.month ?? s.rowsMonth ?? 0,
+          s.batch ?? 3,
+          s.isWhole ? 0 : 1,
+          -s.premium,
+        ]
+      : [0];
   const firstGap = (a: number[], b: number[]) =>
     a.map((value, at) => value - b[at]!).find((gap) => gap !== 0) ?? 0;
   return [...tables].sort((a, b) => firstGap(rank(a), rank(b)));

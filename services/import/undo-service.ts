@@ -1,5 +1,6 @@
 import { and, countDistinct, eq, ne, not, or, sql } from 'drizzle-orm';
 import { reopenDisagreements } from '@/db/client-disagreements';
+import { undoJoins } from '@/db/client-parting';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { undoEvidence } from '@/db/evidence-table';
 import { removePolicies } from '@/db/policy-removal';
@@ -89,6 +90,7 @@ export const undoLastSync = () =>
     await undoChanges(db, pacer());
     await forgetLastSync(db);
     await removePolicies(db, isRemoved);
+    await undoJoins(db, takings?.joins ?? []);
     await undoEvidence(db, id, takings);
     await clearFlags(db);
     for (const [changeFlag, numbers] of [
