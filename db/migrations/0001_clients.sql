@@ -74,7 +74,6 @@ CREATE TABLE `payments` (
 	`from_due` integer NOT NULL,
 	`until_due` integer NOT NULL,
 	`source` text NOT NULL,
-	`paid_on` integer,
 	`known_on` integer NOT NULL,
 	`sync_id` integer,
 	`marked` text

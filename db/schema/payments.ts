@@ -14,8 +14,6 @@ export const payments = sqliteTable(
     fromDue: integer('from_due').notNull(),
     untilDue: integer('until_due').notNull(),
     source: text('source', { enum: PAYMENT_SOURCES }).notNull(),
-    /** The day of the payment, where it is known. */
-    paidOn: integer('paid_on'),
     /** The first day of the list's month, or the day of the sync or of Mark paid. */
     knownOn: integer('known_on').notNull(),
     /** Null for the agent's own. */
