@@ -399,3 +399,36 @@ test('the missing files are named, and a bill is missed only once the portal has
     { list: 'in', bills: ['in', 'missing'] },
   ]);
 });
+
+describe('a policy that lapsed with no FUP', () => {
+  beforeEach(() => importFile(csvOf([{ ...REGISTERED, FUP: '', Status: 'Lapsed' }])));
+
+  test('is in force once a bill or a register shows it paid up to date', async () => {
+    const revived = { fup: 20270310, status: 'InForce' };
+    const paid = { due: '10/12/2026', paid: '20/12/2026' };
+    expect(await sync(bill('12/2026', 2, [paid]))).toMatchObject(revived);
+    await undoLastSync();
+    await importFile(csvOf([{ ...REGISTERED, FUP: '10/03/2027' }]));
+    expect(await first()).toMatchObject(revived);
+  });
+
+  test('stays lapsed when a list only tells since when', async () => {
+    expect(await sync(SEPTEMBER)).toMatchObject({ fup: UNPAID, status: 'Lapsed' });
+  });
+});
+
+test('the insurer’s spelling of a name does not part a client', async () => {
+  const ramesh = { ...REGISTERED, 'Holder Name': 'Ramesh K. Kulkarni', DOB: '14/09/1980' };
+  await importFile(csvOf([ramesh, ramesh]));
+  await sync(list('09/2026', [{ fup: '09/2026', name: 'KULKARNI RAMESH KRISHNA' }]));
+  const [one, other] = await allPolicies();
+  expect(one).toMatchObject({ holderName: 'Ramesh K. Kulkarni', clientId: other.clientId });
+  await sync(list('10/2026', [{ fup: '09/2026', name: 'IMRAN KHAN' }]));
+  expect(await first()).toMatchObject({ holderName: 'IMRAN KHAN' });
+});
+
+test('an old register gives plan 149 its real term', async () => {
+  await sync(list('12/2026', [{ plan: 149, term: 72, fup: '12/2026' }]));
+  await importFile(csvOf([{ ...REGISTERED, 'Plan No': 149, PPT: 21 }]));
+  expect(await first()).toMatchObject({ term: 21, ppt: 21, fup: NEXT, maturityDate: 20410310 });
+});

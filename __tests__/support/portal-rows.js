@@ -13,9 +13,9 @@ const PLAIN = { no: 1, doc: '10/03/2020', plan: 814, term: 21, mode: 'Qly', prem
 exports.list = (month, rows, agent = AGENT) => {
   const cells = rows.map((row) => {
     const { no, doc, plan, term, mode, premium, fup, flag = '', due = 1 } = { ...PLAIN, ...row };
-    const { commission = (premium * due) / 20 } = row;
+    const { commission = (premium * due) / 20, name = nameOf(no) } = row;
     // prettier-ignore
-    return [numberOf(no), nameOf(no), doc, `${plan}/${term}`, mode, fup, flag, premium, due, '0.00', premium * due, commission].map(String);
+    return [numberOf(no), name, doc, `${plan}/${term}`, mode, fup, flag, premium, due, '0.00', premium * due, commission].map(String);
   });
   return listFile(cells, monthOf(month), agent);
 };

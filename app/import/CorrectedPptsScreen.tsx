@@ -8,6 +8,7 @@ import {
   StripeCard,
   Txt,
 } from '@/components/kit';
+import { NOT_KNOWN } from '@/constants/labels';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatPlan } from '@/rules/policies/policy-text';
@@ -57,7 +58,7 @@ export function CorrectedPptsScreen({ navigation }: ScreenProps<'CorrectedPpts'>
                 ) : null}
                 <FactLine
                   label="Maturity date"
-                  value={maturityDate === null ? 'Not known' : formatDay(maturityDate)}
+                  value={maturityDate === null ? NOT_KNOWN : formatDay(maturityDate)}
                 />
               </StripeCard>
             )}

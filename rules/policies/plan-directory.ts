@@ -76,3 +76,6 @@ export function withTerms(policy: PolicyFacts, change: Partial<PolicyFacts>): Po
     changed.maturityDate = defaultMaturity(changed);
   return withFup(changed, statedFup);
 }
+
+/** A longer term on plan 149 is its cover to age 100, which no one pays premiums for. */
+export const LONGEST_PAYING_TERM = 40;

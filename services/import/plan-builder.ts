@@ -145,7 +145,7 @@ export class PlanBuilder {
       draft.base = known;
       draft.table = files.length;
       draft.place = { file: source.file, row: source.row };
-      takeRegisterRow(draft, facts, !isBlank(source.cells.statedStatus));
+      takeRegisterRow(draft, facts, !isBlank(source.cells.statedStatus), this.today);
     });
     return { rows, isKnown: false };
   }

@@ -2,7 +2,7 @@ import { readPhone } from '@/rules/import/cells/contact';
 import { tidyCell } from '@/rules/import/cells/text';
 import { isStandInBirth } from '@/rules/import/row-dates';
 import { diffOf } from '@/rules/import/sync/undoing';
-import { defaultPpt, printsCoverAsTerm } from '@/rules/policies/plan-directory';
+import { defaultPpt, LONGEST_PAYING_TERM, printsCoverAsTerm } from '@/rules/policies/plan-directory';
 import { sampleBook } from '@/rules/policies/sample-book';
 import type { PolicyFacts, TypedFields } from '@/types/policy-types';
 import { addMonths, LAST_DAY, yearOf } from '@/utils/days';
@@ -15,8 +15,6 @@ const KEPT = `policy_no, search_text, sum_assured, installment_premium, doc, fup
   updated_at, notes`;
 
 const ROWS_AT_ONCE = 1000;
-/** A longer term on plan 149 is its cover to age 100, which no one pays premiums for. */
-const LONGEST_PAYING_TERM = 40;
 
 /** What schema 1 held, with "fully paid" as no FUP and a PPT that followed the term by default. */
 type OldFacts = Omit<PolicyFacts, 'statedFup' | 'pptSource'>;

@@ -1,5 +1,5 @@
 import type { RowPlace } from '@/types/import-types';
-import type { PolicyFacts } from '@/types/policy-types';
+import type { Day, PolicyFacts } from '@/types/policy-types';
 import type { BookFacts, FieldDisagreement, HeldListing } from '@/types/sync-types';
 import { withFup } from '../../policies/installments';
 import type { BilledRow } from './receipts';
@@ -9,6 +9,7 @@ import {
   fupMove,
   guardTyped,
   isEdited,
+  isRevived,
   withBlanksFilled,
 } from './row-change';
 
@@ -53,14 +54,14 @@ export function guarded(draft: Draft, read: PolicyFacts) {
 }
 
 /** Applies a register's row. An earlier FUP usually means an old file, so that row only fills blanks. */
-export function takeRegisterRow(draft: Draft, row: PolicyFacts, statesStatus: boolean) {
+export function takeRegisterRow(draft: Draft, row: PolicyFacts, statesStatus: boolean, today: Day) {
   const { base } = draft;
   if (!base) return void (draft.facts = row);
   const read = guarded(draft, row);
   const move = fupMove(base, read);
   draft.older = move < 0 ? read : undefined;
   if (move < 0) draft.facts = withBlanksFilled(base, read);
-  else if (move > 0) {
+  else if (move > 0 || isRevived(base, read, today)) {
     const isStillLapsed = statesStatus && row.statedStatus !== null;
     draft.facts = isStillLapsed ? read : afterPayment(read);
     if (!isStillLapsed) draft.raised = draft.raised?.filter((one) => !isLapse(one));

@@ -10,7 +10,7 @@ import { LAST_DAY, monthOf } from '@/utils/days';
 import { personKey } from '../../clients/person';
 import { stripMarks } from '../../messages/names';
 import { closingDay, fupOrSettled, isFupUnknown } from '../../policies/installments';
-import { isPptGiven, withTerms } from '../../policies/plan-directory';
+import { isPptGiven, LONGEST_PAYING_TERM, printsCoverAsTerm, withTerms } from '../../policies/plan-directory';
 import { FINAL_STATUSES, statedAfterPayment } from '../../policies/status';
 
 export const changedFields = (before: PolicyFacts, after: PolicyFacts) =>
@@ -62,12 +62,20 @@ export function withBlanksFilled(stored: PolicyFacts, read: PolicyFacts): Policy
       : stored.details,
     statedStatus: hasEnded ? read.statedStatus : stored.statedStatus,
   };
-  const givesPpt = isPptGiven(read) && !isPptGiven(stored) && read.ppt <= stored.term;
+  // Cover to age 100, printed as the term, stands for a term that is not known.
+  const givesTerm =
+    printsCoverAsTerm(stored.planNo) &&
+    read.planNo === stored.planNo &&
+    stored.term > LONGEST_PAYING_TERM &&
+    read.term <= LONGEST_PAYING_TERM &&
+    (!isPptGiven(stored) || stored.ppt <= read.term);
+  const termed = givesTerm ? withTerms(filled, { term: read.term }) : filled;
+  const givesPpt = isPptGiven(read) && !isPptGiven(stored) && read.ppt <= termed.term;
   const isRegular = stored.mode !== 'SGL' && read.mode !== 'SGL';
   const result =
     givesPpt && isRegular
-      ? withTerms(filled, { ppt: read.ppt, pptSource: read.pptSource })
-      : filled;
+      ? withTerms(termed, { ppt: read.ppt, pptSource: read.pptSource })
+      : termed;
   return isEdited(stored, result) ? result : stored;
 }
 
@@ -76,6 +84,10 @@ export const afterPayment = (policy: PolicyFacts): PolicyFacts =>
   policy.statedStatus === statedAfterPayment(policy.statedStatus)
     ? policy
     : { ...policy, statedStatus: null };
+
+/** A policy that lapsed with no FUP has been revived, if it now turns out to owe nothing yet. */
+export const isRevived = (before: PolicyFacts, after: PolicyFacts, today: Day) =>
+  isFupUnknown(before) && after.statedFup !== null && after.statedFup >= today;
 
 export const isSameName = (a: string, b: string) =>
   a === b || personKey(stripMarks(a)) === personKey(stripMarks(b));

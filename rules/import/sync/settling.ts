@@ -2,6 +2,7 @@ import type { Day, Month, PolicyFacts } from '@/types/policy-types';
 import type { PaidRun } from '@/types/statement-types';
 import type { Evidence, Outcome, PolicyChange, Saving, WholeList } from '@/types/sync-types';
 import { dateOf, dayIn, monthOf } from '@/utils/days';
+import { areNamesAlike } from '../../clients/likeness';
 import type { RateCard } from '../../policies/commission';
 import { closingDay, fupOrSettled, withFup } from '../../policies/installments';
 import { FINAL_STATUSES } from '../../policies/status';
@@ -12,6 +13,7 @@ import {
   carriedFup,
   fupMove,
   isEdited,
+  isRevived,
   isSameName,
   withBlanksFilled,
 } from './row-change';
@@ -70,6 +72,11 @@ const paidByFile = (move: number) => (move > 0 ? 'paid' : undefined);
 export const settleRegistered = (draft: Draft, today: Day) =>
   settled(draft, { after: draft.facts!, runs: runsOfFile(draft, today) }, paidByFile);
 
+/** The insurer's spelling on one policy would part it from those that share its birth date or phone. */
+const keepsName = ({ holderName, dob, phone }: PolicyFacts, listed: PolicyFacts) =>
+  isSameName(holderName, listed.holderName) ||
+  ((dob ?? phone) !== null && areNamesAlike(holderName, listed.holderName));
+
 /**
  * The policy with what its due list's row says, FUP aside. Only the newest list replaces values, and
  * not where the book has been paid further on terms that may since have changed.
@@ -78,9 +85,7 @@ function withListedFacts(draft: Draft, evidence: Evidence, context: SyncContext)
   const { facts, listed, listings } = draft;
   if (!facts || !listed) return (facts ?? listed)!;
   const own = listings!.findLast(({ fup }) => fup !== null) ?? listings!.at(-1)!;
-  const holderName = isSameName(facts.holderName, listed.holderName)
-    ? facts.holderName
-    : listed.holderName;
+  const holderName = keepsName(facts, listed) ? facts.holderName : listed.holderName;
   const read = guarded(draft, { ...listed, holderName });
   const isOlder = fupMove(facts, read) < 0;
   const isOvertaken =
@@ -118,10 +123,11 @@ function withInsurerTerms(draft: Draft, evidence: Evidence, context: SyncContext
 }
 
 /** The insurer's FUP is on DOC's day of the month. */
-function withFupIn(policy: PolicyFacts, month: Month, from: Month) {
+function withFupIn(policy: PolicyFacts, month: Month, from: Month, today: Day) {
   if (month === from || policy.mode === 'SGL') return policy;
   const moved = withFup(policy, dayIn(month, dateOf(policy.doc)));
-  return month > from && from >= 0 ? afterPayment(moved) : moved;
+  const isPaid = from < 0 ? isRevived(policy, moved, today) : month > from;
+  return isPaid ? afterPayment(moved) : moved;
 }
 
 /** A reversed first premium closes a policy, and paying it again reopens it. */
@@ -146,7 +152,7 @@ export function settleWeighed(draft: Draft, held: Evidence, context: SyncContext
   if (policy !== termed) weighing = new Weighing(policy, evidence, !stored);
 
   const savingOf = ({ month, runs }: Verdict): Saving => {
-    const after = withFupIn(policy, month, weighing.stored);
+    const after = withFupIn(policy, month, weighing.stored, context.today);
     const isSame =
       stored &&
       !isEdited(stored, after) &&
@@ -171,7 +177,7 @@ export function settleWeighed(draft: Draft, held: Evidence, context: SyncContext
 
   const offered = weighing.offer(verdict.month, context.chosenLists);
   if (offered.month > verdict.month) {
-    const after = withFupIn(saving.after, offered.month, verdict.month);
+    const after = withFupIn(saving.after, offered.month, verdict.month, context.today);
     result.offer = { before: stored, after, runs: offered.runs, place: null, unticked: null };
   }
   return result;
