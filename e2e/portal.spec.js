@@ -119,6 +119,7 @@ test('a year of PDFs for 5,000 policies goes in offline, and is whole after a re
   await context.setOffline(false);
   await page.reload();
   await app.openTab('Policies');
+  await expect(app.id('match-totals')).toContainText('Sum assuredNot known');
   await app.tap('Import and export');
   const exported = String(await app.download(/^Export/))
     .trim()

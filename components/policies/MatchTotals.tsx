@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
+import { NOT_KNOWN } from '@/constants/labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatLargeMoney } from '@/rules/policies/policy-text';
 import { loadMatchTotals } from '@/services/policies/policy-list-service';
@@ -18,13 +19,15 @@ export const MatchTotals = memo(function MatchTotals({ view }: { view: PolicyVie
   const { data, error } = useBookQuery(loadTotals, view, useToday());
   const [isExact, setExact] = useState(false);
   const format = isExact ? formatMoney : formatLargeMoney;
-  const figure = (label: string, amount?: Paise) => (
+  // A book built from due lists has no sums assured.
+  const isCoverUnknown = data && data.count > 0 && data.sumAssured === 0;
+  const figure = (label: string, amount?: Paise | null) => (
     <View className="grow">
       <Txt kind="small" colour="on-hero-soft">
         {label}
       </Txt>
       <Txt kind="heading" colour="on-hero" isFigure>
-        {amount !== undefined ? format(amount) : error ? '—' : '…'}
+        {amount === undefined ? (error ? '—' : '…') : amount === null ? NOT_KNOWN : format(amount)}
       </Txt>
     </View>
   );
@@ -36,7 +39,7 @@ export const MatchTotals = memo(function MatchTotals({ view }: { view: PolicyVie
       onPress={() => setExact(!isExact)}
       className="min-h-11 flex-row flex-wrap gap-x-3 active:opacity-60">
       {figure('Yearly premium in force', data?.yearlyPremium)}
-      {figure('Sum assured', data?.sumAssured)}
+      {figure('Sum assured', isCoverUnknown ? null : data?.sumAssured)}
     </Tap>
   );
 });

@@ -10,7 +10,12 @@ import { LAST_DAY, monthOf } from '@/utils/days';
 import { personKey } from '../../clients/person';
 import { stripMarks } from '../../messages/names';
 import { closingDay, fupOrSettled, isFupUnknown } from '../../policies/installments';
-import { isPptGiven, LONGEST_PAYING_TERM, printsCoverAsTerm, withTerms } from '../../policies/plan-directory';
+import {
+  isPptGiven,
+  LONGEST_PAYING_TERM,
+  printsCoverAsTerm,
+  withTerms,
+} from '../../policies/plan-directory';
 import { FINAL_STATUSES, statedAfterPayment } from '../../policies/status';
 
 export const changedFields = (before: PolicyFacts, after: PolicyFacts) =>
