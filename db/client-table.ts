@@ -42,7 +42,7 @@ export async function needClient(db: Db, id: number) {
 }
 
 /** A condition on `clients`: this client, and the rest of their family. */
-export const isOfFamilySql = (id: number) =>
+const isOfFamilySql = (id: number) =>
   or(
     eq(c.id, id),
     eq(c.familyId, sql`(select own.family_id from clients own where own.id = ${id})`)

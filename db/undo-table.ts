@@ -81,7 +81,7 @@ export async function readChanges(db: Db, belowId: number) {
 }
 
 /** Past this, the file is at fault as a whole, and its rows are not worth the phone's storage. */
-export const MOST_REJECTS_KEPT = 10_000;
+const MOST_REJECTS_KEPT = 10_000;
 
 export async function keepRejects(db: Db, rejected: readonly RejectedRow[]) {
   await db.delete(syncRejects);

@@ -19,6 +19,6 @@ export interface PhoneProposal {
   policyNo: string;
   planNo: number;
   matches: ContactMatch[];
-  /** How many other clients were offered the first match too. */
+  /** How many other clients were offered the first match too, or are namesakes who have it. */
   rivals: number;
 }

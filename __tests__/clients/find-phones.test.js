@@ -102,6 +102,15 @@ test('nothing is saved until it is confirmed, and confirmed namesakes become one
   );
 });
 
+test('a number that a namesake already has is checked first, since saving it joins them', async () => {
+  await freshBook();
+  await write(holder(1, 'Asha Rao', { phone: phoneOf(1) }), holder(2, 'ASHA RAO'));
+  expect(await proposePhones(contactsOf('Asha Rao'))).toMatchObject({
+    sure: [],
+    unsure: [{ name: 'ASHA RAO', rivals: 1 }],
+  });
+});
+
 test('a sample is offered no number, and the search can be cancelled', async () => {
   await freshBook();
   await addSampleBook(TODAY);

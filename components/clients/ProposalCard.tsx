@@ -30,7 +30,7 @@ export const ProposalCard = memo(function ProposalCard({ proposal, ticked, onTic
       ))}
       {rivals > 0 && (
         <Txt kind="small" colour="warn">
-          {`Also offered for ${formatCounted(rivals, 'other client')}. Namesakes with one number become one client.`}
+          {`This number also matches ${formatCounted(rivals, 'other client')}. Namesakes with one number become one client.`}
         </Txt>
       )}
     </StripeCard>

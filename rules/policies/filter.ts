@@ -18,7 +18,7 @@ export const FILTER_RANGES = [
 export type FilterRange = (typeof FILTER_RANGES)[number];
 export type Bound = FilterRange['low' | 'high'];
 
-export function periodRange(period: Period, today: Day): DayRange {
+function periodRange(period: Period, today: Day): DayRange {
   const shift = period.startsWith('this') ? 0 : period.startsWith('next') ? 1 : -1;
   return (period.endsWith('Month') ? calendarMonth : financialYear)(today, shift);
 }

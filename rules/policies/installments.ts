@@ -42,7 +42,7 @@ export const isFupUnknown = ({ mode, statedFup }: Pick<Schedule, 'mode' | 'state
 export const policyYearOn = (doc: Day, day: Day) => Math.floor(wholeMonths(doc, day) / 12) + 1;
 
 /** A FUP clamped to a short month goes back to its own date, or DOC's, in the months that follow. */
-export const unpaidDate = ({ doc, fupDate }: Pick<Schedule, 'doc' | 'fupDate'>, fup: Day) =>
+const unpaidDate = ({ doc, fupDate }: Pick<Schedule, 'doc' | 'fupDate'>, fup: Day) =>
   isMonthEnd(fup) ? Math.max(dateOf(fup), fupDate ?? dateOf(doc)) : dateOf(fup);
 
 function walk(

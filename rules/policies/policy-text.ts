@@ -16,7 +16,7 @@ export const formatFup = (fup: Day | null) => (fup === null ? FULLY_PAID : forma
 type Owing = Pick<PolicyFacts, 'mode' | 'fup' | 'statedFup'>;
 
 /** A policy's FUP, where having none means either fully paid or not known. */
-export const formatPolicyFup = (policy: Owing) =>
+const formatPolicyFup = (policy: Owing) =>
   isFupUnknown(policy) ? NOT_KNOWN : formatFup(policy.fup);
 
 /** FUP where no label names it. */
@@ -30,7 +30,7 @@ export const formatFupLine = (policy: Owing) =>
 type PlanTerm = Pick<PolicyFacts, 'planNo' | 'term'>;
 
 /** 814/21, as the insurer writes plan and term. */
-export const formatPlanCode = ({ planNo, term }: PlanTerm) => `${planNo}/${term}`;
+const formatPlanCode = ({ planNo, term }: PlanTerm) => `${planNo}/${term}`;
 
 /** New Endowment 814/21, or Plan 999/21 where the name is not known. */
 export const formatPlan = (policy: PlanTerm) =>

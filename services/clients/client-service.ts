@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { regroupClients } from '@/db/client-regrouping';
 import { needClient, readFamily, sayOfClients, typeClientDetails } from '@/db/client-table';
-import { changeBook, readBook } from '@/db/connection';
+import { changeBook } from '@/db/connection';
 import { storedColumns } from '@/db/policy-sql';
 import { editPolicy } from '@/db/policy-table';
 import { policies } from '@/db/schema/policies';
@@ -10,8 +10,6 @@ import { typedAfter } from '@/rules/policies/typed-fields';
 import type { ClientDetails } from '@/types/client-types';
 import type { PhoneContact } from '@/types/contact-types';
 import type { Language } from '@/types/profile-types';
-
-export const loadFamily = (id: number) => readBook((db) => readFamily(db, id));
 
 const linkTo = (contact: PhoneContact | null) => ({
   contactId: contact?.id ?? null,

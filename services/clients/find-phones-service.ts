@@ -8,6 +8,7 @@ import { clients } from '@/db/schema/clients';
 import { policies } from '@/db/schema/policies';
 import { ContactIndex } from '@/rules/clients/contact-matching';
 import { addTo } from '@/rules/clients/linking';
+import { personKey } from '@/rules/clients/person';
 import type { ContactMatch, PhoneContact, PhoneProposal } from '@/types/contact-types';
 import { chunksOf, pacer, type Watch } from '@/utils/pacing';
 
@@ -32,9 +33,19 @@ const readWithoutPhone = (db: Db, afterId: number) =>
       where ${lacksPhoneSql} and ${c.id} > ${afterId} group by ${c.id} order by ${c.id} limit ${BULK_ROWS})`
   );
 
+/** The numbers that clients of these names already have, each as its name's key and the number. */
+async function readNamesakePhones(db: Db, keys: string[]) {
+  const rows = await readTuples<[key: string, phone: string]>(
+    db,
+    [c.personKey, c.phone],
+    sql`from ${c} where ${c.personKey} in ${valueList(keys)} and ${c.phone} is not null and ${isInBookSql}`
+  );
+  return new Set(rows.map((row) => row.join(' ')));
+}
+
 /**
  * Numbers for the clients who have none, in name order. Nothing is saved. `sure` have one number, from
- * a contact of the same name that no other client was offered.
+ * a contact of the same name that no other client was offered and no namesake has.
  */
 export async function proposePhones(contacts: readonly PhoneContact[], watch?: Watch) {
   const pace = pacer(watch);
@@ -72,12 +83,14 @@ export async function proposePhones(contacts: readonly PhoneContact[], watch?: W
   }
   const found = { sure: [] as PhoneProposal[], unsure: [] as PhoneProposal[] };
   for (const chunk of chunksOf([...byName.keys()].sort(), BULK_ROWS)) {
+    const taken = await readBook((db) => readNamesakePhones(db, chunk));
     for (const proposal of chunk.flatMap((key) => byName.get(key)!)) {
       const best = proposal.matches[0]!;
+      const holding = taken.has(`${personKey(proposal.name)} ${best.phone}`) ? 1 : 0;
       const sameNamed = best.isSameName
         ? 0
         : (offers.get(offerKey({ ...best, isSameName: true })) ?? 0);
-      proposal.rivals = offers.get(offerKey(best))! + sameNamed - 1;
+      proposal.rivals = offers.get(offerKey(best))! + sameNamed + holding - 1;
       const isSure = best.isSameName && proposal.matches.length === 1 && proposal.rivals === 0;
       found[isSure ? 'sure' : 'unsure'].push(proposal);
     }

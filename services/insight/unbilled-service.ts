@@ -73,10 +73,10 @@ async function readEvidence(db: Db, policyNos: number[]) {
     [policies.policyNo, policies.updatedAt],
     sql`from ${policies} where ${policies.policyNo} in ${numbers}`
   );
-  const { policyNo, fromDue, untilDue, paidOn, knownOn, source } = payments;
+  const { policyNo, fromDue, untilDue, knownOn, source } = payments;
   const paid = await readTuples<[number, Day, Day, Day, PaymentSource]>(
     db,
-    [policyNo, fromDue, untilDue, sql`coalesce(${paidOn}, ${knownOn})`, source],
+    [policyNo, fromDue, untilDue, knownOn, source],
     sql`from ${payments} where ${policyNo} in ${numbers}`
   );
   const listed = await readTuples<[number, Day, Month]>(

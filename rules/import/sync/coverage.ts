@@ -9,7 +9,7 @@ type Dated = Pick<Statement, 'kind' | 'month' | 'batch'>;
 const DAYS_TO_APPEAR = 3;
 const MONTHS_SHOWN = 13;
 
-export function latestBill(today: Day): BillPeriod {
+function latestBill(today: Day): BillPeriod {
   const month = monthOf(today);
   if (dateOf(today) >= 15 + DAYS_TO_APPEAR) return { month, batch: 1 };
   return { month: month - 1, batch: dateOf(today) >= DAYS_TO_APPEAR ? 2 : 1 };
