@@ -196,6 +196,27 @@ test('a quote is edited, addressed, joined and kept current', async ({ app, page
   await app.audit('quote-outdated');
   await app.tap('Use the new message');
   await expect(app.field('Message')).toHaveValue(/Total: ₹4,060\.00/);
+
+  await app.fill({ Message: `${await app.field('Message').inputValue()}\nSee you Sunday` });
+  await app.role('checkbox', /Venkat/).click();
+  await app.tap('Use the new message');
+  await expect(app.field('Message')).toHaveValue(/Total: ₹13,060\.00[^]*See you Sunday$/);
+  await expect(app.button('WhatsApp')).toBeEnabled();
+});
+
+test('a death claim is shown on the client’s other policies, which a round passes over', async ({
+  app,
+}) => {
+  const om = (FUP, more) => dueOn(FUP, 'Om Shah', { Phone, ...more });
+  await openDues(app, [om('16/01/2027'), om('16/05/2027', { Status: 'Death Claim' })]);
+  await expect(app.id('due-card')).toContainText('Death claim on another policy');
+  await share(app, 'Om');
+  await expect(app.text(/^Om Shah has a death claim/)).toBeVisible();
+  await app.audit('quote-death-claim');
+  await app.tap('Close');
+  await app.tap('Send one by one');
+  await expect(app.text('Nobody is left to send to')).toBeVisible();
+  await app.audit('round-death-claim');
 });
 
 test('a family’s quote goes as a PDF or a picture, in the client’s language', async ({ app }) => {

@@ -250,6 +250,15 @@ test('at the alert time the job runs, and a tap on the alert opens Reminders', a
   await expect(app.role('heading', 'Reminders')).toBeVisible();
 });
 
+test('the outbox warns before it sends from an old sync', async ({ app, page }) => {
+  await app.start({ autoSms: true });
+  await app.importFile(BOOK);
+  await page.clock.fastForward(8 * 24 * 3600_000);
+  await app.openTab('Reminders');
+  await app.tap(/SMS waiting for you/);
+  await expect(app.text(/last sync was 8 days ago/)).toBeVisible();
+});
+
 test('the outbox waits offline, can be stopped, and asks after a restart', async ({
   app,
   page,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { currentDay } from '@/device/clock';
+import { carryAddedLines } from '@/rules/messages/edits';
 import { asSms } from '@/rules/messages/sms';
 import { unsend, type Compose } from '@/services/messages/activity-service';
 import {
@@ -63,6 +64,10 @@ export function useLetterDraft<Subject>(source: Source<Subject>) {
       setEdit(typed === worded ? null : { of: edit?.of ?? worded, text: typed });
     },
     dropEdit: () => setEdit(null),
+    renew() {
+      const carried = carryAddedLines(edit!.of, text, worded);
+      setEdit(carried === worded ? null : { of: worded, text: carried });
+    },
     send: (channel: TextChannel) => follow(() => sendText(channel, message, confirm)),
     sendFile: (channel: 'PDF' | 'Image', share: () => Promise<unknown>) =>
       follow(() => sendFile(channel, share, confirm)),

@@ -35,6 +35,7 @@ New Endowment (714/20), Monthly
 Total: Rs.2,031.00
 The last day of grace was 15 Dec 2026. A late fee applies and your cover may be affected, so please pay soon.
 How to pay: UPI sample@bank
+Please ignore this if you have already paid.
 Thank you,
 ${SIGNED}`);
   });
@@ -47,7 +48,11 @@ ${SIGNED}`);
       'It is overdue. Please pay by 06 Jan 2027, the last day of grace, to avoid a late fee.',
     ],
   ])('fits FUP %i, and leaves no gap for an empty How to pay', (fup, sentence) => {
-    expect(dueText({ fup }, { howToPay: '' })).toContain(`₹1,015.50\n${sentence}\nThank you`);
+    expect(dueText({ fup }, { howToPay: '' })).toContain(`₹1,015.50\n${sentence}\nPlease ignore`);
+  });
+
+  test.each(['Rs. ', 'Rs', 'INR ', '₹', 'रु. '])('says the currency once after “%s”', (sign) => {
+    expect(dueText({}, { own: { Due: `Pay ${sign}{amount} now` } })).toContain('Pay ₹2,031.00 now');
   });
 
   test('gives a plan with no known name by its number', () => {

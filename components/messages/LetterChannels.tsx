@@ -68,7 +68,7 @@ export function LetterChannels({ draft, disabled }: { draft: LetterDraft; disabl
   return (
     <>
       <Notice tone="warn" message={isOutdated && 'The message has changed since you edited it.'}>
-        <ActionButton look="plain" label="Use the new message" onPress={draft.dropEdit} />
+        <ActionButton look="plain" label="Use the new message" onPress={draft.renew} />
       </Notice>
       <Notice tone="warn" message={isRepeat && gone && 'You have just sent this message.'}>
         <ActionButton look="plain" label="Send it again" onPress={() => send.run(tapped!, true)} />

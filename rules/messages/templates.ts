@@ -37,10 +37,17 @@ export function fillTemplate(template: string, values: Record<string, string | n
   return template.replace(PLACEHOLDER, (whole, name: string) => String(known.get(name) ?? whole));
 }
 
-/** The same, without the lines that held only a placeholder with nothing to say. */
+const OWN_CURRENCY = /(?:\b(?:Rs\.?|INR)|₹|रु\.?) ?(?=\{amount\})/gi;
+
+/**
+ * The same, without the lines that held only a placeholder with nothing to say, and without a
+ * currency before {amount}, which brings its own.
+ */
 export const fillMessage = (template: string, values: Record<string, string>) =>
   fillTemplate(
-    template.replace(/^ *\{(\w+)\} *(?:\n|$)/gm, (line, name) => (values[name] === '' ? '' : line)),
+    template
+      .replace(OWN_CURRENCY, '')
+      .replace(/^ *\{(\w+)\} *(?:\n|$)/gm, (line, name) => (values[name] === '' ? '' : line)),
     values
   ).trim();
 

@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Bengali, model-written. */
 export const bn: Wording = {
-  Due: 'নমস্কার {name},\nপলিসি {policyNo}-এর প্রিমিয়াম জমার তারিখ {date}।\n{details}\nমোট: {amount}\n{status}\n{howToPay}\nধন্যবাদ,\n{signature}',
+  Due: 'নমস্কার {name},\nপলিসি {policyNo}-এর প্রিমিয়াম জমার তারিখ {date}।\n{details}\nমোট: {amount}\n{status}\n{howToPay}\nপ্রিমিয়াম জমা হয়ে থাকলে অনুগ্রহ করে এটি উপেক্ষা করুন।\nধন্যবাদ,\n{signature}',
   Collected:
     'নমস্কার {name},\nআপনার অবগতির জন্য জানাই, পলিসি {policyNo}-এর প্রিমিয়ামের নির্ধারিত তারিখ {date}।\n{details}\nমোট: {amount}\n{status}\nধন্যবাদ,\n{signature}',
   Family:
-    'নমস্কার {name},\nনিচের পলিসিগুলির প্রিমিয়ামের কথা মনে করিয়ে দিচ্ছি।\n\n{details}\n\nমোট: {amount}\n{howToPay}\nধন্যবাদ,\n{signature}',
+    'নমস্কার {name},\nনিচের পলিসিগুলির প্রিমিয়ামের কথা মনে করিয়ে দিচ্ছি।\n\n{details}\n\nমোট: {amount}\n{howToPay}\nপ্রিমিয়াম জমা হয়ে থাকলে অনুগ্রহ করে এটি উপেক্ষা করুন।\nধন্যবাদ,\n{signature}',
   Revival:
     'নমস্কার {name},\nপলিসি {policyNo}, {plan}, ল্যাপ্স হয়ে গেছে।\n{status}\nএটি আবার চালু করে বিমার সুরক্ষা ফিরে পাওয়া যেতে পারে। অনুগ্রহ করে আমার সঙ্গে যোগাযোগ করুন, আমি রিভাইভালের কোটেশন এনে দেব।\nধন্যবাদ,\n{signature}',
   Thanks:

@@ -4,11 +4,11 @@ import type { TemplateKind } from '@/types/message-types';
 // placeholders. Messages stay within the plain SMS alphabet.
 
 const templates = {
-  Due: 'Dear {name},\nA reminder of the premium on policy {policyNo}, due {date}.\n{details}\nTotal: {amount}\n{status}\n{howToPay}\nThank you,\n{signature}',
+  Due: 'Dear {name},\nA reminder of the premium on policy {policyNo}, due {date}.\n{details}\nTotal: {amount}\n{status}\n{howToPay}\nPlease ignore this if you have already paid.\nThank you,\n{signature}',
   Collected:
     'Dear {name},\nA note about the premium on policy {policyNo}, due {date}.\n{details}\nTotal: {amount}\n{status}\nThank you,\n{signature}',
   Family:
-    'Dear {name},\nA reminder of the premiums on these policies.\n\n{details}\n\nTotal: {amount}\n{howToPay}\nThank you,\n{signature}',
+    'Dear {name},\nA reminder of the premiums on these policies.\n\n{details}\n\nTotal: {amount}\n{howToPay}\nPlease ignore this if you have already paid.\nThank you,\n{signature}',
   Revival:
     'Dear {name},\nPolicy {policyNo}, {plan}, has lapsed.\n{status}\nYou may be able to revive it and restore the cover. Please get in touch, and I will get you a revival quote.\nThank you,\n{signature}',
   Thanks:

@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Gujarati, model-written. */
 export const gu: Wording = {
-  Due: 'નમસ્તે {name},\nપોલિસી {policyNo} નું પ્રીમિયમ ભરવાની તારીખ {date} છે.\n{details}\nકુલ: {amount}\n{status}\n{howToPay}\nઆભાર,\n{signature}',
+  Due: 'નમસ્તે {name},\nપોલિસી {policyNo} નું પ્રીમિયમ ભરવાની તારીખ {date} છે.\n{details}\nકુલ: {amount}\n{status}\n{howToPay}\nપ્રીમિયમ ભરાઈ ગયું હોય તો કૃપા કરીને આને ધ્યાનમાં ન લેશો.\nઆભાર,\n{signature}',
   Collected:
     'નમસ્તે {name},\nઆપની જાણ માટે, પોલિસી {policyNo} ના પ્રીમિયમની નિયત તારીખ {date} છે.\n{details}\nકુલ: {amount}\n{status}\nઆભાર,\n{signature}',
   Family:
-    'નમસ્તે {name},\nનીચેની પોલિસીઓના પ્રીમિયમની યાદી આપું છું.\n\n{details}\n\nકુલ: {amount}\n{howToPay}\nઆભાર,\n{signature}',
+    'નમસ્તે {name},\nનીચેની પોલિસીઓના પ્રીમિયમની યાદી આપું છું.\n\n{details}\n\nકુલ: {amount}\n{howToPay}\nપ્રીમિયમ ભરાઈ ગયું હોય તો કૃપા કરીને આને ધ્યાનમાં ન લેશો.\nઆભાર,\n{signature}',
   Revival:
     'નમસ્તે {name},\nપોલિસી {policyNo}, {plan}, લેપ્સ થઈ ગઈ છે.\n{status}\nતેને ફરી ચાલુ કરાવીને વીમા રક્ષણ પાછું મળી શકે છે. કૃપા કરીને મારો સંપર્ક કરો, હું આપને રિવાઇવલનું ક્વોટેશન કઢાવી આપીશ.\nઆભાર,\n{signature}',
   Thanks:

@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Hindi, model-written. */
 export const hi: Wording = {
-  Due: 'नमस्ते {name} जी,\nपॉलिसी {policyNo} के प्रीमियम की देय तिथि {date} है।\n{details}\nकुल: {amount}\n{status}\n{howToPay}\nधन्यवाद,\n{signature}',
+  Due: 'नमस्ते {name} जी,\nपॉलिसी {policyNo} के प्रीमियम की देय तिथि {date} है।\n{details}\nकुल: {amount}\n{status}\n{howToPay}\nयदि प्रीमियम जमा हो चुका है, तो कृपया इसे अनदेखा करें।\nधन्यवाद,\n{signature}',
   Collected:
     'नमस्ते {name} जी,\nआपकी जानकारी के लिए, पॉलिसी {policyNo} के प्रीमियम की देय तिथि {date} है।\n{details}\nकुल: {amount}\n{status}\nधन्यवाद,\n{signature}',
   Family:
-    'नमस्ते {name} जी,\nइन पॉलिसियों का प्रीमियम देय है।\n\n{details}\n\nकुल: {amount}\n{howToPay}\nधन्यवाद,\n{signature}',
+    'नमस्ते {name} जी,\nइन पॉलिसियों का प्रीमियम देय है।\n\n{details}\n\nकुल: {amount}\n{howToPay}\nयदि प्रीमियम जमा हो चुका है, तो कृपया इसे अनदेखा करें।\nधन्यवाद,\n{signature}',
   Revival:
     'नमस्ते {name} जी,\nपॉलिसी {policyNo}, {plan}, लैप्स हो गई है।\n{status}\nइसे फिर से चालू कराकर बीमा सुरक्षा दोबारा मिल सकती है। कृपया मुझसे संपर्क करें, आपको रिवाइवल का कोटेशन मिल जाएगा।\nधन्यवाद,\n{signature}',
   Thanks:

@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Kannada, model-written. */
 export const kn: Wording = {
-  Due: 'ನಮಸ್ಕಾರ {name} ಅವರೇ,\nಪಾಲಿಸಿ {policyNo} ರ ಪ್ರೀಮಿಯಂ ಪಾವತಿಸಬೇಕಾದ ದಿನಾಂಕ {date}.\n{details}\nಒಟ್ಟು: {amount}\n{status}\n{howToPay}\nಧನ್ಯವಾದಗಳು,\n{signature}',
+  Due: 'ನಮಸ್ಕಾರ {name} ಅವರೇ,\nಪಾಲಿಸಿ {policyNo} ರ ಪ್ರೀಮಿಯಂ ಪಾವತಿಸಬೇಕಾದ ದಿನಾಂಕ {date}.\n{details}\nಒಟ್ಟು: {amount}\n{status}\n{howToPay}\nಈಗಾಗಲೇ ಪಾವತಿಯಾಗಿದ್ದರೆ ದಯವಿಟ್ಟು ಇದನ್ನು ನಿರ್ಲಕ್ಷಿಸಿ.\nಧನ್ಯವಾದಗಳು,\n{signature}',
   Collected:
     'ನಮಸ್ಕಾರ {name} ಅವರೇ,\nನಿಮ್ಮ ಮಾಹಿತಿಗಾಗಿ: ಪಾಲಿಸಿ {policyNo} ರ ಕಂತಿನ ದಿನಾಂಕ {date}.\n{details}\nಒಟ್ಟು: {amount}\n{status}\nಧನ್ಯವಾದಗಳು,\n{signature}',
   Family:
-    'ನಮಸ್ಕಾರ {name} ಅವರೇ,\nಈ ಕೆಳಗಿನ ಪಾಲಿಸಿಗಳ ಪ್ರೀಮಿಯಂ ಬಗ್ಗೆ ನೆನಪಿಸುತ್ತಿದ್ದೇನೆ.\n\n{details}\n\nಒಟ್ಟು: {amount}\n{howToPay}\nಧನ್ಯವಾದಗಳು,\n{signature}',
+    'ನಮಸ್ಕಾರ {name} ಅವರೇ,\nಈ ಕೆಳಗಿನ ಪಾಲಿಸಿಗಳ ಪ್ರೀಮಿಯಂ ಬಗ್ಗೆ ನೆನಪಿಸುತ್ತಿದ್ದೇನೆ.\n\n{details}\n\nಒಟ್ಟು: {amount}\n{howToPay}\nಈಗಾಗಲೇ ಪಾವತಿಯಾಗಿದ್ದರೆ ದಯವಿಟ್ಟು ಇದನ್ನು ನಿರ್ಲಕ್ಷಿಸಿ.\nಧನ್ಯವಾದಗಳು,\n{signature}',
   Revival:
     'ನಮಸ್ಕಾರ {name} ಅವರೇ,\nಪಾಲಿಸಿ {policyNo}, {plan}, ಲ್ಯಾಪ್ಸ್ ಆಗಿದೆ.\n{status}\nಅದನ್ನು ಪುನರುಜ್ಜೀವನಗೊಳಿಸಿ ವಿಮಾ ರಕ್ಷಣೆಯನ್ನು ಮರಳಿ ಪಡೆಯುವ ಅವಕಾಶವಿರಬಹುದು. ದಯವಿಟ್ಟು ನನ್ನನ್ನು ಸಂಪರ್ಕಿಸಿ, ರಿವೈವಲ್ ಕೊಟೇಶನ್ ತರಿಸಿಕೊಡುತ್ತೇನೆ.\nಧನ್ಯವಾದಗಳು,\n{signature}',
   Thanks:

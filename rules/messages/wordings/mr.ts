@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Marathi, model-written. */
 export const mr: Wording = {
-  Due: 'नमस्कार {name},\nपॉलिसी {policyNo} च्या हप्त्याची देय तारीख {date} आहे.\n{details}\nएकूण: {amount}\n{status}\n{howToPay}\nधन्यवाद,\n{signature}',
+  Due: 'नमस्कार {name},\nपॉलिसी {policyNo} च्या हप्त्याची देय तारीख {date} आहे.\n{details}\nएकूण: {amount}\n{status}\n{howToPay}\nहप्ता आधीच जमा झाला असल्यास कृपया याकडे दुर्लक्ष करा.\nधन्यवाद,\n{signature}',
   Collected:
     'नमस्कार {name},\nआपल्या माहितीसाठी, पॉलिसी {policyNo} च्या हप्त्याची देय तारीख {date} आहे.\n{details}\nएकूण: {amount}\n{status}\nधन्यवाद,\n{signature}',
   Family:
-    'नमस्कार {name},\nखालील पॉलिसींचे हप्ते देय आहेत.\n\n{details}\n\nएकूण: {amount}\n{howToPay}\nधन्यवाद,\n{signature}',
+    'नमस्कार {name},\nखालील पॉलिसींचे हप्ते देय आहेत.\n\n{details}\n\nएकूण: {amount}\n{howToPay}\nहप्ता आधीच जमा झाला असल्यास कृपया याकडे दुर्लक्ष करा.\nधन्यवाद,\n{signature}',
   Revival:
     'नमस्कार {name},\nपॉलिसी {policyNo}, {plan}, बंद पडली (लॅप्स झाली) आहे.\n{status}\nती पुन्हा सुरू करून विमा संरक्षण परत मिळू शकते. कृपया माझ्याशी संपर्क साधा, आपल्याला रिव्हायव्हलचे कोटेशन काढून देईन.\nधन्यवाद,\n{signature}',
   Thanks:

@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Tamil, model-written. */
 export const ta: Wording = {
-  Due: 'வணக்கம் {name},\nபாலிசி {policyNo}-க்கான பிரீமியம் செலுத்த வேண்டிய தேதி {date}.\n{details}\nமொத்தம்: {amount}\n{status}\n{howToPay}\nநன்றி,\n{signature}',
+  Due: 'வணக்கம் {name},\nபாலிசி {policyNo}-க்கான பிரீமியம் செலுத்த வேண்டிய தேதி {date}.\n{details}\nமொத்தம்: {amount}\n{status}\n{howToPay}\nஏற்கெனவே செலுத்தப்பட்டிருந்தால் இதைப் பொருட்படுத்த வேண்டாம்.\nநன்றி,\n{signature}',
   Collected:
     'வணக்கம் {name},\nதங்கள் தகவலுக்காக: பாலிசி {policyNo}-க்கான பிரீமியத்தின் தவணைத் தேதி {date}.\n{details}\nமொத்தம்: {amount}\n{status}\nநன்றி,\n{signature}',
   Family:
-    'வணக்கம் {name},\nகீழ்க்கண்ட பாலிசிகளின் பிரீமியம் பற்றிய நினைவூட்டல்.\n\n{details}\n\nமொத்தம்: {amount}\n{howToPay}\nநன்றி,\n{signature}',
+    'வணக்கம் {name},\nகீழ்க்கண்ட பாலிசிகளின் பிரீமியம் பற்றிய நினைவூட்டல்.\n\n{details}\n\nமொத்தம்: {amount}\n{howToPay}\nஏற்கெனவே செலுத்தப்பட்டிருந்தால் இதைப் பொருட்படுத்த வேண்டாம்.\nநன்றி,\n{signature}',
   Revival:
     'வணக்கம் {name},\nபாலிசி {policyNo}, {plan}, காலாவதியாகிவிட்டது.\n{status}\nஅதைப் புதுப்பித்து, காப்பீட்டை மீண்டும் பெற வாய்ப்புள்ளது. தயவுசெய்து என்னைத் தொடர்புகொள்ளுங்கள்; புதுப்பிப்பதற்கான தொகை விவரத்தைப் பெற்றுத் தருகிறேன்.\nநன்றி,\n{signature}',
   Thanks:

@@ -2,11 +2,11 @@ import type { Wording } from './en';
 
 /** Telugu, model-written. */
 export const te: Wording = {
-  Due: 'నమస్కారం {name} గారు,\nపాలసీ {policyNo} ప్రీమియం చెల్లించాల్సిన తేదీ {date}.\n{details}\nమొత్తం: {amount}\n{status}\n{howToPay}\nధన్యవాదాలు,\n{signature}',
+  Due: 'నమస్కారం {name} గారు,\nపాలసీ {policyNo} ప్రీమియం చెల్లించాల్సిన తేదీ {date}.\n{details}\nమొత్తం: {amount}\n{status}\n{howToPay}\nఇప్పటికే జమ అయి ఉంటే దయచేసి దీన్ని పట్టించుకోకండి.\nధన్యవాదాలు,\n{signature}',
   Collected:
     'నమస్కారం {name} గారు,\nమీ సమాచారం కోసం: పాలసీ {policyNo} ప్రీమియం గడువు తేదీ {date}.\n{details}\nమొత్తం: {amount}\n{status}\nధన్యవాదాలు,\n{signature}',
   Family:
-    'నమస్కారం {name} గారు,\nఈ కింది పాలసీల ప్రీమియంల గురించి గుర్తు చేస్తున్నాను.\n\n{details}\n\nమొత్తం: {amount}\n{howToPay}\nధన్యవాదాలు,\n{signature}',
+    'నమస్కారం {name} గారు,\nఈ కింది పాలసీల ప్రీమియంల గురించి గుర్తు చేస్తున్నాను.\n\n{details}\n\nమొత్తం: {amount}\n{howToPay}\nఇప్పటికే జమ అయి ఉంటే దయచేసి దీన్ని పట్టించుకోకండి.\nధన్యవాదాలు,\n{signature}',
   Revival:
     'నమస్కారం {name} గారు,\nపాలసీ {policyNo}, {plan}, లాప్స్ అయింది.\n{status}\nదాన్ని పునరుద్ధరించి బీమా రక్షణను తిరిగి పొందే అవకాశం ఉంది. దయచేసి నన్ను సంప్రదించండి, రివైవల్ కొటేషన్ తెప్పిస్తాను.\nధన్యవాదాలు,\n{signature}',
   Thanks:
