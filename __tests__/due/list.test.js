@@ -107,7 +107,7 @@ test('totals and counts follow the search, and later pages keep the order', asyn
     Array.from({ length: 45 }, (_, index) => dueOn(index % 2 ? '01/01/2027' : '10/01/2027'))
   );
   const { listing } = await dues({ sort: 'oldest' });
-  const rows = [...listing.firstPage, ...(await listing.read(40, 40))];
+  const rows = [...listing.firstPage, ...(await listing.read(listing.firstPage.length, 45))];
   const order = rows.map(({ policy }) => `${policy.fup} ${policy.policyNo}`);
   expect(order).toEqual([...new Set(order)].sort());
   expect(order).toHaveLength(45);

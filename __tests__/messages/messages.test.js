@@ -178,6 +178,7 @@ ${LATE}
 
 Total: ₹3,046.50
 ${HOW}
+Please ignore this if you have already paid.
 Thank you,
 ${SIGNED}`);
   });
