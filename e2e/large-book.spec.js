@@ -26,6 +26,7 @@ test('50,000 policies import, search, filter, sort and scroll offline, and outla
   await app.importFile(csv);
   await expect(app.text(/^50,000 policies/)).toBeVisible();
   await expect(app.id('match-totals')).toContainText('₹');
+  await expect(app.id('match-totals')).toContainText('crore');
   const totals = await app.id('match-totals').textContent();
   await app.audit('policies-50000');
 

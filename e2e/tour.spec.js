@@ -96,6 +96,7 @@ test('every screen that cannot read the book says so, and offers to try again', 
   await app.importFile(BOOK);
   await expect(app.id('policy-card').first()).toBeVisible();
   await page.evaluate(() => window.sqlite.exec('alter table policies rename to elsewhere'));
+  await page.reload();
   const fails = async (name) => {
     await expect(app.text('This could not be loaded')).toBeVisible();
     await expect(app.button('Try again')).toBeVisible();
