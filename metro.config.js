@@ -3,6 +3,8 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// The version is compiled into a cached module.
+config.cacheVersion = require('./app.json').expo.version;
 // These packages' `browser` and `react-native` fields lead to files that their `exports` leave out.
 const MISEXPORTED = /^(@exodus\/bytes\/utf16\.js|@noble\/hashes\/crypto)$/;
 config.resolver.resolveRequest = (context, name, platform) =>

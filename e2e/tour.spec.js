@@ -9,7 +9,6 @@ const READERS = [
   'Premium due',
   'Lapsed policies',
   'Business insight',
-  'Check my bill',
   'Targets',
   'Clients',
   'NB plotter',
@@ -20,6 +19,7 @@ const READERS = [
 const OTHERS = [
   'Import or sync',
   'Find phone numbers',
+  'Check my bill',
   'Backup and restore',
   'Saved quotes',
   'Brochures',

@@ -45,7 +45,7 @@ export function Page({ title, subtitle, actions, hero, footer, scrolls = true, c
               onPress={navigation.goBack}
             />
           )}
-          <View className="flex-1">
+          <View className={actions ? 'flex-1' : 'flex-1 pr-3'}>
             <Txt role="heading" kind="title" colour="on-hero" numberOfLines={2}>
               {title}
             </Txt>
