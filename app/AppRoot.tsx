@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FailedState, GhostRow, Page, TapShield } from '@/components/kit';
+import { FailedState, Page, TapShield } from '@/components/kit';
 import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
+import { OpeningBook } from '@/components/OpeningBook';
 import { fetchLateScripts } from '@/device/late-scripts';
 import { startBook, useBookStore } from '@/stores/book-store';
 import { followDailyJob } from '@/stores/daily-job-store';
@@ -23,7 +24,7 @@ function BookGate() {
       {error ? (
         <FailedState title="The book could not be opened" message={error} onRetry={startBook} />
       ) : (
-        <GhostRow />
+        <OpeningBook />
       )}
     </Page>
   );
