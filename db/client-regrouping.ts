@@ -24,7 +24,7 @@ import {
   type StoredClient,
 } from './client-rows';
 import type { Db } from './connection';
-import { readOwnNumbers, settleFamilies } from './family-table';
+import { readCommonNumbers, settleFamilies } from './family-table';
 import { clients } from './schema/clients';
 import { policies } from './schema/policies';
 
@@ -151,11 +151,12 @@ export async function regroupClients(
   const stored = await readNamesakes(db, new Set(arriving.map(({ key }) => key)), clientIds);
   const replaced = new Set(stored.holders[0] ? arriving.map(({ number }) => number) : []);
   const known = new Map(stored.known.map((client) => [client.id, client]));
-  const { changed, moves, absorbed, dropped } = await planPlacing(
-    stored.holders.filter(({ number }) => !replaced.has(number)).concat(arriving),
-    known,
-    { ownNumbers: await readOwnNumbers(db), newId: await idMaker(db), keep }
-  );
+  const holders = stored.holders.filter(({ number }) => !replaced.has(number)).concat(arriving);
+  const { changed, moves, absorbed, dropped } = await planPlacing(holders, known, {
+    commonNumbers: await readCommonNumbers(db, holders),
+    newId: await idMaker(db),
+    keep,
+  });
   const joins = await absorbClients(db, absorbed);
   await writePlacedClients(db, changed);
   await dropClients(db, dropped);

@@ -1,11 +1,35 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { familiesOf, MOST_ON_A_CODE, MOST_ON_A_PHONE, ownNumbers } from '@/rules/clients/families';
+import {
+  familiesOf,
+  MOST_ON_A_CODE,
+  MOST_ON_A_PHONE,
+  namesOnJoiningPhones,
+  ownNumbers,
+} from '@/rules/clients/families';
+import type { Holder } from '@/rules/clients/grouping';
 import { readTuples, valueList } from './bulk';
 import type { Db } from './connection';
 
 export async function readOwnNumbers(db: Db) {
   const [row] = await db.values<[string]>(sql`select signature from profile`);
   return ownNumbers(row?.[0] ?? '');
+}
+
+/** The numbers that make no two of these holders one client: the agent's, and an office's. */
+export async function readCommonNumbers(db: Db, holders: readonly Holder[]) {
+  const common = await readOwnNumbers(db);
+  const names = namesOnJoiningPhones(holders);
+  if (names.size === 0) return common;
+  const inBook = await readTuples<[string, string]>(
+    db,
+    [sql`phone`, sql`person_key`],
+    sql`from clients where policy_count > 0 and phone in ${valueList([...names.keys()])}`
+  );
+  inBook.forEach((row) => names.get(row[0])!.push(row[1]));
+  names.forEach((keys, phone) => {
+    if (keys.length > MOST_ON_A_PHONE && new Set(keys).size > MOST_ON_A_PHONE) common.push(phone);
+  });
+  return common;
 }
 
 /** Clients who have changed, with the phones and families that they had and have. */

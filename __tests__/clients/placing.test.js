@@ -375,6 +375,13 @@ describe('families', () => {
     expect(await families()).toHaveLength(2);
   });
 
+  test('nor does it make one client of namesakes, in one file or a later one', async () => {
+    const sharer = (place) => holder(place, `Client ${place % 13}`, { phone: P1 });
+    await write(...Array.from({ length: 14 }, (_, at) => sharer(at + 1)));
+    await write(sharer(15));
+    expect(await people()).toHaveLength(15);
+  });
+
   test('the agent’s own number joins nobody', async () => {
     await write(
       ...['Asha Rao', 'Asha Rao', 'Vijay Rao'].map((name, at) =>

@@ -1,4 +1,5 @@
 import { readPhone } from '../import/cells/contact';
+import type { Holder } from './grouping';
 import { LinkedSets } from './linking';
 
 /** A phone that more clients share is an office's or a sub-agent's. */
@@ -24,4 +25,16 @@ export function familiesOf(groups: readonly (readonly number[])[]) {
     families.set(id, lowest.get(leader)!);
   }
   return families;
+}
+
+/** The names on each phone that alone could make one client of two namesakes. */
+export function namesOnJoiningPhones(holders: readonly Holder[]) {
+  const names = new Map<string, string[]>();
+  for (const { phone, dob } of holders) if (phone !== null && dob === null) names.set(phone, []);
+  for (const { phone, key } of names.size > 0 ? holders : [])
+    if (phone) names.get(phone)?.push(key);
+  names.forEach((keys, phone) => {
+    if (keys.length < 2 || new Set(keys).size === keys.length) names.delete(phone);
+  });
+  return names;
 }

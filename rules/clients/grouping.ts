@@ -109,7 +109,7 @@ function looseUnits(loose: readonly Holder[]) {
 function groupByDetails(
   loose: readonly Holder[],
   held: readonly HeldClient[],
-  ownNumbers: readonly string[]
+  commonNumbers: readonly string[]
 ): Person[] {
   const units = looseUnits(loose);
   for (const client of held) {
@@ -118,7 +118,7 @@ function groupByDetails(
   }
   if (units.length < 2) return units;
   const left = () => units.filter((unit) => !unit.joinedTo);
-  const phonesOf = (unit: Unit) => linksOf(unit, 'phone', ownNumbers);
+  const phonesOf = (unit: Unit) => linksOf(unit, 'phone', commonNumbers);
 
   if (held.length > 0 || loose.some(({ key }) => key !== loose[0]!.key)) {
     sharing(units, (unit) => linksOf(unit, 'dob')).forEach(join);

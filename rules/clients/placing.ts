@@ -27,7 +27,8 @@ export interface KnownClient extends PlacedClient {
 }
 
 export interface Placing {
-  ownNumbers: readonly string[];
+  /** Phones that join nobody. */
+  commonNumbers: readonly string[];
   newId(): number;
   /** The client whose id survives a join, where there is a choice. */
   keep?: number;
@@ -103,13 +104,13 @@ function heldClients(holders: readonly PlacedHolder[], known: readonly KnownClie
 export function placeHolders(
   holders: readonly PlacedHolder[],
   known: readonly KnownClient[],
-  { ownNumbers, newId, keep }: Placing
+  { commonNumbers, newId, keep }: Placing
 ): Placed[] {
   const byId = new Map(known.map((client) => [client.id, client]));
   const held = known.length > 0 ? heldClients(holders, known) : [];
   const taken = new Set(held.map(({ id }) => id));
   const loose = holders.filter(({ pin }) => pin === null);
-  const people: Person[] = groupHolders(loose, held, ownNumbers).filter((p) => p.holders[0]);
+  const people: Person[] = groupHolders(loose, held, commonNumbers).filter((p) => p.holders[0]);
   // The larger part of a client who is split keeps the id.
   if (known.length > 0) people.sort((a, b) => b.holders.length - a.holders.length);
 

@@ -101,7 +101,7 @@ async function insertClients(driver: SqlDriver, placed: Placed[], now: number) {
 export async function carryClients(driver: SqlDriver) {
   const [profile] = await driver.query('select signature from profile', []);
   let lastId = 0;
-  const placing = { ownNumbers: ownNumbers(String(profile?.[0])), newId: () => ++lastId };
+  const placing = { commonNumbers: ownNumbers(String(profile?.[0])), newId: () => ++lastId };
   const pace = pacer();
   for (const chunk of chunksOf([...(await readNamesakes(driver)).values()], ROWS_AT_ONCE / 10)) {
     const placed = chunk.flatMap((namesakes) => placeHolders(namesakes, [], placing));
