@@ -15,6 +15,8 @@ export async function openBook() {
     driver = await openExpoDriver('book.db');
   }
   await connect(driver);
-  // Tidying is tried again at the next start, and must never keep the book shut.
-  sweepAttachmentFiles().then(clearFileCopies).then(removePortalFiles).catch(console.warn);
 }
+
+/** It is tried again at the next start, and must never keep the book shut. */
+export const tidyFiles = () =>
+  void sweepAttachmentFiles().then(clearFileCopies).then(removePortalFiles).catch(console.warn);

@@ -4,7 +4,7 @@ import { onBookChange } from '@/db/connection';
 import { currentRevision, isOutdated, newReading } from '@/db/revisions';
 import { currentDay, onClockTick } from '@/device/clock';
 import { loadProfile } from '@/services/settings/profile-service';
-import { openBook } from '@/services/startup-service';
+import { openBook, tidyFiles } from '@/services/startup-service';
 import type { Day } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
 import { explain } from '@/utils/errors';
@@ -48,7 +48,9 @@ async function open() {
   try {
     if (!wasOpen) await openBook();
     setState({ isOpen: true, profile: await loadProfile() });
-    if (!wasOpen) followBook();
+    if (wasOpen) return;
+    followBook();
+    tidyFiles();
   } catch (error) {
     setState({ error: explain(error) });
   }

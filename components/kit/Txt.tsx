@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const KINDS = {
@@ -35,7 +36,7 @@ interface Props extends TextProps {
 const FIGURE = { fontVariant: ['tabular-nums' as const] };
 
 /** All text. Size and colour come from `kind` and `colour`; `className` is for layout. */
-export function Txt({
+export const Txt = memo(function Txt({
   kind = 'body',
   colour = 'ink',
   isFigure,
@@ -50,4 +51,4 @@ export function Txt({
       {...rest}
     />
   );
-}
+});
