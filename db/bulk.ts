@@ -76,7 +76,7 @@ export async function insertRows<Item>(db: Db, insert: BulkInsert<Item>) {
         .run(sql`insert into ${table} (${names}) values (${sql.raw(values)}) ${onConflict}`)
         .execute();
       // Lets the statement leave for SQLite before this thread gets busy again.
-      await Promise.race([writing, pause()]);
+      await Promise.race([writing, pause(1)]);
     }
   } finally {
     await writing;

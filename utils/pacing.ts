@@ -9,6 +9,8 @@ export interface Watch {
 }
 
 const SLICE_MS = 40;
+/** Each report draws the screen again. */
+const REPORT_MS = 200;
 
 /**
  * Returns a step to await between pieces of long work. It reports progress, lets the screen draw
@@ -16,9 +18,13 @@ const SLICE_MS = 40;
  */
 export function pacer({ signal, onProgress }: Watch = {}) {
   let sliceStart = performance.now();
+  let reportedAt = -Infinity;
   return async (share: number) => {
     if (performance.now() - sliceStart > SLICE_MS) {
-      onProgress?.(share);
+      if (sliceStart - reportedAt > REPORT_MS) {
+        reportedAt = sliceStart;
+        onProgress?.(share);
+      }
       await pause();
       sliceStart = performance.now();
     }
