@@ -313,6 +313,14 @@ describe('refusals', () => {
     ],
     ['zips without end', () => nested(5), /5 zips inside/],
     ['200,001 rows', () => `${SHORT_HEADING}\n${'200000001,A\n'.repeat(200_001)}`, /2,00,000 rows/],
+    [
+      '200,002 rows in two files',
+      () => {
+        const half = `${SHORT_HEADING}\n${'200000001,A\n'.repeat(100_001)}`;
+        return zipOf({ 'a.csv': half, 'b.csv': half }, 1);
+      },
+      /b\.csv.*2,00,000 rows.*a few months at a time/,
+    ],
     ['millions of blank lines', () => THREE + '\n'.repeat(2e6), /lines/],
     [
       'a long cell',

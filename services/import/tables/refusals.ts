@@ -7,6 +7,11 @@ export const pastLimit = (limit: number, what: string) =>
     `There are more than ${formatCount(limit)} ${what}, which is the limit. Split the file and import each part.`
   );
 
+export const tooManyTogether = () =>
+  new AgentError(
+    `With the files before it, this makes more than ${formatCount(IMPORT_LIMITS.rows)} rows, which is the limit for one sync. Import a few months at a time, in any order.`
+  );
+
 export const tooLarge = (start: string, bytes: number) =>
   new AgentError(
     `${start} more than ${bytes / 2 ** 20} MB, which is the limit. Split the file and import each part.`

@@ -7,7 +7,7 @@ import type { Pace } from '@/utils/pacing';
 import { isZip, openZip, type Zip } from '@/utils/zip';
 import { csvTable } from './csv';
 import { isPdf, pdfTable } from './pdf';
-import { naming, pastLimit, tooLarge } from './refusals';
+import { naming, pastLimit, tooLarge, tooManyTogether } from './refusals';
 import { isXls, isXlsx, xlsTables, xlsxTables } from './workbook';
 
 const TABLE_ENTRY = /\.(?:csv|tsv|txt|xls[xm]?|pdf|zip)$/i;
@@ -95,7 +95,11 @@ async function checkRowLimit(tables: Table[], pace: Pace) {
       count--;
       for (const { rows } of table.batches()) {
         count += rows.filter((row) => row.some(Boolean)).length;
-        if (count > IMPORT_LIMITS.rows) throw pastLimit(IMPORT_LIMITS.rows, 'rows');
+        if (count > IMPORT_LIMITS.rows) {
+          throw table.file === tables[0]!.file
+            ? pastLimit(IMPORT_LIMITS.rows, 'rows')
+            : tooManyTogether();
+        }
         await pace(1);
       }
     });
