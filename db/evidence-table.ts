@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { nameAgencies } from '@/rules/import/sync/statements';
+import { markSuperseded, nameAgencies } from '@/rules/import/sync/statements';
 import type { Day, Mode } from '@/types/policy-types';
 import type { PaidRun, PaymentSource } from '@/types/statement-types';
 import type { Evidence, HeldStatement, NewEvidence, SyncTakings } from '@/types/sync-types';
@@ -17,8 +17,19 @@ export async function readStatements(db: Db): Promise<HeldStatement[]> {
   const rows = await db.select().from(statements).orderBy(statements.id);
   const held = rows.map((row) => ({ ...row, agency: null, isNew: false }));
   nameAgencies(held);
+  markSuperseded(held);
   return held;
 }
+
+/** What a due list showed as each policy's FUP, by number. */
+export const readListedFups = async (db: Db, listId: number) =>
+  new Map(
+    await readTuples<[number, Day | null]>(
+      db,
+      [l.policyNo, l.fup],
+      sql`from ${l} where ${eq(l.statementId, listId)}`
+    )
+  );
 
 export const noEvidence = (): Evidence => ({ listings: [], receipts: [], runs: [] });
 

@@ -92,6 +92,35 @@ test('a list and its bills say who has paid, and any policy can be unticked', as
   await app.audit('import-start');
 });
 
+test('a second download of a list asks which is newer only when the files cannot tell', async ({
+  app,
+}) => {
+  const september = (...numbers) => [
+    list(
+      '09/2026',
+      numbers.map((no) => ({ no, fup: '09/2026' }))
+    ),
+  ];
+  await app.start();
+  await sync(app, september(1, 2, 3));
+  await choose(app, asPdfs(september(3)));
+  await app.text(/The one chosen now is taken as the newer: between them, 2 paid/).waitFor();
+  await app.audit('portal-newer-list');
+  await app.tap('Confirm import');
+  await app.tap('Done');
+
+  await choose(app, asPdfs(september(1, 3)));
+  await expect(app.text(/Unpaid here, but paid by the other: CLIENT 01/)).toBeVisible();
+  await expect(app.button('Confirm import')).toBeDisabled();
+  await app.audit('portal-which-list');
+  await app.role('radio', 'The one chosen now').click();
+  await expect(app.button('Still unpaid 1')).toBeVisible();
+  await app.tap('Confirm import');
+  await app.tap('Done');
+  await expect(card(app, 'CLIENT 01')).toContainText('FUP 10 Sep 2026');
+  await expect(card(app, 'CLIENT 02')).toContainText('FUP 10 Dec 2026');
+});
+
 test('a year of PDFs for 5,000 policies goes in offline, and is whole after a reload', async ({
   app,
   page,

@@ -5,6 +5,7 @@ import { withAllTicked, withTickToggled } from '@/rules/import/sync/ticks';
 import { commitImport } from '@/services/import/commit-service';
 import {
   isPlanCurrent,
+  NO_ANSWERS,
   openImport,
   planOpened,
   type Answers,
@@ -34,7 +35,7 @@ interface ImportState {
 
 const START: Omit<ImportState, 'work'> = {
   opened: [],
-  answers: { choices: {}, dateOrders: {} },
+  answers: NO_ANSWERS,
   plan: null,
   unreadLayout: null,
   ticks: {},
@@ -115,6 +116,9 @@ export const assignColumns = (layoutKey: string, fields: TableLayout['fields']) 
 
 export const answerDateOrder = (table: string, order: DateOrder) =>
   answer(({ dateOrders }) => ({ dateOrders: { ...dateOrders, [table]: order } }));
+
+export const answerNewerList = (key: string, digest: number) =>
+  answer(({ newerLists }) => ({ newerLists: { ...newerLists, [key]: digest } }));
 
 /** Plans again if the book has changed, as when the agent has added a policy that a bill names. */
 export async function refreshPlan() {

@@ -15,6 +15,10 @@ export interface HeldStatement extends Statement {
   /** Equal for the lists of one agency code and branch. Null without a title. */
   agency: string | null;
   isNew: boolean;
+  /** A due list of which there is a newer download. */
+  isSuperseded?: boolean;
+  /** On the newest download of a month's list, the others. */
+  supersedes?: readonly HeldStatement[];
 }
 
 /** A due list that has its title and adds up, so that leaving a policy out means something. */
@@ -104,6 +108,26 @@ export interface ReadFile {
   isKnown: boolean;
 }
 
+/** One of two downloads of a month's due list. */
+export interface Download extends Pick<Statement, 'digest' | 'fileName' | 'premium'> {
+  isHeld: boolean;
+  /** How many policies owe on it what the other shows paid, and the first few of their holders. */
+  unpaid: number;
+  names: string[];
+}
+
+/** Which of two downloads of a month's due list is taken as the newer. */
+export interface DownloadOrder {
+  /** The agent's answer is given under this. */
+  key: string;
+  month: Month;
+  lists: [Download, Download];
+  /** Its digest. */
+  newer: number;
+  /** Null while it is only the likelier, which the agent has to settle. */
+  basis: 'files' | 'agent' | null;
+}
+
 /** What is to be stored of the lists and bills. */
 export interface NewEvidence {
   statements: Statement[];
@@ -121,6 +145,7 @@ export interface ImportPlan {
   /** Choices to remember, by layout key. */
   choices: Record<string, ColumnChoices>;
   dateQuestions: DateQuestion[];
+  downloads: DownloadOrder[];
   accepted: Record<Outcome, PolicyChange[]>;
   /** Left out by a due list that may not be theirs. Each applies on top of `accepted`. */
   offered: PolicyChange[];

@@ -67,7 +67,7 @@ class Policy {
     return Math.floor((this.premium * rate) / 10000);
   }
 
-  /** Its row on a month's list, which is drawn on the first day. */
+  /** Its row on a month's list, as it stands now. */
   listRow(month) {
     const fupMonth = this.dueMonth(this.paid);
     const isOwing = this.paid > 0 && this.paid < this.count && !this.isCancelled;
@@ -152,9 +152,10 @@ function billFile(rows, month, batch, agent) {
 
 /**
  * `files` are a due list and two bills for each month up to `until`, in the order they were drawn.
- * `truth` has each policy that was ever listed, by number, as it really stands at the end.
+ * With `isRedrawn`, the list is downloaded again after each bill. `truth` has each policy that was ever listed, by number, as it really stands at the end.
  */
-function inventedAgency({ size, seed, until = '2026-12', months = 12, agent = 'LIC0123407B' }) {
+function inventedAgency(options) {
+  const { size, seed, until = '2026-12', months = 12, agent = 'LIC0123407B', isRedrawn } = options;
   const random = seededRandom(seed);
   const last = Number(until.slice(0, 4)) * 12 + Number(until.slice(5)) - 1;
   const first = last - months + 1;
@@ -164,16 +165,16 @@ function inventedAgency({ size, seed, until = '2026-12', months = 12, agent = 'L
   });
   const files = [];
   for (let month = first; month <= last; month++) {
-    files.push(
-      listFile(
-        policies.flatMap((policy) => policy.listRow(month)),
-        month,
-        agent
-      )
-    );
+    const drawList = (suffix = '') => {
+      const rows = policies.flatMap((policy) => policy.listRow(month));
+      const file = listFile(rows, month, agent);
+      files.push({ ...file, name: file.name + suffix });
+    };
+    drawList();
     for (const batch of [1, 2]) {
       const rows = policies.flatMap((policy) => policy.billRows(month, batch, random));
       files.push(billFile(rows, month, batch, agent));
+      if (isRedrawn) drawList(`_${batch}`);
     }
   }
   const truth = Object.fromEntries(

@@ -44,7 +44,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     );
   }
   if (plan) {
-    const isAsking = plan.dateQuestions.some(({ answer }) => !answer);
+    const asked = plan.dateQuestions.some(({ answer }) => !answer)
+      ? 'the dates'
+      : plan.downloads.some(({ basis }) => !basis) && 'the due lists';
     const hasAny =
       plan.files.some(({ statement }) => statement) ||
       Object.values(plan.accepted).some((rows) => rows.length > 0);
@@ -57,10 +59,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
             <Notice tone="bad" message={error} />
             <Notice
               tone="warn"
-              message={isAsking && 'First answer the question about the dates, above.'}
+              message={asked && `First answer the question about ${asked}, above.`}
             />
             {hasAny && (
-              <ActionButton label="Confirm import" disabled={isAsking} onPress={confirm} />
+              <ActionButton label="Confirm import" disabled={Boolean(asked)} onPress={confirm} />
             )}
             <ActionButton look="plain" label="Choose another file" onPress={chooseImportFiles} />
           </>

@@ -7,6 +7,7 @@ import { ActionButton, FigureTile, TileGrid, Txt } from '../kit';
 import { ChangeCard } from './ChangeCard';
 import { ColumnsPanel } from './ColumnsPanel';
 import { DateQuestionPanel } from './DateQuestionPanel';
+import { DownloadOrderNotice, DownloadOrderPanel } from './DownloadOrder';
 import { FilesPanel } from './FilesPanel';
 import { NoteCard } from './NoteCard';
 import { groupsOf, type GroupKey, type ShownGroup } from './plan-groups';
@@ -36,6 +37,9 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
       {plan.dateQuestions.map((question) => (
         <DateQuestionPanel key={question.table} question={question} />
       ))}
+      {plan.downloads.map(
+        (order) => order.basis !== 'files' && <DownloadOrderPanel key={order.key} order={order} />
+      )}
       <FilesPanel files={plan.files} />
       <TileGrid>
         {groupsOf(plan).map((group) => (
@@ -48,6 +52,9 @@ export function PlanSummary({ plan }: { plan: ImportPlan }) {
           />
         ))}
       </TileGrid>
+      {plan.downloads.map(
+        (order) => order.basis === 'files' && <DownloadOrderNotice key={order.key} order={order} />
+      )}
       <PlanNotices plan={plan} onOpen={openRows} />
       {rejected.length > 0 && (
         <>

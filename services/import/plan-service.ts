@@ -7,11 +7,12 @@ import { fileLayouts } from '@/db/schema/sync';
 import { readBookStamp, readFacts } from '@/db/sync-table';
 import type { PickedFile } from '@/types/file-types';
 import type { Day } from '@/types/policy-types';
-import type { ImportPlan } from '@/types/sync-types';
+import type { HeldStatement, ImportPlan } from '@/types/sync-types';
 import type { DateOrder, OpenedFile, ReadTable } from '@/types/table-types';
 import { AgentError } from '@/utils/errors';
 import { formatCounted } from '@/utils/format';
 import { pacer, type Pace, type Watch } from '@/utils/pacing';
+import { orderDownloads } from './download-service';
 import { PlanBuilder, type ReadStored } from './plan-builder';
 import { settlePlan } from './plan-settler';
 import { readTables } from './tables/reading';
@@ -22,13 +23,20 @@ import { openFiles } from './tables/table-source';
 export interface Answers {
   choices: ImportPlan['choices'];
   dateOrders: Record<string, DateOrder>;
+  /** The digest of the newer of two downloads of a due list, by the key of their order. */
+  newerLists: Record<string, number>;
 }
+
+export const NO_ANSWERS: Answers = { choices: {}, dateOrders: {}, newerLists: {} };
 
 const BACKUP_NAME = /^agent-tracker-backup-|\.atbackup$/i;
 const KINDS: ReadTable['kind'][] = ['policies', 'dueList', 'commissionBill'];
 
-/** Registers keep their order. Of two copies of a statement, the whole or larger one comes first. */
-function inSyncOrder(tables: readonly ReadTable[]) {
+/**
+ * Registers keep their order. Of two copies of a statement the whole one comes first, and of two
+ * downloads of a list the one that is `superseded` or, until that is known, the larger.
+ */
+function inSyncOrder(tables: readonly ReadTable[], superseded: readonly HeldStatement[]) {
   const rank = ({ kind, statement: s }: ReadTable) =>
     s
       ? [
@@ -36,6 +44,9 @@ function inSyncOrder(tables: readonly ReadTable[]) {
           s.month ?? s.rowsMonth ?? 0,
           s.batch ?? 3,
           s.isWhole ? 0 : 1,
+          superseded.some(({ month, premium }) => month === s.month && premium === s.premium)
+            ? 0
+            : 1,
           -s.premium,
         ]
       : [0];
@@ -70,10 +81,9 @@ export async function planOpened(
   watch?: Watch
 ): Promise<ImportPlan> {
   const pace = within(pacer(watch), OPENING, 1);
-  const { stamp, isEmpty, remembered, statements } = await readBook(async (db) => ({
+  const { stamp, isEmpty, remembered } = await readBook(async (db) => ({
     ...(await readBookStamp(db)),
     remembered: await db.select().from(fileLayouts),
-    statements: await readStatements(db),
   }));
   // Samples do not count as stored: the import removes them.
   const readStored: ReadStored = async (numbers) =>
@@ -85,15 +95,28 @@ export async function planOpened(
     ...answers.choices,
   };
   const options = { today, choices, dateOrders: answers.dateOrders, readStored };
-  const { tables, remarks } = await readTables(files, options, within(pace, 0, 0.2));
 
-  const total = tables.reduce((rows, { rowCount }) => rows + rowCount, 0);
-  const paceRows = within(pace, 0.2, 0.7);
-  let done = 0;
-  const builder = new PlanBuilder(today, statements, readStored, (rows) =>
-    paceRows((done += rows) / total)
+  async function build(superseded: readonly HeldStatement[]) {
+    const { tables, remarks } = await readTables(files, options, within(pace, 0, 0.2));
+    const total = tables.reduce((rows, { rowCount }) => rows + rowCount, 0);
+    const paceRows = within(pace, 0.2, 0.7);
+    let done = 0;
+    const builder = new PlanBuilder(today, await readBook(readStatements), readStored, (rows) =>
+      paceRows((done += rows) / total)
+    );
+    const ordered = inSyncOrder(tables, superseded);
+    for (const table of ordered) await naming(table.name, () => builder.add(table));
+    const ordering = { builder, answers: answers.newerLists, pace: () => paceRows(1) };
+    return { tables, remarks, ordered, builder, downloads: await orderDownloads(ordering) };
+  }
+
+  const bySize = await build([]);
+  const superseded = bySize.builder.statements.filter(({ isSuperseded }) => isSuperseded);
+  // The last row read gives a policy its terms, so the newest download has to be read last.
+  const isInOrder = inSyncOrder(bySize.tables, superseded).every(
+    (table, at) => table === bySize.ordered[at]
   );
-  for (const table of inSyncOrder(tables)) await naming(table.name, () => builder.add(table));
+  const { tables, remarks, builder, downloads } = isInOrder ? bySize : await build(superseded);
   if (builder.notes.files.every(({ rows, statement }) => rows === 0 && !statement?.isWhole)) {
     throw new AgentError(`${tables[0]!.name}: The file has headings but no policies under them.`);
   }
@@ -116,6 +139,7 @@ export async function planOpened(
     dateQuestions: tables.flatMap(
       (table) => (table.kind !== 'commissionBill' && table.dateQuestion) || []
     ),
+    downloads,
     disagreements: [...settled.disagreements, ...details],
     // A whole statement has proved that none of its policies was among them.
     skipped: tables.flatMap(({ skipped, statement }) => (statement?.isWhole ? [] : skipped)),
@@ -137,7 +161,7 @@ export async function planImport(
   return planOpened(
     await openImport([files].flat(), watch),
     today,
-    { choices, dateOrders: {} },
+    { ...NO_ANSWERS, choices },
     watch
   );
 }

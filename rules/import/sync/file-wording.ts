@@ -1,6 +1,6 @@
-import type { ReadFile } from '@/types/sync-types';
+import type { Download, DownloadOrder, ReadFile } from '@/types/sync-types';
 import type { StatementFacts } from '@/types/table-types';
-import { formatCounted, formatMoney, formatMonth } from '@/utils/format';
+import { formatCount, formatCounted, formatMoney, formatMonth } from '@/utils/format';
 import { formatPolicies } from '../../policies/policy-text';
 import { formatBatch } from './coverage';
 
@@ -87,4 +87,29 @@ export function gatheredLines(files: readonly ReadFile[]): FileLine[] {
     };
   });
   return [...gathered, ...files.filter(({ statement }) => !statement?.isWhole).map(fileLine)];
+}
+
+/** The portal gives each download of a month's list the same file name. */
+export function downloadName(list: Download, { lists }: DownloadOrder) {
+  if (lists[0].isHeld) return list.isHeld ? 'The one imported before' : 'The one chosen now';
+  if (lists[0].fileName !== lists[1].fileName) return list.fileName;
+  return `The one with ${formatMoney(list.premium)} due`;
+}
+
+export function downloadText({ premium, unpaid, names }: Download) {
+  const total = `${formatMoney(premium)} due.`;
+  if (unpaid === 0) return `${total} Everyone who owes on it also owes on the other.`;
+  const more = unpaid > names.length ? ` and ${formatCount(unpaid - names.length)} more` : '';
+  const who = names.length > 0 ? names.join(', ') + more : formatPolicies(unpaid);
+  return `${total} Unpaid here, but paid by the other: ${who}.`;
+}
+
+export function orderText(order: DownloadOrder) {
+  const { lists, month } = order;
+  const [newer, older] = lists[0].digest === order.newer ? lists : [lists[1], lists[0]];
+  const moves = [
+    older.unpaid > 0 && `${formatCount(older.unpaid)} paid`,
+    newer.unpaid > 0 && `${formatCount(newer.unpaid)} came back on the list`,
+  ];
+  return `There are two downloads of the ${formatMonth(month)} due list. ${downloadName(newer, order)} is taken as the newer: between them, ${moves.filter(Boolean).join(' and ')}.`;
 }

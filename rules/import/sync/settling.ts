@@ -89,7 +89,9 @@ function withListedFacts(draft: Draft, evidence: Evidence, context: SyncContext)
   const read = guarded(draft, { ...listed, holderName });
   const isOlder = fupMove(facts, read) < 0;
   const isOvertaken =
-    draft.billed !== undefined || context.chosenLists.some(({ month }) => month > listedMonth(own));
+    draft.billed !== undefined ||
+    own.list.isSuperseded ||
+    context.chosenLists.some(({ month }) => month > listedMonth(own));
   if (isOlder && !isOvertaken) draft.older = read;
 
   const lastPaid = evidence.receipts.reduce(
@@ -98,7 +100,10 @@ function withListedFacts(draft: Draft, evidence: Evidence, context: SyncContext)
   );
   const isCurrent =
     own.list.isNew &&
-    evidence.listings.every((other) => listedMonth(other) <= listedMonth(own)) &&
+    evidence.listings.every(
+      (other) =>
+        listedMonth(other) <= listedMonth(own) && !other.list.supersedes?.includes(own.list)
+    ) &&
     (!isOlder ||
       lastPaid.premium === read.installmentPremium ||
       new Weighing(facts, evidence, !draft.stored).floor <= monthOf(read.statedFup!));

@@ -47,19 +47,31 @@ export function nameAgencies(statements: readonly HeldStatement[]) {
   }
 }
 
-/** Oldest first. */
+const isWholeList = (one: HeldStatement): one is WholeList =>
+  one.kind === 'dueList' && one.isWhole && one.agency !== null;
+
+/** The whole lists of each agency and month that has several. The highest id is the newest download. */
+export function redrawnLists(statements: readonly HeldStatement[]) {
+  const groups = new Map<string, WholeList[]>();
+  for (const list of statements.filter(isWholeList).sort((a, b) => a.id - b.id)) {
+    const key = `${list.agency} ${list.month}`;
+    groups.set(key, [...(groups.get(key) ?? []), list]);
+  }
+  return [...groups.values()].filter((lists) => lists.length > 1);
+}
+
+export function markSuperseded(statements: readonly HeldStatement[]) {
+  for (const lists of redrawnLists(statements)) {
+    for (const list of lists) {
+      list.isSuperseded = list !== lists.at(-1);
+      list.supersedes = list.isSuperseded ? undefined : lists.slice(0, -1);
+    }
+  }
+}
+
+/** The lists whose silence counts, oldest first. */
 export const wholeLists = (statements: readonly HeldStatement[]) =>
   statements
-    .filter((one): one is WholeList => one.kind === 'dueList' && one.isWhole && one.agency !== null)
+    .filter(isWholeList)
+    .filter(({ isSuperseded }) => !isSuperseded)
     .sort((a, b) => a.month - b.month);
-
-/**
- * Whether `list` is a later download of the same month's list. Neither says when it was drawn, but a
- * list shrinks as clients pay. Where that and the order of import disagree, neither is the later.
- */
-export const isLaterDownload = (list: HeldStatement, earlier: HeldStatement) =>
-  list.isWhole &&
-  list.agency === earlier.agency &&
-  list.month === earlier.month &&
-  list.id > earlier.id &&
-  list.premium < earlier.premium;

@@ -1,12 +1,17 @@
 import type { Month, PolicyFacts } from '@/types/policy-types';
 import type { PaidRun } from '@/types/statement-types';
-import type { Evidence, HeldListing, HeldReceipt, WholeList } from '@/types/sync-types';
+import type {
+  Evidence,
+  HeldListing,
+  HeldReceipt,
+  HeldStatement,
+  WholeList,
+} from '@/types/sync-types';
 import { dateOf, dayIn, LAST_DAY, monthOf } from '@/utils/days';
 import { closingMonth, isFupUnknown, STEP_MONTHS } from '../../policies/installments';
 import { isStatedOwing } from '../../policies/status';
 import { listedMonth } from './listed-terms';
 import { standingReceipts } from './receipts';
-import { isLaterDownload } from './statements';
 
 // FUP is worked out from all that is known, not file by file, so the order of the files cannot matter.
 // Evidence that the book already held has had its say: where the stored FUP differs from it, the agent
@@ -22,6 +27,13 @@ interface Presumption {
   until: Month | null;
   /** The stored FUP rests on it. */
   run: PaidRun | null;
+}
+
+/** FUP went back to `fup` during a month, so what was said of the policy before then reaches no further. */
+interface Bounce {
+  during: Month;
+  fup: Month;
+  isNew: boolean;
 }
 
 export interface Verdict {
@@ -124,22 +136,48 @@ export class Weighing {
     return this.isNewlyReversed(fup - this.step) ? this.beforeReversals(fup) : fup;
   }
 
+  /** Where a month's newest download shows unpaid what an earlier one showed paid, a payment bounced. */
+  private bounces() {
+    const { listings } = this.evidence;
+    const found: Bounce[] = [];
+    for (const { list, fup } of listings) {
+      if (fup === null || !list.supersedes) continue;
+      const showsUnpaid = (earlier: HeldStatement) =>
+        listings.some((row) => row.list === earlier && monthOf(row.fup ?? 0) <= monthOf(fup));
+      const showPaid = list.supersedes.filter((earlier) => !showsUnpaid(earlier));
+      if (showPaid.length === 0) continue;
+      const isNew = this.isArriving || list.isNew || showPaid.every((earlier) => earlier.isNew);
+      found.push({ during: list.month!, fup: this.capped(fup), isNew });
+    }
+    return found;
+  }
+
   /** FUP by the rows of lists and bills, and by what files and the agent stated outright. */
   private firmFup() {
+    const bounces = this.bounces();
+    let { floor } = this;
     let held = UNKNOWN;
     let fresh = UNKNOWN;
-    const claim = (month: Month, isNew: boolean) => {
+    const claim = (claimed: Month, saidIn: Month, isNew: boolean) => {
+      let month = claimed;
+      for (const bounce of bounces) {
+        if (saidIn >= bounce.during) continue;
+        month = Math.min(month, bounce.fup);
+        if (bounce.isNew && floor <= claimed) floor = Math.min(floor, bounce.fup);
+      }
       if (isNew || this.isArriving) fresh = Math.max(fresh, month);
       else held = Math.max(held, month);
     };
     for (const { fup, list } of this.evidence.listings) {
-      if (fup !== null) claim(this.capped(fup), list.isNew);
+      // An earlier download speaks from before whatever its month's newest shows.
+      const saidIn = (list.month ?? Infinity) - (list.isSuperseded ? 1 : 0);
+      if (fup !== null) claim(this.capped(fup), saidIn, list.isNew);
     }
-    for (const { premium, dueDate, id } of this.evidence.receipts) {
-      if (premium > 0) claim(this.after(monthOf(dueDate)), id === null);
+    for (const { premium, dueDate, paidOn, id } of this.evidence.receipts) {
+      if (premium > 0) claim(this.after(monthOf(dueDate)), monthOf(paidOn), id === null);
     }
     return Math.max(
-      this.beforeNewReversals(this.floor),
+      this.beforeNewReversals(floor),
       this.beforeReversals(Math.min(held, this.stored)),
       this.beforeReversals(fresh)
     );
@@ -169,8 +207,7 @@ export class Weighing {
     let last = UNKNOWN;
     for (const listing of listings) last = Math.max(last, listedMonth(listing));
     const isOwing = isStatedOwing(this.policy.statedStatus);
-    const isOn = (list: WholeList) =>
-      listings.some((one) => one.list === list || isLaterDownload(one.list, list));
+    const isOn = (list: WholeList) => listings.some((one) => one.list === list);
     return lists.filter((list) => isOwing && list.month >= last && !isOn(list));
   }
 
