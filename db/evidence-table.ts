@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { markSuperseded, nameAgencies } from '@/rules/import/sync/statements';
 import type { Day, Mode } from '@/types/policy-types';
@@ -31,6 +31,9 @@ export const readListedFups = async (db: Db, listId: number) =>
     )
   );
 
+const markedAmount = sql`${y.marked} ->> 'amount'`;
+const markedMode = sql`coalesce(${y.marked} ->> 'mode', ${y.marked} ->> 'stamp' ->> '$[0].mode')`;
+
 export const noEvidence = (): Evidence => ({ listings: [], receipts: [], runs: [] });
 
 /** What the book holds about the payments of these policies, by number. */
@@ -38,11 +41,11 @@ export async function readEvidence(db: Db, numbers: number[], held: readonly Hel
   const byId = new Map(held.map((statement) => [statement.id, statement]));
   const found = new Map<number, Evidence>();
   const of = (number: number) => found.get(number) ?? found.set(number, noEvidence()).get(number)!;
-  const read = <Tuple extends unknown[]>(...columns: SQLiteColumn[]) =>
+  const read = <Tuple extends unknown[]>(number: SQLiteColumn, ...rest: SQLWrapper[]) =>
     readTuples<Tuple>(
       db,
-      columns,
-      sql`from ${columns[0]!.table} where ${columns[0]} in ${valueList(numbers)}`
+      [number, ...rest],
+      sql`from ${number.table} where ${number} in ${valueList(numbers)}`
     );
 
   if (held.length > 0) {
@@ -57,10 +60,15 @@ export async function readEvidence(db: Db, numbers: number[], held: readonly Hel
       of(t[0]).receipts.push({ dueDate: t[3], paidOn: t[4], premium: t[5], commission: t[6], ppt: t[7], bill: byId.get(t[1])!, id: t[2], row: null });
     }
   }
-  type Paid = [number, number, Day, Day, PaymentSource, Day];
-  const runs = await read<Paid>(y.policyNo, y.id, y.fromDue, y.untilDue, y.source, y.knownOn);
-  for (const t of runs.sort((a, b) => a[1] - b[1]))
-    of(t[0]).runs.push({ fromDue: t[2], untilDue: t[3], source: t[4], knownOn: t[5] });
+  type Paid = [number, number, Day, Day, PaymentSource, Day, number, Mode | null];
+  // prettier-ignore
+  const runs = await read<Paid>(y.policyNo, y.id, y.fromDue, y.untilDue, y.source, y.knownOn, markedAmount, markedMode);
+  for (const t of runs.sort((a, b) => a[1] - b[1])) {
+    const terms = t[7] ? { amount: t[6], mode: t[7] } : undefined;
+    const run = { fromDue: t[2], untilDue: t[3], source: t[4], knownOn: t[5], terms };
+    if (run.source === 'terms') (of(t[0]).formerTerms ??= []).unshift(run);
+    else of(t[0]).runs.push(run);
+  }
   return found;
 }
 
@@ -138,8 +146,8 @@ export interface NumberedRun {
 // prettier-ignore
 export const writeRuns = (db: Db, runs: NumberedRun[], syncId: number | null, afterChunk?: AfterChunk) =>
   insertAll(
-    db, [y.policyNo, y.fromDue, y.untilDue, y.source, y.knownOn, y.syncId], runs,
-    ({ number, run }) => [number, run.fromDue, run.untilDue, run.source, run.knownOn, syncId],
+    db, [y.policyNo, y.fromDue, y.untilDue, y.source, y.knownOn, y.syncId, y.marked], runs,
+    ({ number, run }) => [number, run.fromDue, run.untilDue, run.source, run.knownOn, syncId, run.terms && JSON.stringify(run.terms)],
     afterChunk
   );
 

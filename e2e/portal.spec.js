@@ -121,6 +121,23 @@ test('a second download of a list asks which is newer only when the files cannot
   await expect(card(app, 'CLIENT 02')).toContainText('FUP 10 Dec 2026');
 });
 
+test('a change of mode leaves earlier installments as they were paid', async ({ app }) => {
+  const billed = (month) => bill(month, 1, [{ due: `10/${month}`, paid: `12/${month}` }]);
+  await app.start();
+  await app.importFile(csvOf([{ ...REGISTERED, Mode: 'MLY', Premium: 340, FUP: '10/01/2027' }]));
+  await sync(app, [billed('03/2026'), billed('06/2026')]);
+  await app.id('policy-card').click();
+  await app.role('tab', /^Paid/).click();
+  await expect(app.id('installment')).toHaveText([
+    /10 Dec 2026.*≈ ₹340\.00/,
+    /10 Sep 2026.*Not known.*to 10 Nov 2026 is not on record/,
+    /10 Jun 2026.*₹1,000\.00Paid on 12 Jun 2026/,
+    /10 Mar 2026.*₹1,000\.00Paid on 12 Mar 2026/,
+  ]);
+  await app.button('Show more').scrollIntoViewIfNeeded();
+  await app.audit('installments-changed-mode');
+});
+
 test('a year of PDFs for 5,000 policies goes in offline, and is whole after a reload', async ({
   app,
   page,

@@ -40,8 +40,11 @@ export interface Receipt {
   ppt: number | null;
 }
 
-/** How a payment is known. `silence` is a due list that no longer holds the policy. */
-export const PAYMENT_SOURCES = ['bill', 'list', 'silence', 'file', 'agent'] as const;
+/**
+ * How a payment is known. `silence` is a due list that no longer holds the policy. `terms` explains no
+ * FUP: it keeps the last installment that was paid before the policy's mode or premium changed.
+ */
+export const PAYMENT_SOURCES = ['bill', 'list', 'silence', 'file', 'agent', 'terms'] as const;
 export type PaymentSource = (typeof PAYMENT_SOURCES)[number];
 
 /** The installments from `fromDue` until before `untilDue`, and how they are known to be paid. */
@@ -50,6 +53,8 @@ export interface PaidRun {
   untilDue: Day;
   source: PaymentSource;
   knownOn: Day;
+  /** For `agent` and `terms`, the sum paid and the policy's mode at the time. */
+  terms?: { amount: Paise; mode: Mode };
 }
 
 export interface MarkedPayment {

@@ -42,6 +42,8 @@ export interface Evidence {
   receipts: HeldReceipt[];
   /** Oldest first. */
   runs: PaidRun[];
+  /** The runs whose source is `terms`, newest first. */
+  formerTerms?: PaidRun[];
 }
 
 export interface BookFacts extends PolicyFacts {

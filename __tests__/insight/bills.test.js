@@ -4,12 +4,12 @@ import { payments } from '@/db/schema/payments';
 import { policies } from '@/db/schema/policies';
 import { listings, statements } from '@/db/schema/statements';
 import { commissionAt } from '@/rules/policies/commission';
-import { paidInstallments } from '@/rules/policies/installments';
 import { checkBills, loadBill } from '@/services/insight/bill-service';
 import { listRateTables, takeOffers } from '@/services/insight/rate-service';
 import { listUnbilled } from '@/services/insight/unbilled-service';
 import { addMonths, monthOf, toDate } from '@/utils/days';
 import { TODAY } from '../support/book';
+import { paidInstallments } from '../support/installments';
 import { policyOf, rowOf, storeBill, storeBills, storeBook } from './support';
 
 const MARCH = monthOf(20260301);

@@ -83,6 +83,15 @@ describe('an installment with a receipt', () => {
     ]);
   });
 
+  test('paid yearly before a change to quarterly covers its four quarters', async () => {
+    const quarterly = policyOf(1, { mode: 'QLY', installmentPremium: 2550_00, fup: 20270610 });
+    await storeBook([quarterly]);
+    await storeBill(MARCH, 1, [rowOf(quarterly, 20260310, 500_00, { premium: 10_000_00 })]);
+    expect(await figuresOf()).toMatchObject({ renewalPremium: 10_000_00, commission: 500_00 });
+    const { total } = await loadView('business', { from: 20260401, to: 20270331 }, {}, TODAY);
+    expect(total.figures.renewalPremium).toBe(2550_00);
+  });
+
   test('whose reversal cancelled the policy earns nothing', async () => {
     const closed = policyOf(1, { doc: 20260310, fup: null, statedStatus: 'Closed' });
     await storeBook([closed]);

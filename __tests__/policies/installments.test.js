@@ -5,7 +5,6 @@ import {
   eachPaid,
   fupAfterPaying,
   fupOrSettled,
-  paidInstallments,
   policyYearOn,
   STEP_MONTHS,
   unpaidInstallments,
@@ -13,6 +12,7 @@ import {
 import { statusOn } from '@/rules/policies/status';
 import { addMonths } from '@/utils/days';
 import { anyDay, anyPolicy } from '../support/arbitraries';
+import { paidInstallments } from '../support/installments';
 
 const dates = (installments) => installments.map(({ date }) => date);
 

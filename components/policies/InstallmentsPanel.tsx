@@ -3,23 +3,31 @@ import { View } from 'react-native';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { takesPremiums } from '@/rules/due/dues';
 import { installmentNotes } from '@/rules/import/sync/installment-notes';
-import { isFupUnknown, paidInstallments, unpaidInstallments } from '@/rules/policies/installments';
+import { isFupUnknown, unpaidInstallments } from '@/rules/policies/installments';
+import { paidPremiums, type PaidPremium } from '@/rules/policies/paid-premiums';
 import { loadEvidence } from '@/services/policies/payment-service';
 import { useToday } from '@/stores/book-store';
-import type { Policy } from '@/types/policy-types';
+import type { Installment, Policy } from '@/types/policy-types';
 import { formatDay, formatMoney } from '@/utils/format';
 import { ActionButton, CardLine, CountTabs, Panel, Txt } from '../kit';
 
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 24;
 
+const NO_EVIDENCE = { listings: [], receipts: [], runs: [] };
+
+function amountText({ amount, isEstimate }: Partial<PaidPremium>, { installmentPremium }: Policy) {
+  if (amount === null) return 'Not known';
+  return `${isEstimate ? '≈ ' : ''}${formatMoney(amount ?? installmentPremium)}`;
+}
+
 export function InstallmentsPanel({ policy }: { policy: Policy }) {
   const today = useToday();
   const evidence = useBookQuery(loadEvidence, policy.policyNo).data;
   const noteOf = useMemo(() => evidence && installmentNotes(evidence), [evidence]);
-  const lists = {
+  const lists: Record<'coming' | 'paid', (Installment & Partial<PaidPremium>)[]> = {
     coming: takesPremiums(policy) ? unpaidInstallments(policy) : [],
-    paid: paidInstallments(policy).reverse(),
+    paid: paidPremiums(policy, evidence ?? NO_EVIDENCE).reverse(),
   };
   const [tab, setTab] = useState<keyof typeof lists>(lists.coming.length > 0 ? 'coming' : 'paid');
   const [shown, setShown] = useState(FIRST_SHOWN);
@@ -35,9 +43,9 @@ export function InstallmentsPanel({ policy }: { policy: Policy }) {
         onPick={setTab}
       />
       {rows.slice(0, shown).map((installment) => {
-        const { date, policyYear } = installment;
+        const { date, policyYear, amount, lastDate } = installment;
         const isLate = tab === 'coming' && date < today;
-        const { text, premium, received } = noteOf?.(installment, tab === 'paid') ?? {};
+        const { text, received } = noteOf?.(installment, tab === 'paid') ?? {};
         return (
           <View key={date} testID="installment">
             <CardLine>
@@ -46,9 +54,14 @@ export function InstallmentsPanel({ policy }: { policy: Policy }) {
                 isFigure
                 className="shrink">{`${formatDay(date)} · year ${policyYear}${isLate ? ' · late' : ''}`}</Txt>
               <Txt kind="strong" isFigure>
-                {formatMoney(premium ?? policy.installmentPremium)}
+                {amountText(installment, policy)}
               </Txt>
             </CardLine>
+            {amount === null && (
+              <Txt kind="small" colour="warn">
+                {`The mode changed, and what fell due from then to ${formatDay(lastDate!)} is not on record.`}
+              </Txt>
+            )}
             {text ? (
               <Txt kind="small" colour={tab === 'paid' ? 'muted' : 'warn'}>
                 {text}
@@ -65,6 +78,11 @@ export function InstallmentsPanel({ policy }: { policy: Policy }) {
       {rows.length === 0 && (
         <Txt colour="muted">
           {tab === 'coming' ? 'No more premiums fall due.' : 'None has been paid yet.'}
+        </Txt>
+      )}
+      {rows.slice(0, shown).some(({ amount, isEstimate }) => amount && isEstimate) && (
+        <Txt kind="small" colour="muted">
+          ≈ No bill or due list confirms this amount.
         </Txt>
       )}
       {isFupUnknown(policy) && (

@@ -18,7 +18,7 @@ export const payments = sqliteTable(
     knownOn: integer('known_on').notNull(),
     /** Null for the agent's own. */
     syncId: integer('sync_id'),
-    /** For the agent's own, what is needed to take it back. */
+    /** For the agent's own, what is needed to take it back. For `terms`, only the amount and the mode. */
     marked: text('marked', { mode: 'json' }).$type<MarkedPayment>(),
   },
   (table) => [index('payments_policy').on(table.policyNo)]

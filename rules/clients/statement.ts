@@ -1,7 +1,9 @@
-import type { Day, DayRange, Month, Paise, Policy } from '@/types/policy-types';
+import type { Day, DayRange, Paise, Policy } from '@/types/policy-types';
+import type { Evidence } from '@/types/sync-types';
 import { dayIn, monthOf, yearOf } from '@/utils/days';
 import { takesPremiums } from '../due/dues';
-import { eachPaid, eachUnpaid } from '../policies/installments';
+import { eachUnpaid } from '../policies/installments';
+import { paidPremiums } from '../policies/paid-premiums';
 
 const CALENDAR_MONTHS = 12;
 const ENDED: readonly Policy['status'][] = ['Matured', 'Surrendered', 'Closed'];
@@ -16,15 +18,12 @@ export interface Premium {
   amount: Paise;
 }
 
-/** The premium that a bill shows for a policy's installment in a month, if one does. */
-export type BilledPremium = (policy: Policy, month: Month) => Paise | undefined;
-
 /** What a family's statement lists. `year` is the financial year of the premiums paid. */
 export function statementOf(
   policies: readonly Policy[],
   year: DayRange,
   today: Day,
-  billed: BilledPremium
+  evidenceOf: (policy: Policy) => Evidence
 ) {
   const held = policies.filter(({ status }) => !ENDED.includes(status));
   const first = monthOf(today);
@@ -42,17 +41,12 @@ export function statementOf(
     );
   }
   calendar.forEach(({ premiums }) => premiums.sort((a, b) => a.date - b.date));
-  const paid = policies.map((policy) => {
-    const premiums: Premium[] = [];
-    eachPaid(policy, year.from, year.to, (date) =>
-      premiums.push({
-        policy,
-        date,
-        amount: billed(policy, monthOf(date)) ?? policy.installmentPremium,
-      })
-    );
-    return premiums;
-  });
+  const paid = policies.map((policy) => ({
+    policy,
+    premiums: paidPremiums(policy, evidenceOf(policy)).filter(
+      ({ date, lastDate }) => lastDate >= year.from && date <= year.to
+    ),
+  }));
   return {
     held,
     calendar,
@@ -61,7 +55,7 @@ export function statementOf(
       .filter(({ status, maturityDate }) => status !== 'Lapsed' && maturityDate !== null)
       .sort((a, b) => a.maturityDate! - b.maturityDate!),
     /** For each policy that has any. */
-    paid: paid.filter((premiums) => premiums.length > 0),
+    paid: paid.filter(({ premiums }) => premiums.length > 0),
   };
 }
 

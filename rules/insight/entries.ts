@@ -10,6 +10,7 @@ import {
   isFupUnknown,
   STEP_MONTHS,
 } from '../policies/installments';
+import { stepOfPremium } from '../policies/paid-premiums';
 import * as Kind from './measures';
 import { billedYear } from './receipts';
 
@@ -29,13 +30,21 @@ export interface Walk {
   today: Day;
 }
 
-/** The receipt that stands for the installment due on `date`, up to the next one. */
-function receiptFor({ receipts, mode }: InsightPolicy, date: Day) {
+/**
+ * The receipt that stands for the installment due on `date`: one due before the next installment, or
+ * an earlier one that, by its size, was paid in a longer mode which reaches this far.
+ */
+function receiptFor({ receipts, mode, installmentPremium }: InsightPolicy, date: Day) {
   const month = monthOf(date);
+  const step = STEP_MONTHS[mode];
   for (let index = 0; index < receipts.length; index++) {
-    const months = monthOf(receipts[index]!.dueDate) - month;
-    if (months >= 0 && months < STEP_MONTHS[mode] && receipts[index]!.premium > 0)
-      return receipts[index];
+    const receipt = receipts[index]!;
+    const { dueDate, premium } = receipt;
+    const months = monthOf(dueDate) - month;
+    if (premium <= 0 || months >= step) continue;
+    if (months >= 0) return receipt;
+    if (premium <= installmentPremium) continue;
+    if (months + (stepOfPremium(premium, installmentPremium, step) ?? 0) >= step) return receipt;
   }
 }
 
@@ -112,8 +121,10 @@ export function entryWalker({ range: { from, to }, needs, rates, today }: Walk, 
     // A death claim or a cancellation is no failure to pay.
     if (!isPaid && status === 'Closed') return;
     const premium = (isPaid && receipt?.premium) || policy.installmentPremium;
+    const step = STEP_MONTHS[mode];
+    const months = stepOfPremium(premium, policy.installmentPremium, step) ?? step;
     const kind = isPaid ? Kind.ANNIVERSARY_PAID : Kind.ANNIVERSARY_UNPAID;
-    visit(kind, date, 2, (premium * 12) / STEP_MONTHS[mode], 0);
+    visit(kind, date, 2, (premium * 12) / months, 0);
   }
 
   return (next: InsightPolicy) => {

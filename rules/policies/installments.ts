@@ -66,15 +66,17 @@ function walk(
   }
 }
 
+/** Every installment before this month is paid. */
+export const paidUntil = (policy: Schedule): Month =>
+  policy.fup !== null
+    ? monthOf(policy.fup)
+    : isFupUnknown(policy)
+      ? monthOf(policy.doc) + 1
+      : closingMonth(policy);
+
 /** Visits the paid installments dated `from` to `to`, oldest first, without building a list. */
 export function eachPaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
-  const end =
-    policy.fup !== null
-      ? monthOf(policy.fup)
-      : isFupUnknown(policy)
-        ? monthOf(policy.doc) + 1
-        : closingMonth(policy);
-  walk(policy, monthOf(policy.doc), dateOf(policy.doc), end, from, to, visit);
+  walk(policy, monthOf(policy.doc), dateOf(policy.doc), paidUntil(policy), from, to, visit);
 }
 
 /** Visits the unpaid installments dated `from` to `to`, oldest first, without building a list. */
@@ -84,16 +86,11 @@ export function eachUnpaid(policy: Schedule, from: Day, to: Day, visit: Visit) {
     walk(policy, monthOf(fup), unpaidDate(policy, fup), closingMonth(policy), from, to, visit);
 }
 
-const listed =
-  (each: typeof eachPaid) =>
-  (policy: Schedule, until: Day = LAST_DAY) => {
-    const found: Installment[] = [];
-    each(policy, policy.doc, until, (date, policyYear) => found.push({ date, policyYear }));
-    return found;
-  };
-
-export const paidInstallments = listed(eachPaid);
-export const unpaidInstallments = listed(eachUnpaid);
+export function unpaidInstallments(policy: Schedule, until: Day = LAST_DAY) {
+  const found: Installment[] = [];
+  eachUnpaid(policy, policy.doc, until, (date, policyYear) => found.push({ date, policyYear }));
+  return found;
+}
 
 /** The FUP once `count` more installments are paid: null when that settles the policy. */
 export const fupAfterPaying = (policy: Schedule, count: number): Day | null =>

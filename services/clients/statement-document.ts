@@ -1,8 +1,9 @@
 import type { FamilyFigures } from '@/rules/clients/family-figures';
-import { formatFinancialYear, type Premium, type Statement } from '@/rules/clients/statement';
+import { formatFinancialYear, type Statement } from '@/rules/clients/statement';
 import { cleanName } from '@/rules/messages/names';
 import type { Voice } from '@/rules/messages/voice';
 import { isFupUnknown } from '@/rules/policies/installments';
+import type { PaidPremium } from '@/rules/policies/paid-premiums';
 import type { Day, DayRange, Policy } from '@/types/policy-types';
 import { formatMoney } from '@/utils/format';
 import { html, type HtmlPart } from '@/utils/html';
@@ -18,8 +19,22 @@ interface Content {
   hasSample: boolean;
 }
 
-const totalOf = (premiums: readonly Premium[]) =>
-  formatMoney(premiums.reduce((total, { amount }) => total + amount, 0));
+const totalOf = (premiums: readonly Pick<PaidPremium, 'amount'>[]) =>
+  formatMoney(premiums.reduce((total, { amount }) => total + (amount ?? 0), 0));
+
+const hasGap = (premiums: readonly PaidPremium[]) => premiums.some(({ amount }) => amount === null);
+const hasEstimate = (premiums: readonly PaidPremium[]) =>
+  premiums.some(({ amount, isEstimate }) => amount !== null && isEstimate);
+
+/** The count and the sum, marked where they are less than certain. */
+function paidCells(premiums: readonly PaidPremium[], { say }: Voice) {
+  const count = premiums.filter(({ amount }) => amount !== null).length;
+  const more = hasGap(premiums) ? ' +' : '';
+  if (count === 0) return ['—', say('notKnown') + more];
+  return [count + more, `${hasEstimate(premiums) ? '≈ ' : ''}${totalOf(premiums)}${more}`];
+}
+
+const allPaid = ({ paid }: Pick<Statement, 'paid'>) => paid.flatMap(({ premiums }) => premiums);
 
 const lines = (parts: HtmlPart[]) => parts.map((part) => html`<div>${part}</div>`);
 
@@ -74,12 +89,8 @@ function tablesOf({ held, calendar, maturing, paid }: Statement, voice: Voice) {
     },
     paid: {
       columns: [...who, figure('installments'), figure('total')],
-      rows: paid.map((premiums) => [
-        ...whose(premiums[0]!.policy),
-        premiums.length,
-        totalOf(premiums),
-      ]),
-      totals: [say('total'), '', paid.flat().length, totalOf(paid.flat())],
+      rows: paid.map(({ policy, premiums }) => [...whose(policy), ...paidCells(premiums, voice)]),
+      totals: [say('total'), '', ...paidCells(allPaid({ paid }), voice)],
     },
   } satisfies Record<string, ReportTable>;
 }
@@ -91,6 +102,7 @@ export function statementDocument(content: Content, voice: Voice) {
   const tables = tablesOf(statement, voice);
   const shown = (table: ReportTable) =>
     table.rows.length > 0 ? reportTable(table) : reportText(say('none'));
+  const paid = allPaid(statement);
   const cover = formatMoney(figures.cover);
   return renderReport({
     language: voice.language,
@@ -112,7 +124,12 @@ export function statementDocument(content: Content, voice: Voice) {
       { heading: say('maturitiesTitle'), body: shown(tables.maturing) },
       {
         heading: say('paidTitle', { year: formatFinancialYear(year) }),
-        body: [html`<p><b>${say('notCertificate')}</b></p>`, shown(tables.paid)],
+        body: [
+          html`<p><b>${say('notCertificate')}</b></p>`,
+          shown(tables.paid),
+          hasEstimate(paid) && reportText(`≈ ${say('paidEstimate')}`),
+          hasGap(paid) && reportText(`+ ${say('paidGap')}`),
+        ],
       },
       { heading: say('agent'), body: reportText(content.signature) },
     ],

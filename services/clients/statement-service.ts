@@ -1,18 +1,16 @@
-import { and, between, gt, sql } from 'drizzle-orm';
-import { valueList } from '@/db/bulk';
 import { needClient } from '@/db/client-table';
 import type { Db } from '@/db/connection';
+import { noEvidence, readEvidence, readStatements } from '@/db/evidence-table';
 import { readProfile } from '@/db/profile-table';
-import { receipts } from '@/db/schema/statements';
 import { sharePdf } from '@/device/printing';
 import { familyFigures } from '@/rules/clients/family-figures';
-import { statementOf, type BilledPremium } from '@/rules/clients/statement';
+import { statementOf } from '@/rules/clients/statement';
 import { languageFor } from '@/rules/messages/languages';
 import { cleanName } from '@/rules/messages/names';
 import { signatureOf } from '@/rules/messages/signature';
 import { voiceOf } from '@/rules/messages/voice';
 import type { Day, DayRange, Policy } from '@/types/policy-types';
-import { monthOf, toIsoDay } from '@/utils/days';
+import { toIsoDay } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
 import { sendFile } from '../messages/send-service';
 import { readTemplates } from '../messages/template-service';
@@ -27,23 +25,6 @@ export interface StatementChoice {
   year: DayRange;
 }
 
-/** A premium that was changed later does not rewrite what a bill says was paid. */
-async function readBilled(db: Db, policies: Policy[], year: DayRange): Promise<BilledPremium> {
-  const { policyNo, dueDate, premium, paidOn } = receipts;
-  const numbers = valueList(policies.map((policy) => Number(policy.policyNo)));
-  const rows = await db
-    .select({ policyNo, dueDate, premium })
-    .from(receipts)
-    .where(
-      and(sql`${policyNo} in ${numbers}`, between(dueDate, year.from, year.to), gt(premium, 0))
-    )
-    .orderBy(paidOn);
-  const billed = new Map(
-    rows.map((row) => [`${row.policyNo} ${monthOf(row.dueDate)}`, row.premium])
-  );
-  return (policy, month) => billed.get(`${policy.policyNo} ${month}`);
-}
-
 async function writeStatement(db: Db, { clientId, memberIds, year }: StatementChoice, today: Day) {
   const client = await needClient(db, clientId);
   const profile = await readProfile(db);
@@ -51,9 +32,12 @@ async function writeStatement(db: Db, { clientId, memberIds, year }: StatementCh
     .filter((policy) => memberIds.includes(policy.clientId))
     .sort((a, b) => memberIds.indexOf(a.clientId) - memberIds.indexOf(b.clientId) || a.doc - b.doc);
   if (policies.length === 0) throw new AgentError('Tick at least one person.');
+  const numbers = policies.map(({ policyNo }) => Number(policyNo));
+  const evidence = await readEvidence(db, numbers, await readStatements(db));
+  const evidenceOf = ({ policyNo }: Policy) => evidence.get(Number(policyNo)) ?? noEvidence();
   const content = {
     name: cleanName(client.name),
-    statement: statementOf(policies, year, today, await readBilled(db, policies, year)),
+    statement: statementOf(policies, year, today, evidenceOf),
     figures: familyFigures(policies, today, profile.leadDays),
     signature: signatureOf(profile),
     hasSample: policies.some(({ isSample }) => isSample),

@@ -7,17 +7,21 @@ import { decidingReceipts } from '@/rules/insight/receipts';
 import type { BillRow } from '@/types/bill-types';
 import type { BilledAmounts } from '@/types/insight-types';
 import type { Day, DayRange, Paise } from '@/types/policy-types';
-import { addMonths, dayIn, monthOf } from '@/utils/days';
+import { dayIn, monthOf } from '@/utils/days';
 
 const [p, r] = [policies, receipts];
 
 export const NO_RECEIPTS: readonly BilledAmounts[] = [];
 
-/** A receipt can stand for an installment due up to a year before its own date. */
+/**
+ * A receipt can stand for an installment due up to a year before its own date or, if it is larger
+ * than the policy's premium, up to a year after.
+ */
 const isNearSql = ({ from, to }: DayRange) =>
   and(
     eq(r.policyNo, p.policyNo),
-    between(r.dueDate, dayIn(monthOf(from), 1), dayIn(monthOf(addMonths(to, 11)), 31))
+    between(r.dueDate, dayIn(monthOf(from) - 11, 1), dayIn(monthOf(to) + 11, 31)),
+    sql`(${r.dueDate} >= ${dayIn(monthOf(from), 1)} or abs(${r.premium}) > ${p.installmentPremium})`
   );
 
 type Tuple = [policyNo: number, dueDate: Day, paidOn: Day, premium: Paise, commission: Paise];

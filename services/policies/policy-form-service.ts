@@ -1,10 +1,11 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { randomUUID } from 'expo-crypto';
 import { writeWithClients } from '@/db/client-placing';
 import { regroupClients } from '@/db/client-regrouping';
 import { pinPolicies } from '@/db/client-rows';
 import { needClient, typeClientDetails } from '@/db/client-table';
 import { changeBook, type Db } from '@/db/connection';
+import { writeRuns } from '@/db/evidence-table';
 import { storedColumns } from '@/db/policy-sql';
 import { derivedColumns, editPolicy, readRateCard } from '@/db/policy-table';
 import { activity } from '@/db/schema/activity';
@@ -14,9 +15,11 @@ import { policies } from '@/db/schema/policies';
 import { changedDetails } from '@/rules/clients/details';
 import { areNamesAlike } from '@/rules/clients/likeness';
 import { UNSAID_FACTS } from '@/rules/policies/facts';
+import { formerTerms } from '@/rules/policies/paid-premiums';
 import { typedAfter } from '@/rules/policies/typed-fields';
 import { DETAILS, type Client } from '@/types/client-types';
 import type { PolicyFacts, StoredPolicy } from '@/types/policy-types';
+import { fromMoment } from '@/utils/days';
 import { AgentError } from '@/utils/errors';
 import { applyKeptEvidence } from '../import/arrival-service';
 
@@ -53,7 +56,7 @@ async function renumber(db: Db, from: string, policyNo: string) {
   await db
     .update(payments)
     .set({ policyNo })
-    .where(and(eq(payments.policyNo, from), eq(payments.source, 'agent')));
+    .where(and(eq(payments.policyNo, from), inArray(payments.source, ['agent', 'terms'])));
 }
 
 /** A mended spelling stays with its client. Another person's name leaves a client who has more policies. */
@@ -82,6 +85,12 @@ async function changePolicy(db: Db, id: string, facts: PolicyFacts) {
     ...(own.statedFup !== stored.statedFup && { fupDate: null }),
   });
   if (own.policyNo !== stored.policyNo) await renumber(db, stored.policyNo, own.policyNo);
+  const former = formerTerms(stored, facts, fromMoment(Date.now()));
+  await writeRuns(
+    db,
+    former.map((run) => ({ number: Number(own.policyNo), run })),
+    null
+  );
   await regroupClients(db, [client.id], { keep: client.id });
   const now = await clientOf(db, id);
   // What the form showed goes along to another client who lacks it.

@@ -10,8 +10,6 @@ import { standingReceipts } from './receipts';
 export interface InstallmentNote {
   /** How it is known to be paid or, of an unpaid one, that it was reversed. */
   text: string | null;
-  /** As its bill has it. */
-  premium: Paise | null;
   /** What bills have paid on it, reversals subtracted. Null where no bill has it. */
   received: Paise | null;
 }
@@ -50,11 +48,10 @@ export function installmentNotes({ listings, receipts, runs }: Evidence) {
       const text = isPaid
         ? `Paid on ${onDay}, as the bill shows`
         : `A bill shows it paid on ${onDay}`;
-      return { text, premium: receipt.premium, received };
+      return { text, received };
     }
     return {
       text: isPaid ? paidText(month) : receipt ? `Reversed on ${onDay}` : null,
-      premium: null,
       received,
     };
   };

@@ -9,6 +9,7 @@ import {
   type Ticks,
 } from '@/types/sync-types';
 import { withFup } from '../../policies/installments';
+import { formerTerms } from '../../policies/paid-premiums';
 import { afterPayment, markOf, withFileValue } from './row-change';
 import { isFieldDisagreement, tickTest } from './ticks';
 
@@ -32,7 +33,13 @@ function tickedWrites(plan: ImportPlan, ticks: Ticks) {
       const { after, runs } = saving;
       const isPartPaid = group === 'unlisted' && after.fup !== before!.fup;
       const outcome = saving === change ? group : isPartPaid ? 'paid' : 'edited';
-      writes.push({ outcome, before, after, runs });
+      const former = before ? formerTerms(before, after, plan.today) : [];
+      writes.push({
+        outcome,
+        before,
+        after,
+        runs: former.length > 0 ? [...runs, ...former] : runs,
+      });
     }
   }
   return writes;

@@ -107,6 +107,9 @@ const statement = {
   notCertificate:
     "This is your agent's record, not the insurer's premium-paid certificate. Do not use it as proof for tax.",
   paidNote: 'A premium counts in the year in which it fell due.',
+  paidEstimate:
+    'Includes premiums that are estimated, because your agent has no record of them from the insurer. If the mode or premium was changed, what you paid may differ.',
+  paidGap: 'The mode changed on a date that is not on record, so some premiums are left out.',
   statementNote: 'Amounts leave out any tax or late fee.',
   InForce: 'In force',
   Lapsed: 'Lapsed',
