@@ -1,9 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { Parser, type ParseResult } from 'papaparse';
 import { IMPORT_LIMITS } from '@/constants/limits';
 import { findStart } from '@/rules/import/row-scan';
 import type { RowBatch, Table } from '@/types/table-types';
 import { AgentError } from '@/utils/errors';
+import type { Pace } from '@/utils/pacing';
 import { cellTooLong, pastLimit } from './refusals';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -11,6 +12,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = IMPORT_LIMITS.cellLength;
 const LONGEST_ROW = 8 * SLICE_LENGTH;
 const OPENING = { length: 64 * 1024, rows: 200 };
+const DECODED_AT_ONCE = 64 * 1024;
 
 const SAVE_AS =
   'Open it in your spreadsheet app, save it as an Excel workbook or CSV UTF-8, and import that.';
@@ -50,6 +52,7 @@ function quoteStrays(text: string, delimiter: string) {
 
 /** Two dittos read as one quoted cell, which then begins and ends with a delimiter or line end. */
 function hasJoinedDittos(slice: string, rows: string[][], delimiter: string) {
+  if (!slice.includes('"')) return false;
   if (!slice.includes(`${delimiter}"${delimiter}`) && !slice.includes(`${delimiter}"\n`))
     return false;
   const width = Math.max(...rows.slice(0, OPENING.rows).map((row) => row.length));
@@ -113,23 +116,40 @@ function findDelimiter(text: string) {
   return scored.sort((a, b) => b.score - a.score || b.parted - a.parted)[0]?.delimiter ?? ',';
 }
 
-function countLines(text: string) {
-  let lines = 1;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1))
-    if (++lines > IMPORT_LIMITS.lines) throw pastLimit(IMPORT_LIMITS.lines, 'lines');
-  return lines;
+function countLineEnds(text: string) {
+  let count = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
 }
 
-export function csvTable(file: string, bytes: Uint8Array): Table {
-  const decoded = legacyHookDecode(bytes, 'utf-8');
-  const refusal = NOT_CSV.find(([start]) => start.test(decoded.slice(0, 1000)));
-  if (refusal) throw new AgentError(refusal[1]);
-  const text = decoded.includes('\r') ? decoded.replace(/\r\n?/g, '\n') : decoded;
+/** The file's text with plain line ends, decoded a part at a time so that the screen can draw. */
+async function readText(bytes: Uint8Array, pace: Pace) {
+  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
+  const parts: string[] = [];
+  let [lines, endsInReturn] = [1, false];
+  for (let start = 0; start < bytes.length; start += DECODED_AT_ONCE) {
+    const end = start + DECODED_AT_ONCE;
+    const decoded = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+    const refusal = start === 0 && NOT_CSV.find(([mark]) => mark.test(decoded.slice(0, 1000)));
+    if (refusal) throw new AgentError(refusal[1]);
+    const rest = endsInReturn && decoded.startsWith('\n') ? decoded.slice(1) : decoded;
+    const part = rest.includes('\r') ? rest.replace(/\r\n?/g, '\n') : rest;
+    endsInReturn = decoded.endsWith('\r');
+    if ((lines += countLineEnds(part)) > IMPORT_LIMITS.lines)
+      throw pastLimit(IMPORT_LIMITS.lines, 'lines');
+    parts.push(part);
+    await pace(end / bytes.length);
+  }
+  return { text: parts.join(''), lines };
+}
+
+export async function csvTable(file: string, bytes: Uint8Array, pace: Pace): Promise<Table> {
+  const { text, lines } = await readText(bytes, pace);
   const delimiter = findDelimiter(text);
   return {
     file,
     sheet: null,
-    rowCount: countLines(text),
+    rowCount: lines,
     delimiter,
     endsMidLine: !text.endsWith('\n'),
     isPrinted: false,

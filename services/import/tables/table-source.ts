@@ -81,7 +81,7 @@ class Opener {
 
   private async tablesOf(name: string, bytes: Uint8Array, pace: Pace) {
     if (isPdf(bytes)) return [await pdfTable(name, bytes, pace)];
-    return isXls(bytes) ? xlsTables(name, bytes, pace) : [csvTable(name, bytes)];
+    return isXls(bytes) ? xlsTables(name, bytes, pace) : [await csvTable(name, bytes, pace)];
   }
 }
 
