@@ -18,12 +18,12 @@ const markOf = ({ field, inFile }: Pick<DetailDisagreement, 'field' | 'inFile'>)
   `${field} ${inFile}`;
 
 /** Clients with a typed detail, by the number of each policy that is theirs or will be on its return. */
-async function readTypedClients(db: Db, numbers: readonly string[]) {
+async function readTypedClients(db: Db, rows: readonly { policyNo: string }[]) {
   const typed = or(eq(c.isDobTyped, true), eq(c.isPhoneTyped, true), eq(c.isEmailTyped, true));
   const byId = new Map((await db.select().from(c).where(typed)).map((row) => [row.id, row]));
   const byNumber = new Map<number, ClientRow>();
   if (byId.size === 0) return byNumber;
-  const wanted = sql`client_id in ${valueList([...byId.keys()])} and +policy_no in ${valueList(numbers.map(Number))}`;
+  const wanted = sql`client_id in ${valueList([...byId.keys()])} and +policy_no in ${valueList(rows.map(({ policyNo }) => Number(policyNo)))}`;
   const owned = await db.values<[number, number]>(
     sql`select policy_no, client_id from ${policies} where ${wanted}
       union select policy_no, client_id from ${clientPins} where ${wanted}`
@@ -37,10 +37,7 @@ export async function findDisagreements(
   db: Db,
   said: readonly (ClientDetails & { policyNo: string })[]
 ) {
-  const owners = await readTypedClients(
-    db,
-    said.map(({ policyNo }) => policyNo)
-  );
+  const owners = await readTypedClients(db, said);
   const found = new Map<string, DetailDisagreement>();
   for (const row of owners.size > 0 ? said : []) {
     const client = owners.get(Number(row.policyNo));
@@ -69,10 +66,7 @@ async function changeClients(
   change: (client: ClientRow, disagreement: DetailDisagreement) => Partial<ClientRow>
 ) {
   if (disagreements.length === 0) return [];
-  const owners = await readTypedClients(
-    db,
-    disagreements.map(({ policyNo }) => policyNo)
-  );
+  const owners = await readTypedClients(db, disagreements);
   const formerPhones = [...owners.values()].flatMap(({ phone }) => phone ?? []);
   for (const disagreement of disagreements) {
     const client = owners.get(Number(disagreement.policyNo));

@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import { readPolicyRow } from '@/rules/import/policy-row';
+import { cellReaders, readPolicyRow } from '@/rules/import/policy-row';
 import { rejectOf } from '@/rules/import/rejects';
 import { RowReader } from '@/rules/import/row-reader';
 import { readTables } from '@/services/import/tables/reading';
@@ -40,9 +40,10 @@ export async function readFile(content, options = {}) {
   };
   for (const table of read.tables) {
     if (table.kind === 'commissionBill') found.rejected.push(...table.rejected);
+    const readers = cellReaders(TODAY, table.spelling);
     for (const row of [...(table.batches?.() ?? [])].flat()) {
       const reader = new RowReader(row.cells, row.details);
-      const facts = readPolicyRow(reader, TODAY, stored.get(Number(row.policyNo)), table.spelling);
+      const facts = readPolicyRow(reader, readers, stored.get(Number(row.policyNo)));
       const reason = row.damage ?? reader.problems.map(({ message }) => message).join(' ');
       if (reason) found.rejected.push(rejectOf(row, reason, table.spelling));
       else found.policies.push(facts);

@@ -7,7 +7,7 @@ import { formatDecimal, formatPhone, formatTypedDay } from '@/utils/format';
 import { isFupUnknown } from '../policies/installments';
 import { defaultMaturity } from '../policies/plan-directory';
 import { tidyCell } from './cells/text';
-import { readPolicyRow } from './policy-row';
+import { cellReaders, readPolicyRow } from './policy-row';
 import { RowReader } from './row-reader';
 
 export const mapFields = <Value>(valueOf: (field: Field) => Value) =>
@@ -43,7 +43,7 @@ export const cellsOf = (policy: PolicyFacts): PolicyCells => ({
  */
 export function readTypedPolicy(typed: PolicyCells, today: Day, before?: PolicyFacts) {
   const row = new RowReader(mapFields((field) => tidyCell(typed[field])));
-  const read = readPolicyRow(row, today);
+  const read = readPolicyRow(row, cellReaders(today));
   const problems = [...row.problems, ...row.warnings];
   if (!read || problems.length > 0) return { facts: undefined, problems };
   const isAgents =

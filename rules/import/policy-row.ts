@@ -4,6 +4,7 @@ import { fupOrSettled, STEP_MONTHS } from '../policies/installments';
 import { readAmount } from './cells/amounts';
 import { readFamilyCode, readPayer, readPaying, readPolicyNo, readStatus } from './cells/codes';
 import { readEmail, readPhone } from './cells/contact';
+import { remembering } from './cells/remembering';
 import { isBlank, readName } from './cells/text';
 import { birthDay, docDay, readDate } from './row-dates';
 import type { RowReader } from './row-reader';
@@ -31,29 +32,43 @@ function usableCover(row: RowReader, cover: Paise | undefined) {
   return undefined;
 }
 
+/** The readers of one table's cells. Those of columns that repeat their values remember them. */
+export function cellReaders(today: Day, spelling = PLAIN_SPELLING) {
+  const amount = (cell: string) => readAmount(cell, spelling.amounts);
+  return {
+    today,
+    spelling,
+    amount,
+    cover: remembering(amount),
+    dob: remembering((cell) => birthDay(readDate(cell, spelling), today)),
+    doc: remembering((cell) => docDay(readDate(cell, spelling), today)),
+  };
+}
+
+export type CellReaders = ReturnType<typeof cellReaders>;
+
 /**
  * The one validation behind imports and the policy form. What the row leaves blank is taken from
  * `known`. Returns nothing when `row.problems` says why not.
  */
 export function readPolicyRow(
   row: RowReader,
-  today: Day,
-  known?: PolicyFacts,
-  spelling = PLAIN_SPELLING
+  readers: CellReaders,
+  known?: PolicyFacts
 ): PolicyFacts | undefined {
   const { cells, warnings } = row;
-  const amount = (cell: string) => readAmount(cell, spelling.amounts);
+  const { today, spelling } = readers;
 
   const policyNo = row.need('policyNo', row.read('policyNo', readPolicyNo));
   const statedName = isBlank(cells.holderName) ? undefined : row.read('holderName', readName);
   const holderName = row.need('holderName', statedName ?? known?.holderName);
-  const dob = row.read('dob', (cell) => birthDay(readDate(cell, spelling), today), warnings);
+  const dob = row.read('dob', readers.dob, warnings);
   const phone = row.read('phone', readPhone, warnings);
   const email = row.read('email', readEmail, warnings);
   const paying = row.read('mode', readPaying);
   const mode = row.need('mode', paying?.mode ?? known?.mode);
   const plan = readPlanTerms(row, mode, known);
-  const sumAssured = usableCover(row, row.read('sumAssured', amount));
+  const sumAssured = usableCover(row, row.read('sumAssured', readers.cover));
   // The old premium at a new interval would be a wrong amount.
   const knownPremium =
     known && (!mode || STEP_MONTHS[mode] === STEP_MONTHS[known.mode])
@@ -61,11 +76,10 @@ export function readPolicyRow(
       : undefined;
   const installmentPremium = row.need(
     'installmentPremium',
-    row.read('installmentPremium', amount) ?? knownPremium
+    row.read('installmentPremium', readers.amount) ?? knownPremium
   );
   if (installmentPremium === 0) row.fault('installmentPremium', 'must be more than zero');
-  const statedDoc = row.read('doc', (cell) => docDay(readDate(cell, spelling), today));
-  const doc = row.need('doc', statedDoc ?? known?.doc);
+  const doc = row.need('doc', row.read('doc', readers.doc) ?? known?.doc);
   const status = row.read('statedStatus', readStatus);
   const paidBy = row.read('paidBy', readPayer, warnings) ?? paying?.paidBy;
   const familyCode = isBlank(cells.familyCode)

@@ -1,5 +1,5 @@
 import { isBlank } from '@/rules/import/cells/text';
-import { readPolicyRow } from '@/rules/import/policy-row';
+import { cellReaders, readPolicyRow, type CellReaders } from '@/rules/import/policy-row';
 import { rejectOf } from '@/rules/import/rejects';
 import { RowReader, type FieldProblem } from '@/rules/import/row-reader';
 import { newDraft, takeRegisterRow, type Draft } from '@/rules/import/sync/draft';
@@ -10,7 +10,7 @@ import type { RowPlace } from '@/types/import-types';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import type { Listing } from '@/types/statement-types';
 import type { BookFacts, HeldStatement, ImportPlan } from '@/types/sync-types';
-import type { Bill, DueList, ReadTable, Register, SourceRow, Spelling } from '@/types/table-types';
+import type { Bill, DueList, ReadTable, Register, SourceRow } from '@/types/table-types';
 import { monthOf } from '@/utils/days';
 import { chunksOf } from '@/utils/pacing';
 
@@ -67,11 +67,16 @@ export class PlanBuilder {
     this.notes.files.push({ name, kind, statement, ...read });
   }
 
+  private draftOf(number: number, stored: Map<number, BookFacts>) {
+    let draft = this.drafts.get(number);
+    if (!draft) this.drafts.set(number, (draft = newDraft(stored.get(number))));
+    return draft;
+  }
+
   /** Gives each of these policies a draft, with what the book holds of it. */
   async open(numbers: number[]) {
-    const fresh = numbers.filter((number) => !this.drafts.has(number));
-    const stored = await this.readStored(fresh);
-    for (const number of fresh) this.drafts.set(number, newDraft(stored.get(number)));
+    const stored = await this.readStored(numbers.filter((number) => !this.drafts.has(number)));
+    return numbers.map((number) => this.draftOf(number, stored));
   }
 
   private async eachRow(
@@ -80,9 +85,11 @@ export class PlanBuilder {
   ) {
     let rows = 0;
     for (const sources of table.batches()) {
-      const numbers = sources.map(({ policyNo }) => Number(policyNo ?? -1));
-      await this.open(numbers.filter((number) => number >= 0));
-      sources.forEach((source, index) => visit(source, this.drafts.get(numbers[index]!)));
+      const numbers: number[] = [];
+      for (const { policyNo } of sources) if (policyNo) numbers.push(+policyNo);
+      const drafts = await this.open(numbers);
+      let next = 0;
+      sources.forEach((source) => visit(source, source.policyNo ? drafts[next++] : undefined));
       rows += sources.length;
       await this.afterRows(sources.length);
     }
@@ -90,14 +97,14 @@ export class PlanBuilder {
   }
 
   /** Reads a row over what is known or, failing that, over `earlier`. A bad row is rejected. */
-  private read(source: SourceRow, spelling: Spelling, known?: PolicyFacts, earlier?: PolicyFacts) {
+  private read(source: SourceRow, readers: CellReaders, known?: PolicyFacts, earlier?: PolicyFacts) {
     const { cells, details, policyNo, damage } = source;
     let reader = new RowReader(cells, details);
-    let facts = damage ? undefined : readPolicyRow(reader, this.today, known, spelling);
+    let facts = damage ? undefined : readPolicyRow(reader, readers, known);
     if (!facts && !damage && earlier) {
       // Read as the next import of this file would read it, so that importing twice changes nothing.
       reader = new RowReader(cells, details);
-      facts = readPolicyRow(reader, this.today, earlier, spelling);
+      facts = readPolicyRow(reader, readers, earlier);
     }
     if (!facts) {
       const isStranger = policyNo && !known && cells.doc === '' && cells.installmentPremium === '';
@@ -105,13 +112,14 @@ export class PlanBuilder {
         ? 'This policy is not in your book, so it needs all its details. '
         : '';
       const reason = damage ?? lead + sentences(reader.problems);
-      return void this.notes.rejected.push(rejectOf(source, reason, spelling));
+      return void this.notes.rejected.push(rejectOf(source, reason, readers.spelling));
     }
     if (reader.warnings.length > 0) {
       const reason = `${sentences(reader.warnings)} The policy imports without it.`;
       this.notes.warnings.push(noteOf(source, facts, reason));
     }
-    if (cells.dob || cells.phone || cells.email) {
+    if (!known && !earlier) this.said.push(facts);
+    else if (cells.dob || cells.phone || cells.email) {
       this.said.push({
         policyNo: facts.policyNo,
         dob: cells.dob ? facts.dob : null,
@@ -129,10 +137,11 @@ export class PlanBuilder {
 
   private async addRegister(table: Register) {
     const { files, preview } = this.notes;
+    const readers = cellReaders(this.today, table.spelling);
     const rows = await this.eachRow(table, (source, draft) => {
       const isRepeat = draft?.table === files.length;
       const known = isRepeat ? draft.base : draft?.facts;
-      const facts = this.read(source, table.spelling, known, isRepeat ? draft.facts : undefined);
+      const facts = this.read(source, readers, known, isRepeat ? draft.facts : undefined);
       if (!facts || !draft) return;
       if (draft.place)
         this.noteRepeat(
@@ -168,8 +177,9 @@ export class PlanBuilder {
 
   private async addList(table: DueList) {
     const found = new Map<number, Listing>();
+    const readers = cellReaders(this.today, table.spelling);
     const rows = await this.eachRow(table, (source, draft) => {
-      const facts = this.read(source, table.spelling, draft?.listed ?? draft?.facts);
+      const facts = this.read(source, readers, draft?.listed ?? draft?.facts);
       if (!draft) return;
       const number = Number(source.policyNo);
       const earlier = found.get(number);

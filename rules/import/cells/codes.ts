@@ -4,13 +4,14 @@ import { remembering } from './remembering';
 import { wordKey } from './text';
 
 const AS_TEXT = 'Format the column as text and type it again';
+const NINE_DIGITS = /^\d{9}$/;
 
 export function readPolicyNo(cell: string): string | Problem {
-  if (/^\d{9}$/.test(cell)) return cell;
+  if (NINE_DIGITS.test(cell)) return cell;
   if (/^[\d.,]+e\+?\d+$/i.test(cell))
     return new Problem(`was shortened by a spreadsheet. ${AS_TEXT}`);
   const digits = cell.replace(/[.,]00?$/, '').replace(/[\s,–-]/g, '');
-  if (/^\d{9}$/.test(digits)) return digits;
+  if (NINE_DIGITS.test(digits)) return digits;
   if (/^\d{7,8}$/.test(digits)) {
     return new Problem(
       `has ${digits.length} digits, not 9. If a spreadsheet dropped a leading zero, put it back`

@@ -1,5 +1,6 @@
 import { Problem } from './problem';
 
+const BARE_MOBILE = /^[6-9]\d{9}$/;
 const INDIAN_MOBILE = /^(?:\+91|0{0,2}91)?0?([6-9]\d{9})$/;
 
 /** What people type to get past a form: one digit ten times, or the digits in order. */
@@ -8,7 +9,7 @@ const NO_NUMBER = new Problem('is a stand-in, not a real number');
 
 /** A mobile number in international form. Of several in one cell, the first usable one. */
 export function readPhone(cell: string): string | Problem {
-  if (/^[6-9]\d{9}$/.test(cell)) return STAND_IN.test(cell) ? NO_NUMBER : `+91${cell}`;
+  if (BARE_MOBILE.test(cell)) return STAND_IN.test(cell) ? NO_NUMBER : `+91${cell}`;
   for (const part of [...cell.split(/[,;:/|&\n]| or /), ...(cell.match(/\b\d{10}\b/g) ?? [])]) {
     const digits = part.replace(/^(\d{10,12})\.0+$/, '$1').replace(/[\s().–-]/g, '');
     const indian = INDIAN_MOBILE.exec(digits);
@@ -20,7 +21,9 @@ export function readPhone(cell: string): string | Problem {
   );
 }
 
+const EMAIL = /^[\w.%+'-]+@[A-Za-z\d-]+(?:\.[A-Za-z\d-]+)+$/;
+
 export const readEmail = (cell: string): string | Problem =>
-  cell.length <= 254 && /^[\w.%+'-]+@[a-z\d-]+(?:\.[a-z\d-]+)+$/i.test(cell)
+  cell.length <= 254 && EMAIL.test(cell)
     ? cell
     : new Problem('is not an email address');

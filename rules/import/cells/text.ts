@@ -33,22 +33,25 @@ const DITTO =
 /** Whether a tidy cell says "the same as above". */
 export const isDitto = (cell: string) => cell.length < 14 && DITTO.test(cell);
 
-/** Printable ASCII, but for quotation marks and =. */
-const PLAIN_TEXT = /^[ !#-&(-<>-~]*$/;
+/** Printable ASCII, but for the space and the "',=Dd that an untidy cell or a ditto needs. */
+const ORDINARY = '[!#-&(-+\\--<>-CE-ce-~]*';
+/** Where those are harmless, with cells parted by |, and the letters of Indian scripts. */
+const HARMLESS = [
+  '(?<=[^|]) (?![| ]|$|[aA][bB][oO][vV])',
+  '[dD](?![oO]\\b|[iI][tT][tT])',
+  "\\b[',]",
+  `(?!${INDIAN_DIGIT.source})[\u0900-\u0dff]`,
+];
+const PLAIN_ROW = new RegExp(`^${ORDINARY}(?:(?:${HARMLESS.join('|')})${ORDINARY})*$`);
+const LONGEST_PLAIN_ROW = 2000;
 
 /**
- * Whether a row surely needs no tidying and has no ditto, as most do not. On Hermes, one simple
- * pattern and a few searches over the row take a fifth of the time of any test of each cell.
+ * Whether a row surely needs no tidying and has no ditto, as most do not. On Hermes, one pattern
+ * over the row takes a sixth of the time of those tests of each cell.
  */
 export function isPlainRow(row: string[]) {
-  const joined = `|${row.join('|')}|`;
-  const text = joined.toLowerCase();
-  return (
-    PLAIN_TEXT.test(joined) &&
-    !(text.includes('  ') || text.includes('| ') || text.includes(' |')) &&
-    !(text.includes('do') || text.includes('ditto') || text.includes('above')) &&
-    !(text.includes(',,') || text.includes('|,'))
-  );
+  const joined = row.join('|');
+  return joined.length < LONGEST_PLAIN_ROW && PLAIN_ROW.test(joined);
 }
 
 export const SAVE_AS_UTF8 = 'save the file as CSV UTF-8';
