@@ -1,10 +1,10 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { chunksOf } from '@/utils/pacing';
 import { pause } from '@/utils/pause';
 import type { Db } from './connection';
 
 export const BULK_ROWS = 2500;
+const FIRST_ROWS = 300;
 const NEEDS_ESCAPE = /['\0]/;
 
 /** The values of a JSON array, for `column in ${valueList(values)}`. It has no length limit. */
@@ -56,6 +56,14 @@ interface BulkInsert<Item> {
   afterChunk?(rows: number): Promise<void>;
 }
 
+/** SQLite has nothing to do until the first chunk is ready, so that one is small. */
+function* growingChunks<Item>(items: readonly Item[]) {
+  for (let start = 0; start < items.length;) {
+    const size = Math.min(FIRST_ROWS + start, BULK_ROWS);
+    yield items.slice(start, (start += size));
+  }
+}
+
 /**
  * Inserts many rows as literals, which takes half the time of binding them one by one or as JSON.
  * Each chunk is written out while SQLite is busy with the one before.
@@ -68,7 +76,7 @@ export async function insertRows<Item>(db: Db, insert: BulkInsert<Item>) {
   );
   let writing: Promise<unknown> | undefined;
   try {
-    for (const chunk of chunksOf(items, BULK_ROWS)) {
+    for (const chunk of growingChunks(items)) {
       const values = chunk.map((item) => valuesOf(item).map(literal).join()).join('),(');
       await afterChunk?.(chunk.length);
       await writing;

@@ -27,6 +27,9 @@ export async function openExpoDriver(name: string): Promise<SqlDriver> {
   return {
     exec: (statements) => database.execAsync(statements),
     async query(source, params) {
+      // In one call, so that SQLite does not wait for this thread between preparing and running it.
+      if (params.length === 0 && isBulky(source) && source.startsWith('insert'))
+        return database.execAsync(source).then(() => []);
       const kept = idle.get(source);
       idle.delete(source);
       const statement = kept ?? (await database.prepareAsync(source));

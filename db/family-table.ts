@@ -56,12 +56,12 @@ export async function settleFamilies(db: Db, change?: FamilyChange) {
   const reach = change && valueList((await db.values<[number]>(reachSql(change))).flat());
   const inReach: SQL = reach ? sql`id in ${reach}` : sql`true`;
   const sharing = (link: SQL, rows: SQL, most: number) => sql`
-    select json_group_array(distinct id) as ids from ${rows}
+    select json_group_array(id) as ids from ${rows}
       ${reach ? sql`and ${link} in (select ${link} from ${rows} and ${inReach})` : sql``}
-    group by ${link} having count(distinct id) between 2 and ${most}`;
+    group by ${link} having count(*) between 2 and ${most}`;
   const phones = sql`clients where policy_count > 0 and not stands_apart and phone is not null
     and phone not in ${valueList(await readOwnNumbers(db))}`;
-  const codes = sql`(select c.id, upper(p.family_code) as code from policies p
+  const codes = sql`(select distinct c.id, upper(p.family_code) as code from policies p
     cross join clients c on c.id = p.client_id where p.family_code is not null and not stands_apart) where true`;
   const chosen = sql`clients where policy_count > 0 and chosen_family is not null`;
   const [groups] = await db.values<[string]>(sql`select json_group_array(json(ids)) from (

@@ -112,6 +112,7 @@ export async function writeTyped(db: Db, typed: Map<string, TypedFields | null>)
 /** The indexes by policy number. A typed array sorts without calling back, which matters on Hermes. */
 function numberOrder(facts: readonly PolicyFacts[]) {
   const places = 2 ** 20;
-  const keys = Float64Array.from(facts, ({ policyNo }, index) => Number(policyNo) * places + index);
-  return Array.from(keys.sort(), (key) => key % places);
+  const keys = new Float64Array(facts.map(({ policyNo }, index) => +policyNo * places + index));
+  keys.sort();
+  return facts.map((_, at) => keys[at]! % places);
 }

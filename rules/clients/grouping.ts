@@ -161,5 +161,8 @@ function partedByKin(person: Person): Person[] {
  * Who is the same person. Names must match, and so must a birth date or, where either lacks one, a
  * phone. The result does not depend on the order of the holders.
  */
-export const groupHolders = (...found: Parameters<typeof groupByDetails>) =>
-  groupByDetails(...found).flatMap(partedByKin);
+export function groupHolders(...found: Parameters<typeof groupByDetails>) {
+  const people: Person[] = [];
+  for (const person of groupByDetails(...found)) people.push(...partedByKin(person));
+  return people;
+}

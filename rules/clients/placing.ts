@@ -55,12 +55,16 @@ function saidValue<Name extends Detail>(
   was?: ClientDetails
 ): ClientDetails[Name] | null {
   if (holders.length === 1) return holders[0]![name];
-  const saying = holders.filter((holder) => holder[name] !== null);
-  const chosen =
-    saying.find((holder) => holder.before && holder.before[name] !== holder[name]) ??
-    (saying[0]?.clientId === null ? null : saying.find((holder) => holder[name] === was?.[name])) ??
-    saying[0];
-  return chosen?.[name] ?? null;
+  let newest: PlacedHolder | undefined;
+  let isInUse = false;
+  for (const holder of holders) {
+    const value = holder[name];
+    if (value === null) continue;
+    if (holder.before && holder.before[name] !== value) return value;
+    newest ??= holder;
+    isInUse ||= value === was?.[name];
+  }
+  return isInUse && newest!.clientId !== null ? was![name] : (newest?.[name] ?? null);
 }
 
 function describe(
@@ -70,12 +74,12 @@ function describe(
   typed = NOTHING
 ): PlacedClient {
   const { name, key } = (was && holders.find((holder) => holder.name === was.name)) ?? holders[0]!;
-  const others = holders.filter((holder) => holder.key !== key).map((holder) => holder.key);
+  const others = holders.filter((holder) => holder.key !== key);
   return {
     id,
     name,
     key,
-    otherKeys: others.length > 0 ? [...new Set(others)].sort() : null,
+    otherKeys: others.length > 0 ? [...new Set(others.map((other) => other.key))].sort() : null,
     policyCount: holders.length,
     dob: typed.dob !== undefined ? typed.dob : saidValue(holders, 'dob', was),
     phone: typed.phone !== undefined ? typed.phone : saidValue(holders, 'phone', was),
@@ -106,17 +110,23 @@ export function placeHolders(
   known: readonly KnownClient[],
   { commonNumbers, newId, keep }: Placing
 ): Placed[] {
-  const byId = new Map(known.map((client) => [client.id, client]));
   const held = known.length > 0 ? heldClients(holders, known) : [];
-  const taken = new Set(held.map(({ id }) => id));
   const loose = holders.filter(({ pin }) => pin === null);
   const people: Person[] = groupHolders(loose, held, commonNumbers).filter((p) => p.holders[0]);
-  // The larger part of a client who is split keeps the id.
-  if (known.length > 0) people.sort((a, b) => b.holders.length - a.holders.length);
+  const holdersOf = (person: Person) => (person.holders as PlacedHolder[]).sort(newestFirst);
+  if (known.length === 0) {
+    return people.map((person) => {
+      const own = holdersOf(person);
+      return { client: describe(newId(), own), holders: own, absorbed: [] };
+    });
+  }
 
+  const byId = new Map(known.map((client) => [client.id, client]));
+  const taken = new Set(held.map(({ id }) => id));
+  // The larger part of a client who is split keeps the id.
+  people.sort((a, b) => b.holders.length - a.holders.length);
   return people.map((person) => {
-    const own = (person.holders as PlacedHolder[]).sort(newestFirst);
-    if (known.length === 0) return { client: describe(newId(), own), holders: own, absorbed: [] };
+    const own = holdersOf(person);
     const heldIds = person.held.map(({ id }) => id);
     const ids = heldIds[0]
       ? heldIds

@@ -18,7 +18,9 @@ export function readDate(cell: string, { dateOrder, countsFrom1904 }: Spelling) 
 
 function inYear({ month, date }: WrittenDate, year: number): Day | Problem {
   if (date === 0) return NEEDS_DAY;
-  return date > 28 && date > daysIn(makeMonth(year, month)) ? NO_SUCH_DAY : makeDay(year, month, date);
+  return date > 28 && date > daysIn(makeMonth(year, month))
+    ? NO_SUCH_DAY
+    : makeDay(year, month, date);
 }
 
 const sameCentury = (year: number, as: Day) => yearOf(as) - (yearOf(as) % 100) + year;

@@ -97,7 +97,12 @@ export class PlanBuilder {
   }
 
   /** Reads a row over what is known or, failing that, over `earlier`. A bad row is rejected. */
-  private read(source: SourceRow, readers: CellReaders, known?: PolicyFacts, earlier?: PolicyFacts) {
+  private read(
+    source: SourceRow,
+    readers: CellReaders,
+    known?: PolicyFacts,
+    earlier?: PolicyFacts
+  ) {
     const { cells, details, policyNo, damage } = source;
     let reader = new RowReader(cells, details);
     let facts = damage ? undefined : readPolicyRow(reader, readers, known);

@@ -24,6 +24,4 @@ export function readPhone(cell: string): string | Problem {
 const EMAIL = /^[\w.%+'-]+@[A-Za-z\d-]+(?:\.[A-Za-z\d-]+)+$/;
 
 export const readEmail = (cell: string): string | Problem =>
-  cell.length <= 254 && EMAIL.test(cell)
-    ? cell
-    : new Problem('is not an email address');
+  cell.length <= 254 && EMAIL.test(cell) ? cell : new Problem('is not an email address');
