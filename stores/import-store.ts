@@ -10,6 +10,7 @@ import {
   planOpened,
   type Answers,
 } from '@/services/import/plan-service';
+import { loadPdfLibrary } from '@/services/import/tables/pdf';
 import { ColumnsNeeded } from '@/services/import/tables/reading';
 import { sweepAttachmentFiles } from '@/services/utilities/attachment-sweep-service';
 import type { PickedFile } from '@/types/file-types';
@@ -84,7 +85,10 @@ const readFiles = (files: PickedFile[], joins = false) =>
   });
 
 export async function chooseImportFiles() {
-  const files = await pickFiles().catch((error) => setState({ error: explain(error) }));
+  const picking = pickFiles().catch((error) => setState({ error: explain(error) }));
+  // It loads while the agent is choosing. If it fails, reading a PDF will try again and say so.
+  loadPdfLibrary().catch(() => undefined);
+  const files = await picking;
   if (files?.length) await readFiles(files);
 }
 

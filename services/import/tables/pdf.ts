@@ -1,4 +1,5 @@
 import type { PDF, PDFPage } from '@libpdf/core';
+import { concatBytes } from '@noble/hashes/utils.js';
 import { Unzlib } from 'fflate';
 import { IMPORT_LIMITS } from '@/constants/limits';
 import type { Glyph } from '@/rules/import/print/lines';
@@ -22,7 +23,7 @@ const TURNS = ['', '0 1 -1 0 0 0 cm ', '-1 0 0 -1 0 0 cm ', '0 -1 1 0 0 0 cm '];
 
 type Library = typeof import('@libpdf/core');
 
-function loadLibrary() {
+export function loadPdfLibrary() {
   // The library asks for this on loading, only to tidy a cache. Hermes has none.
   globalThis.FinalizationRegistry ??= class {
     register() {}
@@ -36,17 +37,19 @@ const textAt = (bytes: Uint8Array, start: number, end?: number) =>
 export const isPdf = (bytes: Uint8Array) => /(?:^|[\r\n\s]|\xbf)%PDF-/.test(textAt(bytes, 0, 1024));
 
 /** The library unpacks without a limit, and takes a damaged page for an empty one. */
-function checkPacked(packed: Uint8Array) {
+function unpack(packed: Uint8Array) {
+  const chunks: Uint8Array[] = [];
   let size = 0;
   const unpacker = new Unzlib((chunk) => {
     if ((size += chunk.length) > IMPORT_LIMITS.pageBytes)
       throw tooLarge('A page unpacks to', IMPORT_LIMITS.pageBytes);
+    chunks.push(chunk);
   });
   for (let at = 0; at < packed.length; at += 4096) unpacker.push(packed.subarray(at, at + 4096));
-  return size;
+  return concatBytes(...chunks);
 }
 
-/** The streams that draw a page. */
+/** The streams that draw a page, unpacked where that is all they need. */
 function contentsOf({ PdfArray, PdfName, PdfRef, PdfStream }: Library, pdf: PDF, page: PDFPage) {
   const resolve = (item: unknown) => (item instanceof PdfRef ? pdf.getObject(item) : item);
   const contents = resolve(page.dict.get('Contents'));
@@ -56,9 +59,11 @@ function contentsOf({ PdfArray, PdfName, PdfRef, PdfStream }: Library, pdf: PDF,
   return parts.map((stream) => {
     if (!(stream instanceof PdfStream)) throw new AgentError(DAMAGED);
     const filter = stream.get('Filter');
-    const isPacked =
-      (filter instanceof PdfArray ? filter.at(0) : filter) === PdfName.of('FlateDecode');
-    return { stream, size: isPacked ? checkPacked(stream.data) : stream.data.length };
+    const filters = filter instanceof PdfArray ? [...filter] : [filter];
+    if (filters[0] !== PdfName.of('FlateDecode')) return { stream, size: stream.data.length };
+    const data = unpack(stream.data);
+    const isReady = filters.length === 1 && !stream.has('DecodeParms');
+    return { stream: isReady ? new PdfStream([], data) : stream, size: data.length };
   });
 }
 
@@ -119,6 +124,8 @@ async function readRows(library: Library, bytes: Uint8Array, pace: Pace) {
     glyphCount += glyphs.length;
     const isTested = index + 1 === Math.min(count, SCAN_TEST.pages);
     if (isTested && glyphCount < SCAN_TEST.glyphsEach * (index + 1)) throw new AgentError(SCAN);
+    // The document would otherwise keep every unpacked page.
+    page.dict.delete('Contents');
     printed.addPage(glyphs);
     await pace((index + 1) / count);
   }
@@ -129,7 +136,7 @@ async function readRows(library: Library, bytes: Uint8Array, pace: Pace) {
 export async function pdfTable(file: string, bytes: Uint8Array, pace: Pace): Promise<Table> {
   // The library would mend a download that stopped early, and say nothing of the pages it lost.
   if (!textAt(bytes, -4096).includes('%%EOF')) throw new AgentError(DAMAGED);
-  const library = await loadLibrary();
+  const library = await loadPdfLibrary();
   const rows = await blaming(
     (error) => (/password|encrypt/i.test(String(error)) ? LOCKED : DAMAGED),
     () => readRows(library, bytes, pace)
