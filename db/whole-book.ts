@@ -52,6 +52,16 @@ export async function insertPart(db: Db, { name, columns }: TableShape, json: st
   }
 }
 
+/** Fills a table without its indexes, which are quicker to make afterwards than to keep up. */
+export async function withoutIndexes(db: Db, { name }: TableShape, fill: () => Promise<void>) {
+  const indexes = await db.values<[name: string, definition: string]>(
+    sql`select name, sql from sqlite_master where type = 'index' and tbl_name = ${name} and sql is not null`
+  );
+  for (const [index] of indexes) await db.run(sql`drop index ${sql.identifier(index)}`);
+  await fill();
+  for (const [, definition] of indexes) await db.run(sql.raw(definition));
+}
+
 /** The highest id that each AUTOINCREMENT table has ever given. Dropping a table forgets it. */
 export const readSequences = (db: Db) =>
   db.values<[table: string, highest: number]>(sql`select name, seq from sqlite_sequence`);

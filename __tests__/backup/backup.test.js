@@ -296,7 +296,7 @@ describe('making a backup', () => {
 
   test('reports its progress while it packs, and can be cancelled there', async () => {
     attachmentFiles.files.set('Ravi.pdf', new Uint8Array(randomBytes(200_000)));
-    let clock = 0;
+    let clock = performance.now();
     jest.spyOn(performance, 'now').mockImplementation(() => (clock += 100));
     const shares = [];
     await restore(await makeBackup({ onProgress: (share) => shares.push(share) }));

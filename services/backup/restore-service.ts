@@ -15,11 +15,13 @@ import {
   readSequences,
   readTableShapes,
   resetTables,
+  withoutIndexes,
   type TableShape,
 } from '@/db/whole-book';
 import { attachmentFiles } from '@/device/attachment-files';
 import { settingsFields, typedSettingsOf } from '@/rules/settings/profile';
 import { pacer, type Pace, type Watch } from '@/utils/pacing';
+import { readingAhead } from '@/utils/read-ahead';
 import { sweepAttachmentFiles } from '../utilities/attachment-sweep-service';
 import { textOf, type Backup } from './backup-reader';
 import { attachmentName, attachmentPath, damaged, partPath } from './format';
@@ -34,9 +36,11 @@ async function loadTables(db: Db, { manifest, read }: Backup, nextEntry: () => P
     const { parts, rows } = manifest.tables[place]!;
     // A migration step may have put in rows of its own, which the backup holds too.
     await clearTable(db, shape);
-    for (const index of parts.keys()) {
-      await insertPart(db, shape, textOf(await read(partPath(shape.name, index), nextEntry())));
-    }
+    const readPart = (index: number) => read(partPath(shape.name, index), nextEntry());
+    await withoutIndexes(db, shape, async () => {
+      for await (const bytes of readingAhead(parts.keys(), readPart))
+        await insertPart(db, shape, textOf(bytes));
+    });
     if ((await countRows(db, shape)) !== rows) throw damaged();
   }
 }

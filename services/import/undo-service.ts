@@ -4,6 +4,8 @@ import { undoJoins } from '@/db/client-parting';
 import { changeBook, readBook, type Db } from '@/db/connection';
 import { undoEvidence } from '@/db/evidence-table';
 import { removePolicies } from '@/db/policy-removal';
+import { readRateCard } from '@/db/policy-table';
+import { isPayingChange, writePaying } from '@/db/policy-update';
 import { writeProfile } from '@/db/profile-table';
 import { attachments } from '@/db/schema/attachments';
 import { policies } from '@/db/schema/policies';
@@ -62,6 +64,8 @@ export const previewUndo = (today: Day) =>
   });
 
 async function undoChanges(db: Db, pace: Pace) {
+  const rates = await readRateCard(db);
+  /** Those that may move to another client, which is worked out once for them all. */
   const restored = new Map<number, BookFacts>();
   const typed = new Map<string, TypedFields | null>();
   let changes = await readChanges(db, Number.MAX_SAFE_INTEGER);
@@ -71,12 +75,16 @@ async function undoChanges(db: Db, pace: Pace) {
       changes.map(({ number }) => number)
     );
     await pace(0);
+    const paying = new Map<number, BookFacts>();
     for (const change of changes) {
-      const facts = undone(restored.get(change.number) ?? stored.get(change.number)!, change);
-      restored.set(change.number, facts);
-      if (change.before.typed) typed.set(facts.policyNo, facts.typed);
+      const { number, before, after } = change;
+      const facts = undone(restored.get(number) ?? paying.get(number) ?? stored.get(number)!, change);
+      const isPaying = isPayingChange(after) && !before.typed && !restored.has(number);
+      (isPaying ? paying : restored).set(number, facts);
+      if (before.typed) typed.set(facts.policyNo, facts.typed);
     }
     await pace(0);
+    await writePaying(db, [...paying.values()], rates);
   }
   await writeFacts(db, [...restored.values()], {}, () => pace(0));
   await writeTyped(db, typed);
