@@ -27,7 +27,9 @@ export async function rebuildDerived(db: Db) {
   if (numbers.length === 0) return;
   const rates = await readRateCard(db);
   const columns = DERIVED.map((name) => p[name]);
-  for await (const found of readingAhead(chunksOf(numbers, BULK_ROWS), (chunk) => readFacts(db, chunk))) {
+  for await (const found of readingAhead(chunksOf(numbers, BULK_ROWS), (chunk) =>
+    readFacts(db, chunk)
+  )) {
     const rows = Array.from(found, ([number, stored]) => {
       const facts = withFup(stored, stored.statedFup);
       const derived = { ...derivedColumns(facts, rates), fup: facts.fup };

@@ -38,8 +38,15 @@ export function writePaying(db: Db, changed: readonly PolicyFacts[], rates: Rate
   const rows = changed.map((facts) => {
     const derived = derivedColumns(facts, rates);
     const row: unknown[] = [Number(facts.policyNo), updatedAt];
-    return row.concat(PAYING.map((name) => facts[name]), FOLLOWING.map((name) => derived[name]));
+    return row.concat(
+      PAYING.map((name) => facts[name]),
+      FOLLOWING.map((name) => derived[name])
+    );
   });
   const names = ['updatedAt', ...PAYING, ...FOLLOWING] as const;
-  return updateColumns(db, names.map((name) => policies[name]), rows);
+  return updateColumns(
+    db,
+    names.map((name) => policies[name]),
+    rows
+  );
 }

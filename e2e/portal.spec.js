@@ -110,7 +110,7 @@ test('a second download of a list asks which is newer only when the files cannot
   await app.tap('Done');
 
   await choose(app, asPdfs(september(1, 3)));
-  await expect(app.text(/Unpaid here, but paid by the other: CLIENT 01/)).toBeVisible();
+  await expect(app.text(/Unpaid on this one, paid on the other: CLIENT 01/)).toBeVisible();
   await expect(app.button('Confirm import')).toBeDisabled();
   await app.audit('portal-which-list');
   await app.role('radio', 'The one chosen now').click();

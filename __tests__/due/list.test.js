@@ -6,7 +6,7 @@ import { formatSyncAge, oldSyncWarning } from '@/rules/due/due-text';
 import { urgencyOf } from '@/rules/due/urgency';
 import { inspectDue } from '@/scripts/inspect/due';
 import { inspectLapsed } from '@/scripts/inspect/lapsed';
-import { dueListCsv, dueListReport, MOST_PRINTED } from '@/services/due/due-document-service';
+import { dueListReport, MOST_PRINTED } from '@/services/due/due-document-service';
 import { loadDueTotals } from '@/services/due/due-service';
 import { markPaid } from '@/services/policies/payment-service';
 import { addSampleBook } from '@/services/policies/sample-service';
@@ -14,6 +14,7 @@ import { DUE_STAGES } from '@/types/due-types';
 import { addDays, toDate } from '@/utils/days';
 import { anyBook } from '../support/arbitraries';
 import { allPolicies, casesOf, freshBook, importFile, TODAY } from '../support/book';
+import { dueListCsv } from '../support/exports';
 import { ALL, bookOf, dueOn, dues, namesIn, quoteOf, sendQuote, setDay } from './support';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

@@ -5,10 +5,10 @@ import { readFacts } from '@/db/sync-table';
 import { setClientPhone } from '@/services/clients/client-service';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
-import { viewAsCsv } from '@/services/policies/policy-export-service';
 import { PAYERS } from '@/types/policy-types';
 import { anyBook } from '../support/arbitraries';
 import { allPolicies, csvOf, fileOf, freshBook, importFile, TODAY } from '../support/book';
+import { viewAsCsv } from '../support/exports';
 import { anySpelling } from '../support/spellings';
 
 const anyBookWithPayers = fc

@@ -5,7 +5,6 @@ import { loadChangeCounts, loadRejects } from '@/services/import/changes-service
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
 import { previewUndo, undoLastSync } from '@/services/import/undo-service';
-import { rejectsAsCsv } from '@/services/policies/policy-export-service';
 import { saveNotes } from '@/services/policies/policy-service';
 import { addSampleBook } from '@/services/policies/sample-service';
 import { loadProfile } from '@/services/settings/profile-service';
@@ -21,6 +20,7 @@ import {
   ticksOf,
   TODAY,
 } from '../support/book';
+import { rejectsAsCsv } from '../support/exports';
 
 let book;
 beforeEach(async () => {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { commitImport } from '@/services/import/commit-service';
 import { planImport } from '@/services/import/plan-service';
-import { rejectsAsCsv, templateCsv } from '@/services/policies/policy-export-service';
+import { templateCsv } from '@/services/policies/policy-export-service';
 import { allPolicies, csvOf, fileOf, freshBook, TODAY } from '../support/book';
+import { rejectsAsCsv } from '../support/exports';
 import { readFile, zipOf } from '../support/tables';
 
 const THREE = csvOf([{}, {}, {}]);

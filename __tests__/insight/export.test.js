@@ -1,14 +1,15 @@
 import { parse } from 'papaparse';
-import { billsAsCsv, billsAsReport } from '@/services/insight/bill-export-service';
+import { billsAsReport } from '@/services/insight/bill-export-service';
 import { MOST_PDF_ROWS } from '@/services/insight/document-parts';
-import { insightAsCsv, insightAsReport } from '@/services/insight/export-service';
-import { figureAsCsv, figureAsReport, incomeAsCsv } from '@/services/insight/figure-export-service';
+import { insightAsReport } from '@/services/insight/export-service';
+import { figureAsReport } from '@/services/insight/figure-export-service';
 import { listBehindFigure } from '@/services/insight/figure-service';
 import { listIncome } from '@/services/insight/income-service';
 import { loadInsight } from '@/services/insight/table-service';
 import { addSampleBook } from '@/services/policies/sample-service';
 import { monthOf } from '@/utils/days';
 import { freshBook, TODAY } from '../support/book';
+import { billsAsCsv, figureAsCsv, incomeAsCsv, insightAsCsv } from '../support/exports';
 import { policyOf, rowOf, storeBill, storeBook } from './support';
 
 const AGENT = { name: '<b>Asha</b>', agentCode: '1A' };
@@ -25,8 +26,8 @@ describe('a policy with a short payment that was then reversed', () => {
     table = await loadInsight(RANGE, { plans: [714] }, TODAY);
   });
 
-  test('the CSV has every month of a folded range, to the paisa', () => {
-    const rows = recordsOf(insightAsCsv(table));
+  test('the CSV has every month of a folded range, to the paisa', async () => {
+    const rows = recordsOf(await insightAsCsv(table));
     expect(rows).toHaveLength(37 + 1);
     expect(Object.keys(rows[0]).slice(0, 11).join()).toBe(
       'Month,From,To,New policies,Sum assured,Renewals,Renewal premium,First-year premium,Commission,Unpaid renewals,Unpaid premium'
@@ -97,6 +98,6 @@ test('the sample book is marked in both files', async () => {
   await freshBook();
   await addSampleBook(TODAY);
   const table = await loadInsight('thisYear', {}, TODAY);
-  for (const file of [insightAsReport(table, AGENT), insightAsCsv(table)])
+  for (const file of [insightAsReport(table, AGENT), await insightAsCsv(table)])
     expect(file).toContain('Sample book');
 });

@@ -9,7 +9,6 @@ import { formatLargeMoney } from '@/rules/policies/policy-text';
 import { sampleBook } from '@/rules/policies/sample-book';
 import { formatShownFields } from '@/rules/policies/shown-fields';
 import { statusOn } from '@/rules/policies/status';
-import { viewAsCsv } from '@/services/policies/policy-export-service';
 import { savePolicy } from '@/services/policies/policy-form-service';
 import { listPolicies, loadMatchTotals } from '@/services/policies/policy-list-service';
 import { deletePolicy, loadPolicyDetail } from '@/services/policies/policy-service';
@@ -23,6 +22,7 @@ import { SORTS } from '@/types/query-types';
 import { LAST_DAY } from '@/utils/days';
 import { anyBook, anyDay, anyPolicy } from '../support/arbitraries';
 import { allPolicies, csvOf, dump, freshBook, importFile, TODAY } from '../support/book';
+import { viewAsCsv } from '../support/exports';
 
 let book;
 beforeEach(async () => {

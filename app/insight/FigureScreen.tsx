@@ -16,7 +16,7 @@ import {
 } from '@/rules/insight/wording';
 import { formatPolicies } from '@/rules/policies/policy-text';
 import { rangeFileName } from '@/services/insight/export-service';
-import { figureAsCsv, figureAsReport } from '@/services/insight/figure-export-service';
+import { writeFigureCsv, figureAsReport } from '@/services/insight/figure-export-service';
 import { listBehindFigure, type BehindFigure } from '@/services/insight/figure-service';
 import { useToday } from '@/stores/book-store';
 import type { Contribution, FigureAddress, Measure } from '@/types/insight-types';
@@ -39,7 +39,7 @@ const filesOf = (address: FigureAddress, behind: BehindFigure): Exportable => ({
   pdfHint: 'This list, to print',
   csvHint: 'Every row, for a spreadsheet',
   asPdf: (profile) => figureAsReport(address, behind, profile),
-  asCsv: () => figureAsCsv(address, behind),
+  writeCsv: (sink) => writeFigureCsv(sink, address, behind),
 });
 
 /** The policies and installments behind one figure of the month table. */

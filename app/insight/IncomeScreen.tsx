@@ -13,7 +13,7 @@ import {
   NO_BILL,
 } from '@/rules/insight/wording';
 import { rangeFileName } from '@/services/insight/export-service';
-import { incomeAsCsv, incomeAsReport } from '@/services/insight/figure-export-service';
+import { writeIncomeCsv, incomeAsReport } from '@/services/insight/figure-export-service';
 import { listIncome, type Income } from '@/services/insight/income-service';
 import { useToday } from '@/stores/book-store';
 import type { FigureAddress } from '@/types/insight-types';
@@ -25,7 +25,7 @@ const filesOf = (address: FigureAddress, income: Income): Exportable => ({
   pdfHint: 'This list, to print',
   csvHint: 'Every row, for a spreadsheet',
   asPdf: (profile) => incomeAsReport(address, income, profile),
-  asCsv: () => incomeAsCsv(income),
+  writeCsv: (sink) => writeIncomeCsv(sink, income),
 });
 
 const noteFor = ({ bills, listing, reversed }: Income) =>

@@ -19,7 +19,7 @@ import { EmptyBook } from '@/components/policies/EmptyBook';
 import { VIEW_LABELS } from '@/constants/insight-labels';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatFilter, formatScope } from '@/rules/insight/wording';
-import { insightAsCsv, insightAsReport, rangeFileName } from '@/services/insight/export-service';
+import { writeInsightCsv, insightAsReport, rangeFileName } from '@/services/insight/export-service';
 import { loadInsight, loadView } from '@/services/insight/table-service';
 import { useToday } from '@/stores/book-store';
 import {
@@ -40,7 +40,7 @@ const filesOf = ({ range, filter, today }: InsightTable): Exportable => ({
   pdfHint: 'An A4 report of all three views',
   csvHint: 'Every figure for every month, to the paisa',
   asPdf: async (profile) => insightAsReport(await loadInsight(range, filter, today), profile),
-  asCsv: async () => insightAsCsv(await loadInsight(range, filter, today)),
+  writeCsv: async (sink) => writeInsightCsv(sink, await loadInsight(range, filter, today)),
 });
 
 export function InsightScreen() {

@@ -1,8 +1,8 @@
-import { shareFile } from '@/device/file-sharing';
+import { shareLargeFile } from '@/device/large-file';
 import { sharePdf } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
 import { formatPolicies } from '@/rules/policies/policy-text';
-import { dueListCsv, dueListReport } from '@/services/due/due-document-service';
+import { dueListReport, writeDueListCsv } from '@/services/due/due-document-service';
 import { useToday } from '@/stores/book-store';
 import type { DueView } from '@/types/due-types';
 import { toIsoDay } from '@/utils/days';
@@ -19,7 +19,8 @@ export function DueExportSheet({ view, count, onClose }: Props) {
   const name = `${view.list === 'Due' ? 'premium-due' : 'lapsed'}-${toIsoDay(today)}`;
   const save = useAction(async (format: 'pdf' | 'csv') => {
     if (format === 'pdf') await sharePdf(name, await dueListReport(view, today));
-    else await shareFile(`${name}.csv`, await dueListCsv(view, today), 'text/csv');
+    else
+      await shareLargeFile(`${name}.csv`, 'text/csv', (sink) => writeDueListCsv(sink, view, today));
     onClose();
   });
   return (

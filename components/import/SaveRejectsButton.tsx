@@ -1,12 +1,15 @@
-import { shareFile } from '@/device/file-sharing';
+import { shareLargeFile } from '@/device/large-file';
 import { useAction } from '@/hooks/useAction';
-import { rejectsAsCsv } from '@/services/policies/policy-export-service';
+import { writeRejectsCsv } from '@/services/policies/policy-export-service';
 import type { RejectedRow } from '@/types/import-types';
 import { ActionButton } from '../kit';
 
 export function SaveRejectsButton({ load }: { load(): Promise<RejectedRow[]> }) {
   const save = useAction(
-    async () => shareFile('rejected-rows.csv', await rejectsAsCsv(await load()), 'text/csv'),
+    () =>
+      shareLargeFile('rejected-rows.csv', 'text/csv', async (sink) =>
+        writeRejectsCsv(sink, await load())
+      ),
     'toast'
   );
   return (

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { shareFile } from '@/device/file-sharing';
+import { shareLargeFile } from '@/device/large-file';
 import { sharePdf } from '@/device/printing';
 import { useAction } from '@/hooks/useAction';
 import { useProfile } from '@/stores/book-store';
 import type { AgentProfile } from '@/types/profile-types';
+import type { ByteSink } from '@/utils/byte-source';
 import { IconAction, MenuRow, Notice, SlideSheet } from '../kit';
 
 export interface Exportable {
@@ -12,13 +13,13 @@ export interface Exportable {
   pdfHint: string;
   csvHint: string;
   asPdf(profile: AgentProfile): Promise<string>;
-  asCsv(): Promise<string>;
+  writeCsv(sink: ByteSink): Promise<void>;
 }
 
 function ExportSheet({ files, onClose }: { files: Exportable; onClose(): void }) {
   const profile = useProfile();
   const send = useAction(async (format: 'csv' | 'pdf') => {
-    if (format === 'csv') await shareFile(`${files.fileName}.csv`, await files.asCsv(), 'text/csv');
+    if (format === 'csv') await shareLargeFile(`${files.fileName}.csv`, 'text/csv', files.writeCsv);
     else await sharePdf(files.fileName, await files.asPdf(profile));
     onClose();
   });

@@ -1,4 +1,4 @@
-import { billsAsCsv, billsAsReport } from '@/services/insight/bill-export-service';
+import { writeBillsCsv, billsAsReport } from '@/services/insight/bill-export-service';
 import type { Bill } from '@/types/bill-types';
 import type { Day } from '@/types/policy-types';
 import { dayIn, toIsoDay } from '@/utils/days';
@@ -10,5 +10,5 @@ export const billFiles = (bill: Bill | null, today: Day): Exportable => ({
   pdfHint: 'To hand to the branch',
   csvHint: 'Every finding, for a spreadsheet',
   asPdf: (profile) => billsAsReport(bill?.id ?? null, profile, today),
-  asCsv: () => billsAsCsv(bill?.id ?? null, today),
+  writeCsv: (sink) => writeBillsCsv(sink, bill?.id ?? null, today),
 });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { shareFile } from '@/device/file-sharing';
+import { shareLargeFile } from '@/device/large-file';
 import { useAction } from '@/hooks/useAction';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatPolicies } from '@/rules/policies/policy-text';
-import { viewAsCsv } from '@/services/policies/policy-export-service';
+import { writeViewCsv } from '@/services/policies/policy-export-service';
 import { countMatches } from '@/services/policies/policy-list-service';
 import { useToday } from '@/stores/book-store';
 import { usePolicyView } from '@/stores/policy-view-store';
@@ -16,7 +16,9 @@ export function BookMenu({ onClose }: { onClose(): void }) {
   const view = usePolicyView();
   const matches = useBookQuery(countMatches, view, today).data ?? 0;
   const exportView = useAction(async () => {
-    await shareFile(`policies-${toIsoDay(today)}.csv`, await viewAsCsv(view, today), 'text/csv');
+    await shareLargeFile(`policies-${toIsoDay(today)}.csv`, 'text/csv', (sink) =>
+      writeViewCsv(sink, view, today)
+    );
     onClose();
   });
   const open = (screen: 'Import' | 'Changes') => {

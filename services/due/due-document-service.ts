@@ -13,7 +13,8 @@ import { narrowingsOf } from '@/rules/due/views';
 import { formatPlan } from '@/rules/policies/policy-text';
 import type { DueView } from '@/types/due-types';
 import type { Day, Mode, Paise } from '@/types/policy-types';
-import { csvFile } from '@/utils/csv';
+import type { ByteSink } from '@/utils/byte-source';
+import { startCsv } from '@/utils/csv';
 import { AgentError } from '@/utils/errors';
 import {
   formatCount,
@@ -24,7 +25,7 @@ import {
   formatTypedDay,
 } from '@/utils/format';
 import { html } from '@/utils/html';
-import { chunksOf, pacer } from '@/utils/pacing';
+import { chunksOf } from '@/utils/pacing';
 import { renderReport, reportTable } from '../documents/report';
 import type { DueEntry } from './due-entries';
 import { readDueView } from './due-view';
@@ -136,16 +137,14 @@ function csvColumns(list: DueView['list'], today: Day): Column[] {
 }
 
 /** For the agent's own spreadsheet, so it includes commission. */
-export async function dueListCsv(view: DueView, today: Day) {
+export async function writeDueListCsv(sink: ByteSink, view: DueView, today: Day) {
   const { lines } = await readWholeList(view, today);
   const columns = csvColumns(view.list, today);
-  const rows: ReturnType<Column[1]>[][] = [columns.map(([title]) => title)];
-  const pace = pacer();
-  for (const chunk of chunksOf(lines, 200)) {
-    rows.push(...chunk.map((line) => columns.map(([, cell]) => cell(line))));
-    await pace(0);
-  }
-  return csvFile(rows);
+  const add = await startCsv(
+    sink,
+    columns.map(([title]) => title)
+  );
+  await add(lines, (line) => columns.map(([, cell]) => cell(line)));
 }
 
 /** Carried to clients' homes, where it can be seen, so it leaves commission out. */

@@ -78,7 +78,10 @@ async function undoChanges(db: Db, pace: Pace) {
     const paying = new Map<number, BookFacts>();
     for (const change of changes) {
       const { number, before, after } = change;
-      const facts = undone(restored.get(number) ?? paying.get(number) ?? stored.get(number)!, change);
+      const facts = undone(
+        restored.get(number) ?? paying.get(number) ?? stored.get(number)!,
+        change
+      );
       const isPaying = isPayingChange(after) && !before.typed && !restored.has(number);
       (isPaying ? paying : restored).set(number, facts);
       if (before.typed) typed.set(facts.policyNo, facts.typed);

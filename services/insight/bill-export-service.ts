@@ -11,15 +11,15 @@ import {
 } from '@/types/bill-types';
 import type { Day, Paise } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
+import type { ByteSink } from '@/utils/byte-source';
 import { formatCount, formatDay, formatMoney } from '@/utils/format';
 import { renderReport, reportText } from '../documents/report';
 import { checkBills, readCheckedRows, type BillCheck } from './bill-service';
 import {
-  csvBody,
-  csvHead,
   kickerOf,
   listAsPdfTable,
   pagesOf,
+  startList,
   pdfTable,
   type Column,
 } from './document-parts';
@@ -171,7 +171,7 @@ export async function billsAsReport(id: number | null, profile: AgentProfile, to
 type FoundRow = CheckedRow & { bill: string; finding: string };
 
 /** Every finding of the same bills, one to a row. */
-export async function billsAsCsv(id: number | null, today: Day) {
+export async function writeBillsCsv(sink: ByteSink, id: number | null, today: Day) {
   const check = await checkBills();
   const columns: Column<FoundRow>[] = [
     { title: 'Finding', of: ({ finding }) => finding },
@@ -181,19 +181,17 @@ export async function billsAsCsv(id: number | null, today: Day) {
     PLAN_RATE,
     REPAID,
   ];
-  const parts = [csvHead(columns)];
+  const add = await startList(sink, columns);
   for (const finding of FINDINGS)
     for (const bill of chosenBills(check, id)) {
       const names = { bill: billName(bill), finding: FINDING_LABELS[finding] };
       for await (const rows of foundPages(check, bill.found[finding]))
-        parts.push(
-          csvBody(
-            columns,
-            rows.map((row) => ({ ...row, ...names }))
-          )
+        await add(
+          columns,
+          rows.map((row) => ({ ...row, ...names }))
         );
     }
-  if (id !== null) return parts.join('');
+  if (id !== null) return;
   const unbilled = columns.map(
     ({ title }): Column<UnbilledRow> =>
       UNBILLED_COLUMNS.find((column) => column.title === title) ?? {
@@ -201,7 +199,5 @@ export async function billsAsCsv(id: number | null, today: Day) {
         of: () => (title === 'Finding' ? 'No commission' : null),
       }
   );
-  for await (const rows of pagesOf((await listUnbilled(today)).listing))
-    parts.push(csvBody(unbilled, rows));
-  return parts.join('');
+  for await (const rows of pagesOf((await listUnbilled(today)).listing)) await add(unbilled, rows);
 }

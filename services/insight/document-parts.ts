@@ -2,7 +2,8 @@ import { SAMPLE_NOTE } from '@/constants/insight-labels';
 import type { Paise } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
 import type { Listing } from '@/types/query-types';
-import { CSV_START, csvLines, type CsvCell } from '@/utils/csv';
+import type { ByteSink } from '@/utils/byte-source';
+import { startCsv, type CsvCell } from '@/utils/csv';
 import { formatCount, formatDay, formatDecimal, formatMoney, formatTypedDay } from '@/utils/format';
 import { html } from '@/utils/html';
 import { reportTable, reportText } from '../documents/report';
@@ -30,11 +31,14 @@ const cellsOf = <Row>(columns: Column<Row>[], row: Row, formats: typeof FOR_CSV 
     return kind && typeof value === 'number' ? formats[kind](value) : value;
   });
 
-export const csvHead = <Row>(columns: Column<Row>[]) =>
-  CSV_START + csvLines([columns.map(({ title }) => title)]);
-
-export const csvBody = <Row>(columns: Column<Row>[], rows: Row[]) =>
-  rows.length === 0 ? '' : csvLines(rows.map((row) => cellsOf(columns, row, FOR_CSV)));
+/** Starts a CSV under these titles. Returns how to add rows to it. */
+export async function startList(sink: ByteSink, columns: { title: string }[]) {
+  const add = await startCsv(
+    sink,
+    columns.map(({ title }) => title)
+  );
+  return <Row>(own: Column<Row>[], rows: Row[]) => add(rows, (row) => cellsOf(own, row, FOR_CSV));
+}
 
 /** Says so where `isCut` left rows out. */
 export function pdfTable<Row>(columns: Column<Row>[], rows: Row[], isCut = false, total?: Row) {
@@ -53,10 +57,13 @@ export async function* pagesOf<Row>({ count, read }: Pick<Listing<Row>, 'count' 
     yield await read(offset, ROWS_READ_AT_ONCE);
 }
 
-export async function listAsCsv<Row>(columns: Column<Row>[], pages: AsyncIterable<Row[]>) {
-  const parts = [csvHead(columns)];
-  for await (const rows of pages) parts.push(csvBody(columns, rows));
-  return parts.join('');
+export async function writeList<Row>(
+  sink: ByteSink,
+  columns: Column<Row>[],
+  pages: AsyncIterable<Row[]> | Row[][]
+) {
+  const add = await startList(sink, columns);
+  for await (const rows of pages) await add(columns, rows);
 }
 
 export async function listAsPdfTable<Row>(columns: Column<Row>[], pages: AsyncIterable<Row[]>) {

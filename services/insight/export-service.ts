@@ -27,10 +27,11 @@ import {
 } from '@/types/insight-types';
 import type { DayRange, Month } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
+import type { ByteSink } from '@/utils/byte-source';
 import { toIsoDay } from '@/utils/days';
 import { formatDay, formatMonth } from '@/utils/format';
 import { renderReport, reportFacts, reportTable, reportText } from '../documents/report';
-import { csvBody, csvHead, kickerOf, pdfTable, type Column } from './document-parts';
+import { kickerOf, pdfTable, writeList, type Column } from './document-parts';
 
 export const rangeFileName = (name: string, { from, to }: DayRange) =>
   `${name.toLowerCase().replaceAll(' ', '-')}-${toIsoDay(from)}-to-${toIsoDay(to)}`;
@@ -47,7 +48,10 @@ const figureColumn = (measure: Measure): Column<NamedRow> => ({
 });
 
 /** Every figure for every month, however long the range, to the paisa. */
-export function insightAsCsv({ months, total, filter, hasSamples }: InsightTable) {
+export function writeInsightCsv(
+  sink: ByteSink,
+  { months, total, filter, hasSamples }: InsightTable
+) {
   const columns: Column<NamedRow>[] = [
     { title: 'Month', of: ({ name }) => name },
     { title: 'From', kind: 'day', of: ({ range }) => range.from },
@@ -57,7 +61,7 @@ export function insightAsCsv({ months, total, filter, hasSamples }: InsightTable
   ];
   const scope = [hasSamples && 'Sample book', formatFilter(filter)].filter(Boolean).join(' · ');
   const totalRow = { ...total, name: scope ? `Total (${scope})` : 'Total' };
-  return csvHead(columns) + csvBody(columns, [...named(months, formatMonth), totalRow]);
+  return writeList(sink, columns, [[...named(months, formatMonth), totalRow]]);
 }
 
 /** What a view says beside its table. */

@@ -14,10 +14,11 @@ import type { BillRow } from '@/types/bill-types';
 import type { FigureAddress, FigureEntry, Measure } from '@/types/insight-types';
 import type { Policy } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
+import type { ByteSink } from '@/utils/byte-source';
 import { formatCount, formatMoney, formatMonth } from '@/utils/format';
 import { renderReport } from '../documents/report';
 import { BILL_ROW_COLUMNS } from './bill-export-service';
-import { kickerOf, listAsCsv, listAsPdfTable, pagesOf, type Column } from './document-parts';
+import { kickerOf, listAsPdfTable, pagesOf, writeList, type Column } from './document-parts';
 import type { BehindFigure } from './figure-service';
 import type { Income } from './income-service';
 
@@ -64,8 +65,8 @@ async function* entryPages({ listing }: BehindFigure) {
 }
 
 /** One row for each installment behind a figure, or for each new policy. */
-export const figureAsCsv = ({ measure }: FigureAddress, behind: BehindFigure) =>
-  listAsCsv(entryColumns(measure, behind), entryPages(behind));
+export const writeFigureCsv = (sink: ByteSink, { measure }: FigureAddress, behind: BehindFigure) =>
+  writeList(sink, entryColumns(measure, behind), entryPages(behind));
 
 export async function figureAsReport(
   address: FigureAddress,
@@ -95,7 +96,8 @@ const incomeColumns = (): Column<BillRow>[] => [
   ...BILL_ROW_COLUMNS,
 ];
 
-export const incomeAsCsv = ({ listing }: Income) => listAsCsv(incomeColumns(), pagesOf(listing));
+export const writeIncomeCsv = (sink: ByteSink, { listing }: Income) =>
+  writeList(sink, incomeColumns(), pagesOf(listing));
 
 export async function incomeAsReport(
   address: FigureAddress,

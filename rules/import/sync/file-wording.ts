@@ -101,7 +101,7 @@ export function downloadText({ premium, unpaid, names }: Download) {
   if (unpaid === 0) return `${total} Everyone who owes on it also owes on the other.`;
   const more = unpaid > names.length ? ` and ${formatCount(unpaid - names.length)} more` : '';
   const who = names.length > 0 ? names.join(', ') + more : formatPolicies(unpaid);
-  return `${total} Unpaid here, but paid by the other: ${who}.`;
+  return `${total} Unpaid on this one, paid on the other: ${who}.`;
 }
 
 export function orderText(order: DownloadOrder) {
