@@ -13,19 +13,26 @@ const lazyRequire = ({ template }) => ({
 
 const STYLED = [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'];
 
+/** Packages that export far more than start-up uses. */
+const BROAD = /node_modules.(?:react-native-web|@react-navigation|drizzle-orm)[/\\]/;
+
 /**
  * Metro's inlined imports look their module up at every use, which on Hermes costs more than most
- * rules do. Babel's lazy imports also wait for the first use, but then keep the module.
+ * rules do, and load a default import at once. Babel's wait for the first use, and then keep the module.
  */
 const KEPT_IMPORTS = {
-  test: (file = '') =>
-    /^(?:constants|db|rules|services|utils)[/\\]/.test(relative(__dirname, file)),
+  test: (file = '') => !relative(__dirname, file).includes('node_modules') || BROAD.test(file),
   plugins: [['@babel/plugin-transform-modules-commonjs', { lazy: () => true }]],
 };
 
 module.exports = (api) => {
   if (!api.env('test')) return { presets: STYLED, overrides: [KEPT_IMPORTS] };
   // NativeWind's transform breaks Jest's module mocks, so only the phone suite's screens get it.
-  const isStyled = api.caller((caller) => caller?.isStyled === true);
-  return { presets: isStyled ? STYLED : ['babel-preset-expo'], plugins: [lazyRequire] };
+  const isStyled = api.caller((caller) => caller?.isStyled);
+  return {
+    presets: isStyled ? STYLED : ['babel-preset-expo'],
+    plugins: [lazyRequire],
+    // That suite loads modules in a phone's order.
+    overrides: isStyled === undefined ? [] : [KEPT_IMPORTS],
+  };
 };
