@@ -1,11 +1,14 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { TONE_CLASSES, type Colour, type Tone } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
 
+const FONT = { fontFamily: Ionicons.getFontFamily() };
+
+/** One character of the icon font, which start-up has loaded. */
 export const Glyph = memo(function Glyph({
   name,
   size = 20,
@@ -15,7 +18,12 @@ export const Glyph = memo(function Glyph({
   size?: number;
   colour?: Colour;
 }) {
-  return <Ionicons name={name} size={size} color={usePalette()[colour]} aria-hidden />;
+  const style = [FONT, { fontSize: size, color: usePalette()[colour] }];
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Ionicons.glyphMap[name] as number)}
+    </Text>
+  );
 });
 
 /** An icon in a tinted circle. */
