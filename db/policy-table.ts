@@ -14,7 +14,8 @@ import type {
 import { AgentError } from '@/utils/errors';
 import { valueList } from './bulk';
 import type { Db } from './connection';
-import { policyColumns, storedColumns } from './policy-sql';
+import { selectPolicies } from './policy-rows';
+import { storedColumns } from './policy-sql';
 import { readTerms } from './policy-terms';
 import { policies } from './schema/policies';
 import { commissionRates } from './schema/rates';
@@ -41,7 +42,7 @@ export function derivedColumns(facts: PolicyFacts, rates: RateCard) {
 }
 
 export async function readPolicy(db: Db, id: string, today: Day): Promise<Policy | undefined> {
-  return db.select(policyColumns(today)).from(policies).where(eq(policies.id, id)).get();
+  return (await selectPolicies(db, today, sql`where ${eq(policies.id, id)}`))[0];
 }
 
 /** The policies with these numbers, in the order given. */
@@ -51,10 +52,11 @@ export async function readPolicies(
   today: Day
 ): Promise<Policy[]> {
   const wanted = numbers.map(Number);
-  const rows = await db
-    .select(policyColumns(today))
-    .from(policies)
-    .where(sql`${policies.policyNo} in ${valueList(wanted)}`);
+  const rows = await selectPolicies(
+    db,
+    today,
+    sql`where ${policies.policyNo} in ${valueList(wanted)}`
+  );
   const byNumber = new Map(rows.map((row) => [Number(row.policyNo), row]));
   return wanted.flatMap((number) => byNumber.get(number) ?? []);
 }

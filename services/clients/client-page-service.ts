@@ -1,7 +1,8 @@
 import { eq, notInArray, sql } from 'drizzle-orm';
 import { readFamily } from '@/db/client-table';
 import { readBook, type Db } from '@/db/connection';
-import { inFamilySql, policyColumns, statusSql } from '@/db/policy-sql';
+import { selectPolicies } from '@/db/policy-rows';
+import { inFamilySql, statusSql } from '@/db/policy-sql';
 import { policies } from '@/db/schema/policies';
 import { familyFigures } from '@/rules/clients/family-figures';
 import { OWING_STATUSES } from '@/rules/policies/status';
@@ -11,15 +12,12 @@ const p = policies;
 
 /** Those that owe soonest come first. */
 export const readFamilyPolicies = (db: Db, id: number, today: Day): Promise<Policy[]> =>
-  db
-    .select(policyColumns(today))
-    .from(p)
-    .where(inFamilySql(id))
-    .orderBy(
-      notInArray(statusSql(today), [...OWING_STATUSES]),
-      sql`${p.fup} nulls last`,
-      p.policyNo
-    );
+  selectPolicies(
+    db,
+    today,
+    sql`where ${inFamilySql(id)}
+      order by ${notInArray(statusSql(today), [...OWING_STATUSES])}, ${p.fup} nulls last, ${p.policyNo}`
+  );
 
 /** Null once the client has no policy, or has been joined to another. */
 export const loadClientPage = (id: number, today: Day, leadDays: number) =>

@@ -1,6 +1,7 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import { keptRead, readBook, type Db } from '@/db/connection';
-import { filterSql, orderSql, policyColumns, searchSql, yearlyPremiumSql } from '@/db/policy-sql';
+import { selectPolicies } from '@/db/policy-rows';
+import { filterSql, orderSql, searchSql, yearlyPremiumSql } from '@/db/policy-sql';
 import { policies } from '@/db/schema/policies';
 import { shownFields } from '@/rules/policies/shown-fields';
 import type { Day, Paise, Policy } from '@/types/policy-types';
@@ -21,18 +22,13 @@ export function readPolicyPage(
   offset: number,
   limit: number
 ): Promise<Policy[]> {
-  const page = db
-    .select({ policyNo: policies.policyNo })
-    .from(policies)
-    .where(where)
-    .orderBy(orderSql(sort, today, where === undefined))
-    .limit(limit)
-    .offset(offset);
-  return db
-    .select(policyColumns(today))
-    .from(policies)
-    .where(sql`${policies.policyNo} in ${page}`)
-    .orderBy(orderSql(sort, today));
+  const page = sql`select ${policies.policyNo} from ${policies} where ${where ?? sql`true`}
+    order by ${orderSql(sort, today, where === undefined)} limit ${limit} offset ${offset}`;
+  return selectPolicies(
+    db,
+    today,
+    sql`where ${policies.policyNo} in (${page}) order by ${orderSql(sort, today)}`
+  );
 }
 
 /** Any set of policies, as a list that is read in pages. */
@@ -44,23 +40,22 @@ export const listPoliciesWhere = (
   countOf = async (db: Db): Promise<number> => db.$count(policies, where)
 ) =>
   readBook(async (db) => {
-    const firstPage = await readPolicyPage(db, where, sort, today, 0, PAGE_SIZE);
-    const count = firstPage.length < PAGE_SIZE ? firstPage.length : await countOf(db);
+    const [firstPage, count] = await Promise.all([
+      readPolicyPage(db, where, sort, today, 0, PAGE_SIZE),
+      countOf(db),
+    ]);
     const read: Listing<Policy>['read'] = (offset, limit) =>
       readBook((later) => readPolicyPage(later, where, sort, today, offset, limit));
     return { count, listing: { key, count, firstPage, read } };
   });
 
 const readTotals = keptRead(async (db, search: string, filter: PolicyFilter, today: Day) => {
-  const [totals] = await db
-    .select({
-      count: sql<number>`count(*)`,
-      sumAssured: sql<Paise>`total(${policies.sumAssured})`,
-      yearlyPremium: sql<Paise>`total(${yearlyPremiumSql(today)})`,
-    })
-    .from(policies)
-    .where(viewSql({ search, filter }, today));
-  return totals!;
+  const [totals] = await db.values<[number, Paise, Paise]>(
+    sql`select count(*), total(${policies.sumAssured}), total(${yearlyPremiumSql(today)})
+      from ${policies} where ${viewSql({ search, filter }, today) ?? sql`true`}`
+  );
+  const [count, sumAssured, yearlyPremium] = totals!;
+  return { count, sumAssured, yearlyPremium };
 });
 
 /** It reads every match, so the whole book is drawn without waiting for it. */
