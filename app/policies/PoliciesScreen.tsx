@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionButton, BlankState, IconAction, Loaded, Page } from '@/components/kit';
 import { BookMenu } from '@/components/policies/BookMenu';
 import { EmptyBook } from '@/components/policies/EmptyBook';
+import { MatchesProvider, useMatches } from '@/components/policies/MatchesProvider';
 import { MatchTotals } from '@/components/policies/MatchTotals';
 import { PolicyRows } from '@/components/policies/PolicyRows';
 import { PolicySearch } from '@/components/policies/PolicySearch';
@@ -11,9 +12,9 @@ import { SampleBanner } from '@/components/policies/SampleBanner';
 import { ViewChips } from '@/components/policies/ViewChips';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { formatLastSync, formatPolicies } from '@/rules/policies/policy-text';
-import { listPolicies, loadBookSize } from '@/services/policies/policy-list-service';
-import { useProfile, useToday } from '@/stores/book-store';
-import { changeView, usePolicyView } from '@/stores/policy-view-store';
+import { loadBookSize } from '@/services/policies/policy-list-service';
+import { useProfile } from '@/stores/book-store';
+import { changeView } from '@/stores/policy-view-store';
 import { fromMoment } from '@/utils/days';
 import { formatDay } from '@/utils/format';
 
@@ -60,36 +61,46 @@ const BookActions = memo(function BookActions() {
   );
 });
 
-export function PoliciesScreen() {
-  const { lastSyncAt } = useProfile();
-  const size = useBookQuery(loadBookSize).data;
-  const matches = useBookQuery(listPolicies, usePolicyView(), useToday());
-  const isEmpty = size?.policies === 0;
-  const synced = formatLastSync(lastSyncAt, (at) => formatDay(fromMoment(at)));
+function Subtitle() {
+  const { data } = useMatches();
+  const synced = formatLastSync(useProfile().lastSyncAt, (at) => formatDay(fromMoment(at)));
+  return data ? `${formatPolicies(data.count)} · ${synced}` : ' ';
+}
 
+const Totals = () => <MatchTotals view={useMatches().data?.view} />;
+
+function Rows({ empty }: { empty: ReactNode }) {
   return (
-    <Page
-      title="Policies"
-      subtitle={matches.data && `${formatPolicies(matches.data.count)} · ${synced}`}
-      scrolls={false}
-      actions={<BookActions />}
-      hero={
-        !isEmpty && (
-          <View className="gap-1">
-            <MatchTotals view={matches.data?.view} />
-            <PolicySearch />
+    <Loaded query={useMatches()}>{(found) => <PolicyRows matches={found} empty={empty} />}</Loaded>
+  );
+}
+
+export function PoliciesScreen() {
+  const size = useBookQuery(loadBookSize).data;
+  const isEmpty = size?.policies === 0;
+  return (
+    <MatchesProvider>
+      <Page
+        title="Policies"
+        subtitle={<Subtitle />}
+        scrolls={false}
+        actions={<BookActions />}
+        hero={
+          !isEmpty && (
+            <View className="gap-1">
+              <Totals />
+              <PolicySearch />
+            </View>
+          )
+        }>
+        {!isEmpty && <ViewChips />}
+        {Boolean(size?.samples) && (
+          <View className="px-4">
+            <SampleBanner />
           </View>
-        )
-      }>
-      {!isEmpty && <ViewChips />}
-      {Boolean(size?.samples) && (
-        <View className="px-4">
-          <SampleBanner />
-        </View>
-      )}
-      <Loaded query={matches}>
-        {(found) => <PolicyRows matches={found} empty={isEmpty ? EMPTY_BOOK : size && NO_MATCH} />}
-      </Loaded>
-    </Page>
+        )}
+        <Rows empty={isEmpty ? EMPTY_BOOK : size && NO_MATCH} />
+      </Page>
+    </MatchesProvider>
   );
 }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { BookQuery } from '@/hooks/useBookQuery';
+import { useHasPassed } from '@/hooks/useHasPassed';
 import { ActionButton } from './ActionButton';
 import { BlankState } from './BlankState';
 
@@ -12,6 +13,18 @@ export function GhostRow({ height = 84 }: { height?: number }) {
     </View>
   );
 }
+
+const GHOST_WAIT_MS = 150;
+
+/** An answer that comes quickly is not kept waiting while its stand-ins are drawn. */
+const GhostRows = memo(function GhostRows() {
+  const isSlow = useHasPassed(GHOST_WAIT_MS);
+  return (
+    <View role="progressbar" aria-label="Loading" className="gap-2 p-4">
+      {isSlow && [1, 2, 3].map((key) => <GhostRow key={key} />)}
+    </View>
+  );
+});
 
 export function FailedState({
   title,
@@ -34,7 +47,7 @@ export function Loaded<Data>({
   query,
   children,
 }: {
-  query: BookQuery<Data>;
+  query: Omit<BookQuery<Data>, 'isFresh'>;
   children(data: Data): ReactNode;
 }) {
   if (query.error)
@@ -42,11 +55,5 @@ export function Loaded<Data>({
       <FailedState title="This could not be loaded" message={query.error} onRetry={query.retry} />
     );
   if (query.data !== undefined) return children(query.data);
-  return (
-    <View role="progressbar" aria-label="Loading" className="gap-2 p-4">
-      <GhostRow />
-      <GhostRow />
-      <GhostRow />
-    </View>
-  );
+  return <GhostRows />;
 }

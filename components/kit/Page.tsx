@@ -9,7 +9,7 @@ import { Txt } from './Txt';
 
 interface Props {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** `IconAction`s with `colour="on-hero"`, at the right of the title. */
   actions?: ReactNode;
   /** More of the gradient header, such as a `HeroAmount`. */

@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { createPageStore } from '@/stores/page-store';
 import type { Listing } from '@/types/query-types';
@@ -43,12 +43,13 @@ function Cell<Row>({ index, listing, store, renderRow, rowHeight }: CellProps<Ro
   );
   const rows = page === 0 ? listing.firstPage : held?.listing.key === listing.key ? held.rows : [];
   const row = rows[index % PAGE_SIZE];
-  return (
-    <View className="px-4 pb-2">
-      {row === undefined ? <GhostRow height={rowHeight} /> : renderRow(row)}
-    </View>
-  );
+  return row === undefined ? <GhostRow height={rowHeight} /> : renderRow(row);
 }
+
+const CELL = StyleSheet.create({ gaps: { paddingHorizontal: 16, paddingBottom: 8 } });
+
+/** FlashList's own frame of a row takes the gaps, which saves every row a view. */
+const CellFrame = ({ style, ...rest }: ViewProps) => <View {...rest} style={[style, CELL.gaps]} />;
 
 const FIRST_REACH = 3 * PAGE_SIZE;
 /** Rows beyond the screen's edge are drawn only once the agent scrolls. */
@@ -97,6 +98,7 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
         tabIndex={0}
         data={indexes}
         renderItem={renderItem}
+        CellRendererComponent={CellFrame}
         drawDistance={scrolledKey === listing.key ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.still}
         overrideProps={FIRST_BATCH}
         onScroll={({ nativeEvent }) =>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONE_CLASSES, type Tone } from '@/constants/theme';
 import { CARD_SHADOW } from './Panel';
@@ -15,6 +15,10 @@ interface Props {
   children: ReactNode;
 }
 
+const Stripe = memo(function Stripe({ tone }: { tone: Tone }) {
+  return <View className={`absolute inset-y-0 left-0 w-1 ${TONE_CLASSES[tone].solid}`} />;
+});
+
 /** A list row: a card with a status stripe. */
 export function StripeCard({ tone, onPress, actions, footer, testID, children }: Props) {
   const body = onPress ? (
@@ -26,7 +30,7 @@ export function StripeCard({ tone, onPress, actions, footer, testID, children }:
   );
   return (
     <View testID={testID} className="overflow-hidden rounded-2xl bg-card pl-1" style={CARD_SHADOW}>
-      <View className={`absolute inset-y-0 left-0 w-1 ${TONE_CLASSES[tone].solid}`} />
+      <Stripe tone={tone} />
       {actions ? (
         <View className="flex-row">
           {body}

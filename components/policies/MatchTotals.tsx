@@ -14,9 +14,9 @@ import { Tap, Txt } from '../kit';
 const loadTotals = async (view: PolicyView | undefined, today: Day) =>
   view && loadMatchTotals(view, today);
 
-/** The totals of the list that is on screen, in lakh or crore. A tap shows them to the paisa. */
-export const MatchTotals = memo(function MatchTotals({ view }: { view: PolicyView | undefined }) {
-  const { data, error } = useBookQuery(loadTotals, view, useToday());
+type Totals = Awaited<ReturnType<typeof loadTotals>>;
+
+const Figures = memo(function Figures({ data, error }: { data: Totals; error: string | null }) {
   const [isExact, setExact] = useState(false);
   const format = isExact ? formatMoney : formatLargeMoney;
   // A book built from due lists has no sums assured.
@@ -43,3 +43,9 @@ export const MatchTotals = memo(function MatchTotals({ view }: { view: PolicyVie
     </Tap>
   );
 });
+
+/** The totals of the list that is on screen, in lakh or crore. A tap shows them to the paisa. */
+export function MatchTotals({ view }: { view: PolicyView | undefined }) {
+  const { data, error } = useBookQuery(loadTotals, view, useToday());
+  return <Figures data={data} error={error} />;
+}
