@@ -3,6 +3,6 @@ import { AppRoot } from '@/app/AppRoot';
 import { startBook } from '@/stores/book-store';
 import './global.css';
 
-// SQLite starts on its own thread while the first screen is drawn.
+// SQLite starts on its own thread while React does.
 void startBook();
 registerRootComponent(AppRoot);

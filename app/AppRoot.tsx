@@ -1,45 +1,41 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FailedState, Page, TapShield } from '@/components/kit';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from '@/components/kit';
 import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { OpeningBook } from '@/components/OpeningBook';
 import { fetchLateScripts } from '@/device/late-scripts';
-import { startBook, useBookStore } from '@/stores/book-store';
+import { useHasPassed } from '@/hooks/useHasPassed';
+import { tidyFiles } from '@/services/startup-service';
+import { useBookStore } from '@/stores/book-store';
 import { followDailyJob } from '@/stores/daily-job-store';
 import { followUnsavedWork } from '@/stores/unsaved-work-store';
+import { afterPaint } from '@/utils/after-paint';
 import { OnboardingScreen } from './OnboardingScreen';
 import { RootNavigator } from './RootNavigator';
 
-function BookGate() {
-  const isOpen = useBookStore((state) => state.isOpen);
-  const error = useBookStore((state) => state.error);
+/** Until then nothing is drawn, so a phone's splash screen gives way straight to Home's figures. */
+const SPLASH_MS = 1500;
+
+function OpenBook() {
   const hasProfile = useBookStore((state) => state.profile.name !== '');
-  // Home does this once it is drawn. A new install has nothing else to wait for.
-  useEffect(() => (isOpen && !hasProfile ? fetchLateScripts() : undefined), [isOpen, hasProfile]);
-  if (isOpen && !error) return hasProfile ? <RootNavigator /> : <OnboardingScreen />;
-  return (
-    <Page title="Agent Tracker">
-      {error ? (
-        <FailedState title="The book could not be opened" message={error} onRetry={startBook} />
-      ) : (
-        <OpeningBook />
-      )}
-    </Page>
-  );
+  useEffect(() => followDailyJob(), []);
+  useEffect(() => followUnsavedWork(), []);
+  useEffect(() => afterPaint(fetchLateScripts), []);
+  useEffect(() => afterPaint(tidyFiles), []);
+  return hasProfile ? <RootNavigator /> : <OnboardingScreen />;
 }
 
 export function AppRoot() {
-  useEffect(() => void startBook(), []);
-  useEffect(() => followDailyJob(), []);
-  useEffect(() => followUnsavedWork(), []);
+  const isOpen = useBookStore((state) => state.isOpen);
+  const error = useBookStore((state) => state.error);
+  const isSlow = useHasPassed(SPLASH_MS);
+  if (!isOpen && !error && !isSlow) return null;
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="light" />
-      <CrashGuard>
-        <BookGate />
-      </CrashGuard>
+      <CrashGuard>{isOpen && !error ? <OpenBook /> : <OpeningBook error={error} />}</CrashGuard>
       <ToastHost />
       <TapShield />
     </SafeAreaProvider>

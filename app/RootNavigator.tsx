@@ -1,15 +1,12 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { useColorScheme } from 'react-native';
 import { DuePrompts } from '@/components/due/DuePrompts';
+import { Later } from '@/components/kit';
 import { PALETTE } from '@/constants/theme';
 import { notifier } from '@/device/notifier';
+import { useNavigator } from '@/hooks/useNavigator';
 import { watchSharedFiles } from '@/stores/import-store';
 import { backupScreens } from './backup/screens';
 import { calculatorScreens } from './calculator/screens';
@@ -53,32 +50,35 @@ function themeOf(base: typeof DefaultTheme) {
 /** What shows behind a screen while it slides. */
 const THEMES = { light: themeOf(DefaultTheme), dark: themeOf(DarkTheme) };
 
+/** What comes from outside any screen: a tapped alert, a shared file, the end of a call. */
+function Arrivals() {
+  const navigation = useNavigator();
+  useEffect(
+    () =>
+      notifier.onTap(() =>
+        navigation.navigate('Tabs', { screen: 'Reminders', params: {} }, { pop: true })
+      ),
+    [navigation]
+  );
+  useEffect(
+    () => watchSharedFiles(() => navigation.navigate('Import', undefined, { pop: true })),
+    [navigation]
+  );
+  return <DuePrompts />;
+}
+
 export function RootNavigator() {
   const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  const navigation = useNavigationContainerRef();
-  const [isReady, setReady] = useState(false);
-  useEffect(() => {
-    if (!isReady) return;
-    return notifier.onTap(() =>
-      navigation.navigate('Tabs', { screen: 'Reminders', params: {} }, { pop: true })
-    );
-  }, [isReady, navigation]);
-  useEffect(() => {
-    if (!isReady) return;
-    return watchSharedFiles(() => navigation.navigate('Import', undefined, { pop: true }));
-  }, [isReady, navigation]);
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      onReady={() => setReady(true)}
-      documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} />
         ))}
       </Stack.Navigator>
-      <DuePrompts />
+      <Later>
+        <Arrivals />
+      </Later>
     </NavigationContainer>
   );
 }

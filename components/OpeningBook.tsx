@@ -1,23 +1,27 @@
-import { useEffect, useState } from 'react';
-import { GhostRow, Notice } from './kit';
+import { useHasPassed } from '@/hooks/useHasPassed';
+import { startBook } from '@/stores/book-store';
+import { FailedState, GhostRow, Notice, Page } from './kit';
 
-const USUAL_MS = 2500;
+const USUAL_MS = 2000;
 
 /** Stands in for Home. Only an upgrade keeps the book shut long enough to need a word. */
-export function OpeningBook() {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), USUAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
+export function OpeningBook({ error }: { error: string | null }) {
+  const isUnusual = useHasPassed(USUAL_MS);
   return (
-    <>
-      <Notice
-        message={
-          isSlow && 'Opening your book. After an update, a large one can take a few minutes, once.'
-        }
-      />
-      <GhostRow />
-    </>
+    <Page title="Agent Tracker">
+      {error ? (
+        <FailedState title="The book could not be opened" message={error} onRetry={startBook} />
+      ) : (
+        <>
+          <Notice
+            message={
+              isUnusual &&
+              'Opening your book. After an update, a large one can take a few minutes, once.'
+            }
+          />
+          <GhostRow />
+        </>
+      )}
+    </Page>
   );
 }

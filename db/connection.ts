@@ -1,6 +1,6 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { drizzleOver, inTransaction, type SqlDriver } from './driver';
-import { migrate } from './migrate';
+import { migrate, TUNING } from './migrate';
 import {
   isOutdated,
   newReading,
@@ -30,12 +30,8 @@ const watched = (driver: SqlDriver): SqlDriver => ({
 });
 
 export async function connect(driver: SqlDriver) {
-  // Only a new database takes this. Lists scan the table, and larger pages mean fewer file reads.
-  await driver.exec('PRAGMA page_size = 16384');
   await migrate(driver);
-  await driver.exec(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY'
-  );
+  await driver.exec(`PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; ${TUNING}`);
   connection = { driver, db: drizzleOver(watched(driver)) };
   noteWritten();
 }

@@ -5,6 +5,10 @@ import { STEPS, type Step } from './migrations/steps';
 
 export const SCHEMA_VERSION = STEPS.length;
 
+/** Lists scan the table, and larger pages mean fewer file reads. Only a new database takes the size. */
+export const TUNING =
+  'PRAGMA page_size = 16384; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY';
+
 export async function runSteps(driver: SqlDriver, steps: readonly Step[]) {
   for (const step of steps) await (typeof step === 'string' ? driver.exec(step) : step(driver));
 }
@@ -27,7 +31,7 @@ export async function migrate(driver: SqlDriver, steps: readonly Step[] = STEPS)
   if (version === steps.length) return;
   try {
     // With foreign keys on, a step that rebuilds a table would cascade into its children.
-    await driver.exec('PRAGMA foreign_keys = OFF');
+    await driver.exec(`PRAGMA foreign_keys = OFF; ${TUNING}`);
     await inTransaction(driver, async () => {
       await upgrade(driver, version, steps);
       await driver.exec(`PRAGMA user_version = ${steps.length}`);

@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useBookStore } from '@/stores/book-store';
-import { createQueryStore } from '@/stores/query-store';
+import { requestKey, takeQueryStore } from '@/stores/query-store';
 
 export interface BookQuery<Data> {
   /** The last answer, kept on screen while a newer one loads. */
@@ -22,16 +22,16 @@ export function useBookQuery<Args extends unknown[], Data>(
   load: (...args: Args) => Promise<Data>,
   ...args: Args
 ): BookQuery<Data> {
-  const [store] = useState(createQueryStore<Data>);
+  const [store] = useState(() => takeQueryStore(load));
   const { data, error, answered, edition, review, request, retry } = useStore(store);
-  const key = `${edition} ${JSON.stringify(args)}`;
+  const key = requestKey(edition, args);
   // Listening, where `useIsFocused` would draw the screen again as it is being left.
   const navigation = use(NavigationContext);
   useEffect(() => {
     function refresh() {
       if (answered !== null && navigation?.isFocused() === false) return;
       review();
-      if (store.getState().edition === edition) request(key, () => load(...args));
+      if (store.getState().edition === edition) void request(key, () => load(...args));
     }
     refresh();
     const stops = [useBookStore.subscribe(refresh), navigation?.addListener('focus', refresh)];

@@ -3,11 +3,13 @@ import { PROFILE_DEFAULTS } from '@/constants/profile-defaults';
 import { onBookChange } from '@/db/connection';
 import { currentRevision, isOutdated, newReading } from '@/db/revisions';
 import { currentDay, onClockTick } from '@/device/clock';
+import { loadHome } from '@/services/home/home-service';
 import { loadProfile } from '@/services/settings/profile-service';
-import { openBook, tidyFiles } from '@/services/startup-service';
+import { openBook } from '@/services/startup-service';
 import type { Day } from '@/types/policy-types';
 import type { AgentProfile } from '@/types/profile-types';
 import { explain } from '@/utils/errors';
+import { readAhead } from './query-store';
 
 interface BookState {
   isOpen: boolean;
@@ -47,10 +49,11 @@ async function open() {
   const wasOpen = useBookStore.getState().isOpen;
   try {
     if (!wasOpen) await openBook();
-    setState({ isOpen: true, profile: await loadProfile() });
+    const profile = await loadProfile();
+    await readAhead(loadHome, useBookStore.getState().today, profile.leadDays);
+    setState({ isOpen: true, profile });
     if (wasOpen) return;
     followBook();
-    tidyFiles();
   } catch (error) {
     setState({ error: explain(error) });
   }

@@ -10,9 +10,12 @@ export interface QueryState<Data> {
   /** Goes up when a table that the loads have read is written. */
   edition: number;
   review(): void;
-  request(key: string, load: () => Promise<Data>): void;
+  request(key: string, load: () => Promise<Data>): Promise<void>;
   retry(): void;
 }
+
+export const requestKey = (edition: number, args: unknown[]) =>
+  `${edition} ${JSON.stringify(args)}`;
 
 /** One load at a time: requests that arrive meanwhile collapse into the latest. */
 export function createQueryStore<Data>() {
@@ -31,7 +34,7 @@ export function createQueryStore<Data>() {
       );
       isRunning = false;
       if (asked === latest && !isOutdated(reading)) set({ ...outcome, answered: asked.key });
-      else void run();
+      else await run();
     }
     return {
       data: undefined,
@@ -44,10 +47,10 @@ export function createQueryStore<Data>() {
         latest = undefined;
         set(({ edition }) => ({ edition: edition + 1 }));
       },
-      request(key, load) {
+      async request(key, load) {
         if (key === latest?.key) return;
         latest = { key, load };
-        void run();
+        await run();
       },
       retry() {
         set({ error: null, answered: null });
@@ -55,4 +58,21 @@ export function createQueryStore<Data>() {
       },
     };
   });
+}
+
+type Load<Args extends unknown[], Data> = (...args: Args) => Promise<Data>;
+const readEarly = new Map<unknown, unknown>();
+
+/** Answers a query before its screen is drawn, so that the screen is drawn once, with its figures. */
+export async function readAhead<Args extends unknown[]>(load: Load<Args, unknown>, ...args: Args) {
+  const store = createQueryStore();
+  await store.getState().request(requestKey(0, args), () => load(...args));
+  readEarly.set(load, store);
+}
+
+/** The first screen to ask gets what was read ahead. */
+export function takeQueryStore<Data>(load: Load<never, Data>) {
+  const early = readEarly.get(load) as ReturnType<typeof createQueryStore<Data>> | undefined;
+  readEarly.delete(load);
+  return early ?? createQueryStore<Data>();
 }

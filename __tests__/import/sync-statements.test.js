@@ -1,7 +1,8 @@
+import { readBook } from '@/db/connection';
 import { withFup } from '@/rules/policies/installments';
 import { installmentNotes } from '@/rules/import/sync/installment-notes';
 import { listChanges, listStrangers } from '@/services/import/changes-service';
-import { loadCoverage, loadMissingFiles } from '@/services/import/coverage-service';
+import { loadCoverage, readMissingFiles } from '@/services/import/coverage-service';
 import { undoLastSync } from '@/services/import/undo-service';
 import { loadEvidence, markPaid } from '@/services/policies/payment-service';
 import { savePolicy } from '@/services/policies/policy-form-service';
@@ -362,7 +363,7 @@ test('each installment says how it is known to be paid', async () => {
 
 test('the missing files are named, and a bill is missed only once the portal has it', async () => {
   await sync([list('12/2026', [{ fup: '12/2026' }]), bill('12/2026', 1, [PAID])]);
-  const messageOn = async (day) => (await loadMissingFiles(day)).message;
+  const messageOn = async (day) => (await readBook((db) => readMissingFiles(db, day))).message;
   expect(await messageOn(20261231)).toBeNull();
   expect(await messageOn(20270102)).toBe('The due list for Jan 2027 has not been imported.');
   expect(await messageOn(TODAY)).toBe(

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { AdSlot } from '@/components/home/AdSlot';
 import { HomeTiles } from '@/components/home/HomeTiles';
@@ -6,10 +5,9 @@ import { MissingFilesLine } from '@/components/home/MissingFilesLine';
 import { SyncRows } from '@/components/home/SyncRows';
 import { TodayList } from '@/components/home/TodayList';
 import { CorrectedPptNotice } from '@/components/import/CorrectedPptNotice';
-import { HeroAmount, Loaded, Page } from '@/components/kit';
+import { HeroAmount, Later, Loaded, Page } from '@/components/kit';
 import { EmptyBook } from '@/components/policies/EmptyBook';
 import { SampleBanner } from '@/components/policies/SampleBanner';
-import { fetchLateScripts } from '@/device/late-scripts';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { useDrawAhead } from '@/hooks/useDrawAhead';
 import { loadHome, type HomeFigures } from '@/services/home/home-service';
@@ -19,7 +17,6 @@ import { formatDay, formatMoney } from '@/utils/format';
 
 const OPENED_NEXT = ['PremiumDue', 'Policies'] as const;
 
-/** What lies below the tiles reads the book only once they are drawn. */
 function HomeBody({ figures }: { figures: HomeFigures }) {
   useDrawAhead(OPENED_NEXT);
   // An agent who keeps a register, and has never used the portal's files, is told more quietly.
@@ -27,12 +24,16 @@ function HomeBody({ figures }: { figures: HomeFigures }) {
   return (
     <>
       {figures.samples > 0 && <SampleBanner />}
-      <CorrectedPptNotice />
+      <Later>
+        <CorrectedPptNotice />
+      </Later>
       {hasAny && <MissingFilesLine message={message} />}
       <HomeTiles figures={figures} />
-      <TodayList />
-      <BackupPrompt />
-      <SyncRows note={hasAny ? null : message} />
+      <Later>
+        <TodayList />
+        <BackupPrompt />
+        <SyncRows note={hasAny ? null : message} />
+      </Later>
     </>
   );
 }
@@ -41,8 +42,6 @@ export function HomeScreen() {
   const { name, leadDays } = useProfile();
   const today = useToday();
   const home = useBookQuery(loadHome, today, leadDays);
-  const isDrawn = home.data !== undefined;
-  useEffect(() => (isDrawn ? fetchLateScripts() : undefined), [isDrawn]);
   return (
     <Page
       title="Home"

@@ -12,6 +12,7 @@ export * from './FindBox';
 export * from './Glyph';
 export * from './HeroAmount';
 export * from './IconAction';
+export * from './Later';
 export * from './Loaded';
 export * from './MenuRow';
 export * from './MomentPicker';
