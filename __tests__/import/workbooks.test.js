@@ -50,6 +50,15 @@ test('every sheet with policy numbers is read, with its own row numbers and any 
   expect(read.table.dateQuestion).toBeNull();
 });
 
+test('rows that a workbook does not number are counted on, all down a long sheet', async () => {
+  const rows = Array.from({ length: 700 }, (_, at) => rowOf(at));
+  const file = await withParts(oneSheet(rows), (_, xml) => xml.replace(/<row r="\d+"/g, '<row'));
+  const read = await readFile(file);
+  expect(read.rows.map(({ row, cells }) => [row, cells.holderName])).toEqual(
+    rows.map((row, at) => [at + 2, row[1]])
+  );
+});
+
 test('parts with prefixed tags and whole paths read the same', async () => {
   const file = await withParts(oneSheet([rowOf(1)]), (name, xml) =>
     /sheet1\.xml$|sharedStrings|workbook\.xml$/.test(name)

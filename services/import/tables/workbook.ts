@@ -6,7 +6,7 @@ import type { Zip } from '@/utils/zip';
 import { tableOf } from './kept-rows';
 import { blaming, pastLimit } from './refusals';
 import { SheetRows } from './sheet-rows';
-import { sharedStringsOf, sheetStream } from './xlsx-stream';
+import { readSheet, sharedStringsOf } from './xlsx-stream';
 
 const DAMAGED =
   'The workbook is damaged or incomplete. Open it in your spreadsheet app and save it again as .xlsx.';
@@ -42,11 +42,12 @@ export async function xlsxTables(
   grow: (bytes: number) => void,
   pace: Pace
 ): Promise<Table[]> {
-  const { parseCellRef, readXml, streamXlsxRows } = await loadLibrary();
+  const library = await loadLibrary();
   const still: Pace = () => pace(0);
   const textOf = async (name: string) => new TextDecoder().decode(await zip.read(name, still));
   const elements = (xml: string, rowTag: string) =>
-    readXml<Record<string, string>>(xml, { rowTag, stripNamespaces: true, attrPrefix: '' }).data;
+    library.readXml<Record<string, string>>(xml, { rowTag, stripNamespaces: true, attrPrefix: '' })
+      .data;
 
   return blaming(
     () => DAMAGED,
@@ -77,18 +78,9 @@ export async function xlsxTables(
           paceSheet(0, 0.2)
         );
         if (!sheet) throw new AgentError(DAMAGED);
-        const { stream, merges } = await sheetStream(
-          { sheet, styles, strings, is1904 },
-          grow,
-          paceSheet(0.2, 1)
-        );
-        const rows = new SheetRows();
-        for await (const row of streamXlsxRows(stream)) rows.add(row.index, row.values);
-        const spans = merges.map(([from, to]) => {
-          const { row: startRow, col: startCol } = parseCellRef(from);
-          return { startRow, startCol, endRow: parseCellRef(to).row };
-        });
-        sheets.push({ name: String(name), rows: rows.finish(spans) });
+        const parts = { sheet, styles, strings, is1904 };
+        const rows = await readSheet(library, parts, grow, paceSheet(0.2, 1));
+        sheets.push({ name: String(name), rows });
       }
       return tablesOf(file, sheets, is1904);
     }
