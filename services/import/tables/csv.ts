@@ -12,7 +12,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = IMPORT_LIMITS.cellLength;
 const LONGEST_ROW = 8 * SLICE_LENGTH;
 const OPENING = { length: 64 * 1024, rows: 200 };
-const DECODED_AT_ONCE = 64 * 1024;
+/** With the rest of a line from the part before, a part is usually one slice. */
+const DECODED_AT_ONCE = 30 * 1024;
 
 const SAVE_AS =
   'Open it in your spreadsheet app, save it as an Excel workbook or CSV UTF-8, and import that.';
@@ -51,11 +52,11 @@ function quoteStrays(text: string, delimiter: string) {
 }
 
 /** Two dittos read as one quoted cell, which then begins and ends with a delimiter or line end. */
-function hasJoinedDittos(slice: string, rows: string[][], delimiter: string) {
+function hasJoinedDittos(slice: string, rows: string[][], delimiter: string, lastWidth: number) {
   if (!slice.includes('"')) return false;
   if (!slice.includes(`${delimiter}"${delimiter}`) && !slice.includes(`${delimiter}"\n`))
     return false;
-  const width = Math.max(...rows.slice(0, OPENING.rows).map((row) => row.length));
+  const width = Math.max(lastWidth, ...rows.slice(0, OPENING.rows).map((row) => row.length));
   const isEnd = (mark?: string) => mark === delimiter || mark === '\n';
   return rows.some((row) =>
     row.some(
@@ -69,13 +70,18 @@ function hasJoinedDittos(slice: string, rows: string[][], delimiter: string) {
 }
 
 /** Parses a slice at a time, so that memory stays bounded and the screen can draw in between. */
-function* rowBatches(text: string, delimiter: string): Generator<RowBatch> {
-  let hasQuotedStrays = false;
-  for (let start = 0, firstRow = 1, length = SLICE_LENGTH; start < text.length;) {
-    const hasMore = start + length < text.length;
+function* rowBatches(parts: readonly string[], delimiter: string): Generator<RowBatch> {
+  let [text, taken, hasQuotedStrays, lastWidth] = ['', 0, false, 0];
+  for (let start = 0, firstRow = 1, length = SLICE_LENGTH; start < text.length || taken < parts.length;) {
+    const isLastSlice = start + length >= text.length;
+    const hasMore = !isLastSlice || taken < parts.length;
     const slice = text.slice(start, start + length);
     const { data: rows, errors, meta } = parse(slice, delimiter, hasMore);
     const isStuck = rows.length === 0;
+    if (isStuck && isLastSlice && hasMore) {
+      [text, start] = [text.slice(start) + parts[taken++], 0];
+      continue;
+    }
     if (isStuck && length < LONGEST_ROW) {
       length = LONGEST_ROW;
       continue;
@@ -83,9 +89,10 @@ function* rowBatches(text: string, delimiter: string): Generator<RowBatch> {
     const hasStray =
       isStuck ||
       errors.some(({ row = 0 }) => row < rows.length) ||
-      hasJoinedDittos(slice, rows, delimiter);
+      hasJoinedDittos(slice, rows, delimiter, lastWidth);
     if (hasStray && !hasQuotedStrays) {
-      [text, start, hasQuotedStrays] = [quoteStrays(text.slice(start), delimiter), 0, true];
+      const rest = [text.slice(start), ...parts.slice(taken)].join('');
+      [text, start, taken, hasQuotedStrays] = [quoteStrays(rest, delimiter), 0, parts.length, true];
       continue;
     }
     if (isStuck) throw cellTooLong(firstRow);
@@ -98,13 +105,15 @@ function* rowBatches(text: string, delimiter: string): Generator<RowBatch> {
     start = hasMore ? start + meta.cursor : text.length;
     yield { firstRow, rows };
     firstRow += rows.length;
+    lastWidth = rows.at(-1)!.length;
     length = SLICE_LENGTH;
   }
 }
 
 /** The one under which a row of known headings shows, or else the one that parts the most rows. */
-function findDelimiter(text: string) {
-  const opening = text.slice(0, OPENING.length);
+function findDelimiter(parts: readonly string[]) {
+  let opening = '';
+  for (const part of parts) if (opening.length < OPENING.length) opening += part.slice(0, OPENING.length - opening.length);
   const scored = DELIMITERS.filter((delimiter) => opening.includes(delimiter)).map((delimiter) => {
     const rows = parse(opening, delimiter, false, OPENING.rows).data;
     return {
@@ -122,11 +131,14 @@ function countLineEnds(text: string) {
   return count;
 }
 
-/** The file's text with plain line ends, decoded a part at a time so that the screen can draw. */
+/**
+ * The file's text with plain line ends, decoded a part at a time so that the screen can draw. It stays
+ * in parts that end with a line, because joining them would hold it twice.
+ */
 async function readText(bytes: Uint8Array, pace: Pace) {
   const decoder = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
   const parts: string[] = [];
-  let [lines, endsInReturn] = [1, false];
+  let [lines, endsInReturn, openLine] = [1, false, ''];
   for (let start = 0; start < bytes.length; start += DECODED_AT_ONCE) {
     const end = start + DECODED_AT_ONCE;
     const decoded = decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
@@ -137,23 +149,26 @@ async function readText(bytes: Uint8Array, pace: Pace) {
     endsInReturn = decoded.endsWith('\r');
     if ((lines += countLineEnds(part)) > IMPORT_LIMITS.lines)
       throw pastLimit(IMPORT_LIMITS.lines, 'lines');
-    parts.push(part);
+    const cut = part.lastIndexOf('\n') + 1;
+    if (cut > 0) parts.push(openLine + part.slice(0, cut));
+    openLine = cut > 0 ? part.slice(cut) : openLine + part;
     await pace(end / bytes.length);
   }
-  return { text: parts.join(''), lines };
+  if (openLine) parts.push(openLine);
+  return { parts, lines };
 }
 
 export async function csvTable(file: string, bytes: Uint8Array, pace: Pace): Promise<Table> {
-  const { text, lines } = await readText(bytes, pace);
-  const delimiter = findDelimiter(text);
+  const { parts, lines } = await readText(bytes, pace);
+  const delimiter = findDelimiter(parts);
   return {
     file,
     sheet: null,
     rowCount: lines,
     delimiter,
-    endsMidLine: !text.endsWith('\n'),
+    endsMidLine: !parts.at(-1)?.endsWith('\n'),
     isPrinted: false,
     countsFrom1904: false,
-    batches: () => rowBatches(text, delimiter),
+    batches: () => rowBatches(parts, delimiter),
   };
 }
