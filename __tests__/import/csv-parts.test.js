@@ -18,7 +18,9 @@ const anyCell = fc
 test('a long file gives its cells wherever its parts and slices end', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.noShrink(fc.array(fc.tuple(anyCell, anyCell, anyCell), { minLength: 100, maxLength: 150 })),
+      fc.noShrink(
+        fc.array(fc.tuple(anyCell, anyCell, anyCell), { minLength: 100, maxLength: 150 })
+      ),
       fc.constantFrom('\n', '\r\n'),
       fc.boolean(),
       async (body, newline, isEnded) => {

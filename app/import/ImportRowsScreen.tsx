@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { groupsOf, type PlanRow, type ShownGroup } from '@/components/import/plan-groups';
-import { PlanRowCard, wordsOf } from '@/components/import/PlanRowCard';
+import { groupsOf, type ShownGroup } from '@/components/import/plan-groups';
+import { PlanRowCard } from '@/components/import/PlanRowCard';
 import { SaveRejectsButton } from '@/components/import/SaveRejectsButton';
+import { useFoundRows } from '@/components/import/useFoundRows';
 import {
   ActionButton,
   BlankState,
@@ -18,14 +19,29 @@ import { countTicked, type Tickable } from '@/rules/import/sync/ticks';
 import { refreshPlan, tickAll, useImportStore } from '@/stores/import-store';
 import type { ScreenProps } from '@/types/route-types';
 import { formatCount } from '@/utils/format';
-import { listingOf } from '@/utils/listing';
 
 const FEW_ROWS = 8;
 
-/** Each row as its words and its index, by name. Strings sort without a callback, which matters on Hermes. */
-function keysOf(rows: readonly PlanRow[]) {
-  const keys = rows.map((row, index) => `${wordsOf(row).toLowerCase()}\n${index}`);
-  return rows[0] && 'reason' in rows[0] ? keys : keys.sort();
+function FoundRows({ group, sought }: { group: ShownGroup; sought: string }) {
+  const listing = useFoundRows(group, sought);
+  if (!listing)
+    return (
+      <View className="px-4 pt-2">
+        <GhostRow />
+      </View>
+    );
+  return (
+    <PagedList
+      listing={listing}
+      renderRow={(row) => <PlanRowCard group={group} row={row} />}
+      empty={
+        <BlankState
+          icon={group.count > 0 ? 'search-outline' : 'checkmark-circle-outline'}
+          title={group.count > 0 ? 'Nobody here matches' : 'No rows of this kind'}
+        />
+      }
+    />
+  );
 }
 
 function TickAll({ group: { tickGroup, rows } }: { group: ShownGroup }) {
@@ -52,17 +68,6 @@ export function ImportRowsScreen({ route }: ScreenProps<'ImportRows'>) {
   const [search, setSearch] = useState('');
   const groups = useMemo(() => (plan ? groupsOf(plan) : []), [plan]);
   const group = groups.find((candidate) => candidate.key === key) ?? groups[0];
-  const keys = useMemo(() => keysOf(group?.rows ?? []), [group]);
-  const sought = useDeferredValue(keys.length > FEW_ROWS ? search.trim().toLowerCase() : '');
-  const listing = useMemo(() => {
-    const words = sought.split(/\s+/);
-    const rows = keys.flatMap((text) => {
-      const end = text.lastIndexOf('\n');
-      const isFound = words.every((word) => text.lastIndexOf(word, end - word.length) >= 0);
-      return isFound ? group!.rows[Number(text.slice(end + 1))]! : [];
-    });
-    return listingOf(`${group?.key} ${sought}`, rows);
-  }, [group, keys, sought]);
 
   if (!plan || !group) {
     return (
@@ -71,6 +76,7 @@ export function ImportRowsScreen({ route }: ScreenProps<'ImportRows'>) {
       </Page>
     );
   }
+  const isLong = group.count > FEW_ROWS;
   return (
     <Page
       title={group.label}
@@ -86,18 +92,9 @@ export function ImportRowsScreen({ route }: ScreenProps<'ImportRows'>) {
       }>
       <View className="gap-2 px-4 pt-3">
         <CountTabs tabs={groups} chosen={group.key} onPick={setKey} />
-        {keys.length > FEW_ROWS && <FindBox value={search} onChange={setSearch} />}
+        {isLong && <FindBox value={search} onChange={setSearch} />}
       </View>
-      <PagedList
-        listing={listing}
-        renderRow={(row) => <PlanRowCard group={group} row={row} />}
-        empty={
-          <BlankState
-            icon={sought ? 'search-outline' : 'checkmark-circle-outline'}
-            title={sought ? 'Nobody here matches' : 'No rows of this kind'}
-          />
-        }
-      />
+      <FoundRows group={group} sought={isLong ? search.trim().toLowerCase() : ''} />
     </Page>
   );
 }

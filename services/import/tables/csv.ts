@@ -72,7 +72,10 @@ function hasJoinedDittos(slice: string, rows: string[][], delimiter: string, las
 /** Parses a slice at a time, so that memory stays bounded and the screen can draw in between. */
 function* rowBatches(parts: readonly string[], delimiter: string): Generator<RowBatch> {
   let [text, taken, hasQuotedStrays, lastWidth] = ['', 0, false, 0];
-  for (let start = 0, firstRow = 1, length = SLICE_LENGTH; start < text.length || taken < parts.length;) {
+  for (
+    let start = 0, firstRow = 1, length = SLICE_LENGTH;
+    start < text.length || taken < parts.length;
+  ) {
     const isLastSlice = start + length >= text.length;
     const hasMore = !isLastSlice || taken < parts.length;
     const slice = text.slice(start, start + length);
@@ -113,7 +116,8 @@ function* rowBatches(parts: readonly string[], delimiter: string): Generator<Row
 /** The one under which a row of known headings shows, or else the one that parts the most rows. */
 function findDelimiter(parts: readonly string[]) {
   let opening = '';
-  for (const part of parts) if (opening.length < OPENING.length) opening += part.slice(0, OPENING.length - opening.length);
+  for (const part of parts)
+    if (opening.length < OPENING.length) opening += part.slice(0, OPENING.length - opening.length);
   const scored = DELIMITERS.filter((delimiter) => opening.includes(delimiter)).map((delimiter) => {
     const rows = parse(opening, delimiter, false, OPENING.rows).data;
     return {
