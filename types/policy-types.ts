@@ -89,7 +89,7 @@ export interface PolicyFacts extends Omit<PremiumTerms, 'fupDate'> {
 }
 
 /** The fields of a policy that a file never replaces once the agent has typed them. */
-export const GUARDED_FIELDS = ['holderName', 'term', 'ppt', 'statedStatus'] as const;
+export const GUARDED_FIELDS = ['holderName', 'term', 'ppt', 'statedStatus', 'paidBy'] as const;
 export type GuardedField = (typeof GUARDED_FIELDS)[number];
 
 /** Each field that the agent typed, with what a file last said of it, so that it is raised once. */

@@ -6,7 +6,7 @@ import { savePolicy } from '@/services/policies/policy-form-service';
 import { addSampleBook } from '@/services/policies/sample-service';
 import { FIELDS } from '@/constants/fields';
 import { allPolicies, csvOf, freshBook, importFile, importFiles, TODAY } from '../support/book';
-import { bill, list, named } from '../support/portal-rows';
+import { bill, list, named, REGISTERED } from '../support/portal-rows';
 
 beforeEach(() => freshBook());
 
@@ -23,13 +23,16 @@ async function type(change) {
   );
 }
 
-const FILE = csvOf([{ Phone: '9000000001', DOB: '14/09/1980', PPT: 15, Status: 'In force' }]);
+const FILE = csvOf([
+  { Phone: '9000000001', DOB: '14/09/1980', PPT: 15, Status: 'In force', 'Paid by': 'Client' },
+]);
 
 describe.each([
   ['holderName', 'Asha Rao', 'Client 01'],
   ['term', 25, 20],
   ['ppt', 12, 15],
   ['statedStatus', 'Surrendered', null],
+  ['paidBy', 'bank', 'self'],
   ['phone', '+919000000002', '+919000000001'],
   ['dob', 19810101, 19800914],
 ])('a typed %s', (field, typed, inFile) => {
@@ -118,4 +121,25 @@ test('a sample that was edited into a client outlasts the first import', async (
     'Client 01',
     'Zubin Wagh',
   ]);
+});
+
+describe('a register older than the due lists', () => {
+  const registered = (Mode) => importFile(csvOf([{ ...REGISTERED, Mode, FUP: '10/06/2026' }]));
+  beforeEach(() => importFiles(named(list('09/2026', [{ fup: '09/2026', mode: 'Mly' }]))));
+
+  test.each([
+    ['NACH', 'bank'],
+    ['SSS', 'salary'],
+    ['Qly NACH', 'self'],
+  ])('with the mode %s leaves it paid by %s', async (mode, paidBy) => {
+    await registered(mode);
+    expect(await first()).toMatchObject({ paidBy, mode: 'MLY', fup: 20260910 });
+  });
+
+  test('does not bring back a mandate that the agent has ended', async () => {
+    await registered('NACH');
+    await type({ paidBy: 'self' });
+    expect((await registered('NACH')).disagreements).toMatchObject([{ field: 'paidBy' }]);
+    expect(await first()).toMatchObject({ paidBy: 'self' });
+  });
 });

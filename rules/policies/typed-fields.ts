@@ -8,11 +8,13 @@ type Guarded = Partial<PolicyFacts> & { typed?: TypedFields | null };
  */
 export function typedAfter(before: Guarded, change: Partial<PolicyFacts>): TypedFields | null {
   const typed = { ...before.typed };
+  // The form starts with the client paying, which is no choice of the agent's.
+  const was: Guarded = { paidBy: 'self', ...before };
   for (const field of GUARDED_FIELDS) {
     if (!(field in change)) continue;
     if (field === 'ppt' ? change.pptSource !== 'agent' : change[field] === null)
       delete typed[field];
-    else if (change[field] !== before[field] || (field === 'ppt' && before.pptSource !== 'agent')) {
+    else if (change[field] !== was[field] || (field === 'ppt' && before.pptSource !== 'agent')) {
       typed[field] = null;
     }
   }

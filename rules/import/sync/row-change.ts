@@ -62,6 +62,8 @@ export function withBlanksFilled(stored: PolicyFacts, read: PolicyFacts): Policy
     sumAssured: stored.sumAssured ?? read.sumAssured,
     familyCode: stored.familyCode ?? read.familyCode,
     maturityDate: stored.maturityDate ?? read.maturityDate,
+    // A due list does not say who pays, so `self` is a blank. A mandate goes with its mode.
+    paidBy: stored.paidBy === 'self' && stored.mode === read.mode ? read.paidBy : stored.paidBy,
     details: addsDetails
       ? { ...stored.details, ...read.details, ...stored.details }
       : stored.details,
@@ -102,6 +104,7 @@ const FOLLOWERS: Record<GuardedField, (keyof PolicyFacts)[]> = {
   term: ['term', 'maturityDate'],
   ppt: ['ppt', 'pptSource'],
   statedStatus: ['statedStatus'],
+  paidBy: ['paidBy'],
 };
 
 /** How a file's value is remembered in `typed`, where null means that no file has differed yet. */
