@@ -49,7 +49,8 @@ export function literal(value: unknown): string {
 interface BulkInsert<Item> {
   table: SQLiteTable;
   columns: SQLiteColumn[];
-  items: readonly Item[];
+  /** All at once, or in chunks that are worked out while SQLite writes. */
+  items: readonly Item[] | AsyncIterable<readonly Item[]>;
   /** An item's raw values, in the order of `columns`. */
   valuesOf(item: Item): unknown[];
   onConflict: SQL;
@@ -76,7 +77,8 @@ export async function insertRows<Item>(db: Db, insert: BulkInsert<Item>) {
   );
   let writing: Promise<unknown> | undefined;
   try {
-    for (const chunk of growingChunks(items)) {
+    for await (const chunk of Symbol.asyncIterator in items ? items : growingChunks(items)) {
+      if (chunk.length === 0) continue;
       const values = chunk.map((item) => valuesOf(item).map(literal).join()).join('),(');
       await afterChunk?.(chunk.length);
       await writing;
@@ -84,7 +86,7 @@ export async function insertRows<Item>(db: Db, insert: BulkInsert<Item>) {
         .run(sql`insert into ${table} (${names}) values (${sql.raw(values)}) ${onConflict}`)
         .execute();
       // Lets the statement leave for SQLite before this thread gets busy again.
-      await Promise.race([writing, pause(1)]);
+      await Promise.race([writing, pause()]);
     }
   } finally {
     await writing;

@@ -3,6 +3,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { ownNumbers } from '@/rules/clients/families';
 import { personKey, sharesAWord } from '@/rules/clients/person';
 import type { PlacedHolder } from '@/rules/clients/placing';
+import { remembering } from '@/rules/import/cells/remembering';
 import type { Day, PolicyFacts } from '@/types/policy-types';
 import { chunksOf, pacer } from '@/utils/pacing';
 import { BULK_ROWS, readTuples } from './bulk';
@@ -79,6 +80,7 @@ export async function writeWithClients(
   const arriving: PlacedHolder[] = [];
   const touched = new Set<number>();
   const stalePins: number[] = [];
+  const keyOf = remembering(personKey);
   const isFirst = !(await hasClients(db));
   for (const chunk of chunksOf(facts, BULK_ROWS)) {
     const numbers = chunk.map(({ policyNo }) => Number(policyNo));
@@ -95,7 +97,7 @@ export async function writeWithClients(
       const holder: PlacedHolder = {
         number,
         name: one.holderName,
-        key: personKey(one.holderName),
+        key: keyOf(one.holderName),
         doc: one.doc,
         dob: one.dob,
         phone: one.phone,

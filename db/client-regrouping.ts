@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { addTo, LinkedSets } from '@/rules/clients/linking';
 import {
   placeHolders,
+  type Placed,
   type PlacedClient,
   type PlacedHolder,
   type Placing,
@@ -36,13 +37,15 @@ const [c, p] = [clients, policies];
 /** Past this many changed clients, working out every family is quicker than finding whom they reach. */
 const FEW_CLIENTS = 500;
 const KEYS_AT_ONCE = 250;
+const HOLDERS_AT_ONCE = 2000;
 
-/** The clients who have one of these names or ids, with all their namesakes and policies. */
-async function readNamesakes(db: Db, keys: Set<string>, ids: readonly number[]) {
+/** The clients who have one of these holders' names or these ids, with all their namesakes and policies. */
+async function readNamesakes(db: Db, arriving: readonly PlacedHolder[], ids: readonly number[]) {
   const pace = pacer();
   const known: StoredClient[] = [];
   const holders: PlacedHolder[] = [];
   if (!(await hasClients(db))) return { known, holders };
+  const keys = new Set(arriving.map(({ key }) => key));
   const named = await readTuples<[string, string | null]>(
     db,
     [c.personKey, c.otherKeys],
@@ -85,8 +88,9 @@ function namesakeSets(holders: readonly PlacedHolder[], known: Map<number, Store
   return { holderSets, clientSets };
 }
 
-/** What must be written for each holder to be with their client. It sets their `clientId`. */
-async function planPlacing(
+/** Sets each holder's `clientId` and saves the new clients. Returns what else must be written. */
+async function placeAll(
+  db: Db,
   holders: PlacedHolder[],
   known: Map<number, StoredClient>,
   placing: Placing
@@ -98,28 +102,43 @@ async function planPlacing(
   const absorbed: [other: number, kept: number][] = [];
   const heirs = new Map<number, Leaving>();
   const unplaced = new Map(known);
-  let count = 0;
-  for (const key of holderSets.keys()) {
-    if (++count % KEYS_AT_ONCE === 0) await pace(0);
-    for (const placed of placeHolders(holderSets.get(key)!, clientSets.get(key) ?? [], placing)) {
-      const { client } = placed;
-      const was = known.get(client.id);
-      unplaced.delete(client.id);
-      for (const other of placed.absorbed) {
-        absorbed.push([other, client.id]);
-        unplaced.delete(other);
+
+  function note(placed: Placed, made: PlacedClient[]) {
+    const { client } = placed;
+    const was = known.get(client.id);
+    unplaced.delete(client.id);
+    for (const other of placed.absorbed) {
+      absorbed.push([other, client.id]);
+      unplaced.delete(other);
+    }
+    if (!was) made.push(client);
+    else if (placed.absorbed[0] || `${placedValues(was)}` !== `${placedValues(client)}`)
+      changed.push(client);
+    for (const holder of placed.holders) {
+      if (holder.clientId !== null && holder.clientId !== client.id) {
+        moves.push([holder.number, client.id]);
+        heirs.set(holder.clientId, [holder.clientId, client.id, holder.number]);
       }
-      const isSame = was && `${placedValues(was)}` === `${placedValues(client)}`;
-      if (!isSame || placed.absorbed[0]) changed.push(client);
-      for (const holder of placed.holders) {
-        if (holder.clientId !== null && holder.clientId !== client.id) {
-          moves.push([holder.number, client.id]);
-          heirs.set(holder.clientId, [holder.clientId, client.id, holder.number]);
-        }
-        holder.clientId = client.id;
-      }
+      holder.clientId = client.id;
     }
   }
+
+  async function* newClients() {
+    let made: PlacedClient[] = [];
+    let count = 0;
+    for (const key of holderSets.keys()) {
+      const namesakes = holderSets.get(key)!;
+      for (const one of placeHolders(namesakes, clientSets.get(key) ?? [], placing))
+        note(one, made);
+      if ((count += namesakes.length) < HOLDERS_AT_ONCE) continue;
+      yield made;
+      [made, count] = [[], 0];
+      await pace(0);
+    }
+    yield made;
+  }
+
+  await writePlacedClients(db, newClients());
   const dropped: Leaving[] = [];
   unplaced.forEach((client) => {
     if (!client.isHeld) dropped.push(heirs.get(client.id) ?? [client.id]);
@@ -148,11 +167,11 @@ export async function regroupClients(
   clientIds: readonly number[],
   { arriving = [], write, keep, formerPhones = [] }: Regrouping = {}
 ): Promise<ClientJoin[]> {
-  const stored = await readNamesakes(db, new Set(arriving.map(({ key }) => key)), clientIds);
+  const stored = await readNamesakes(db, arriving, clientIds);
   const replaced = new Set(stored.holders[0] ? arriving.map(({ number }) => number) : []);
   const known = new Map(stored.known.map((client) => [client.id, client]));
   const holders = stored.holders.filter(({ number }) => !replaced.has(number)).concat(arriving);
-  const { changed, moves, absorbed, dropped } = await planPlacing(holders, known, {
+  const { changed, moves, absorbed, dropped } = await placeAll(db, holders, known, {
     commonNumbers: await readCommonNumbers(db, holders),
     newId: await idMaker(db),
     keep,
@@ -163,7 +182,8 @@ export async function regroupClients(
   await movePolicies(db, moves);
   await write?.();
 
-  if (changed.length + clientIds.length + arriving.length > FEW_CLIENTS) await settleFamilies(db);
+  if (changed.length + moves.length + clientIds.length + arriving.length > FEW_CLIENTS)
+    await settleFamilies(db);
   else {
     const ids = [
       ...clientIds,

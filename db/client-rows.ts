@@ -99,7 +99,7 @@ export const placedValues = (client: PlacedClient) => [
   client.email,
 ];
 
-export const writePlacedClients = (db: Db, items: readonly PlacedClient[]) =>
+export const writePlacedClients = (db: Db, items: PlacedClient[] | AsyncIterable<PlacedClient[]>) =>
   insertRows(db, {
     table: c,
     columns: PLACED,

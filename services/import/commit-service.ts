@@ -40,9 +40,9 @@ async function writeSync(db: Db, plan: ImportPlan, chosen: Chosen, pace: Pace) {
   const { writes, marks, details, takenDetails } = chosen;
   const { evidence } = plan;
   const changed = writes.filter(({ before }) => before);
-  const runs = writes.flatMap((write) =>
-    write.runs.map((run) => ({ number: Number(write.after.policyNo), run }))
-  );
+  const runs = writes
+    .filter(({ runs }) => runs.length > 0)
+    .flatMap((write) => write.runs.map((run) => ({ number: Number(write.after.policyNo), run })));
   const total =
     writes.length +
     changed.length +
