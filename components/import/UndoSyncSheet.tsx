@@ -26,11 +26,16 @@ export function UndoSyncSheet({ onClose }: { onClose(): void }) {
     lists > 0 && formatCounted(lists, 'due list'),
     bills > 0 && formatCounted(bills, 'bill'),
   ].filter(Boolean);
+  const effects = [
+    removed > 0 && `removes ${formatPolicies(removed)} that ${fileName} added`,
+    changed > 0 &&
+      `puts back ${formatPolicies(changed)} that ${removed > 0 ? 'it' : fileName} changed`,
+  ].filter(Boolean);
   return (
     <AskSheet
       title={TITLE}
       message={[
-        `This removes ${formatPolicies(removed)} that ${fileName} added, and puts back ${formatPolicies(changed)} that changed.`,
+        effects.length > 0 && `This ${effects.join(', and ')}.`,
         files.length > 0 && `It takes out ${files.join(' and ')}.`,
         'Whatever you have typed or sent since then stays.',
       ]

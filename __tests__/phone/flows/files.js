@@ -42,6 +42,17 @@ test('a picked file is attached to a policy, whole', async () => {
   expect(content.equals(bytes)).toBe(true);
 });
 
+test('the book’s CSV goes to the share sheet, whole', async () => {
+  const { policyNo } = await startWithDue();
+  await app.tap('Policies', 'Import and export', /^Export this view/);
+  await until(() => expect(phone.sharedFiles).toHaveLength(1));
+  const [{ mimeType, bytes }] = phone.sharedFiles;
+  expect([mimeType, String(Buffer.from(bytes))]).toEqual([
+    'text/csv',
+    expect.stringMatching(new RegExp(`^\uFEFFPolicy.*\r\n${policyNo},.*\r\n$`)),
+  ]);
+});
+
 describe('a file shared to the app', () => {
   test('that starts it opens the summary', async () => {
     phone.incoming = [BOOK];
