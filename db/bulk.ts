@@ -5,7 +5,6 @@ import type { Db } from './connection';
 
 export const BULK_ROWS = 2500;
 const FIRST_ROWS = 300;
-const NEEDS_ESCAPE = /['\0]/;
 
 /** The values of a JSON array, for `column in ${valueList(values)}`. It has no length limit. */
 export const valueList = (values: readonly (string | number)[]) =>
@@ -39,9 +38,10 @@ export async function readOrdered<Value>(db: Db, column: SQLWrapper, rest: SQL, 
  * A value as SQL. Doubling its quotes is all that SQLite's text needs, apart from NUL, which would
  * end the statement.
  */
-export function literal(value: unknown): string {
-  if (typeof value !== 'string') return value == null ? 'null' : `${Number(value)}`;
-  return NEEDS_ESCAPE.test(value)
+export function literal(value: unknown): string | number {
+  if (typeof value === 'number') return value;
+  if (typeof value !== 'string') return value == null ? 'null' : Number(value);
+  return value.includes("'") || value.includes('\0')
     ? `'${value.replaceAll("'", "''").replaceAll('\0', "'||char(0)||'")}'`
     : `'${value}'`;
 }

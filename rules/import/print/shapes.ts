@@ -42,8 +42,10 @@ const shapeOfPattern = remembering((pattern) => {
   return pattern.length > 2 ? MODE : shape | MODE;
 });
 
+const OTHER_DIGITS = /[0-8]/g;
+
 export const shapeOf = (text: string) =>
-  text.length > 40 ? WORDS : shapeOfPattern(text.replace(/\d/g, '9'));
+  text.length > 40 ? WORDS : shapeOfPattern(text.replace(OTHER_DIGITS, '9'));
 
 const EXPECTED: Partial<Record<Field | StatementColumn, number>> = {
   policyNo: POLICY_NO,
