@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { TapShield } from '@/components/kit';
+import { Later, TapShield } from '@/components/kit';
 import { CrashGuard } from '@/components/kit/CrashGuard';
 import { ToastHost } from '@/components/kit/ToastHost';
 import { OpeningBook } from '@/components/OpeningBook';
@@ -11,20 +11,24 @@ import { tidyFiles } from '@/services/startup-service';
 import { useBookStore } from '@/stores/book-store';
 import { followDailyJob } from '@/stores/daily-job-store';
 import { followUnsavedWork } from '@/stores/unsaved-work-store';
-import { afterPaint } from '@/utils/after-paint';
 import { OnboardingScreen } from './OnboardingScreen';
 import { RootNavigator } from './RootNavigator';
 
 /** Until then nothing is drawn, so a phone's splash screen gives way straight to Home's figures. */
 const SPLASH_MS = 1500;
 
-function OpenBook() {
-  const hasProfile = useBookStore((state) => state.profile.name !== '');
+/** What the first screen does not wait for. */
+function Chores() {
   useEffect(() => followDailyJob(), []);
   useEffect(() => followUnsavedWork(), []);
-  useEffect(() => afterPaint(fetchLateScripts), []);
-  useEffect(() => afterPaint(tidyFiles), []);
-  return hasProfile ? <RootNavigator /> : <OnboardingScreen />;
+  useEffect(() => fetchLateScripts(), []);
+  useEffect(() => tidyFiles(), []);
+  return null;
+}
+
+function OpenBook() {
+  const hasProfile = useBookStore((state) => state.profile.name !== '');
+  return <>{hasProfile ? <RootNavigator /> : <OnboardingScreen />}<Later><Chores /></Later></>;
 }
 
 export function AppRoot() {

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
-  useCallback,
+  createContext,
+  use,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -29,12 +30,15 @@ interface Props<Row> {
   rowHeight?: number;
 }
 
-type CellProps<Row> = Pick<Props<Row>, 'listing' | 'renderRow' | 'rowHeight'> & {
-  index: number;
+type Source<Row> = Pick<Props<Row>, 'listing' | 'renderRow' | 'rowHeight'> & {
   store: ReturnType<typeof createPageStore<Row>>;
 };
 
-function Cell<Row>({ index, listing, store, renderRow, rowHeight }: CellProps<Row>) {
+/** New rows reach the cells this way, so that FlashList need not draw their frames again. */
+const RowSource = createContext<Source<unknown> | null>(null);
+
+function Cell({ index }: { index: number }) {
+  const { listing, store, renderRow, rowHeight } = use(RowSource)!;
   const page = Math.floor(index / PAGE_SIZE);
   const held = useStore(store, (state) => state.pages.get(page));
   useEffect(
@@ -45,6 +49,8 @@ function Cell<Row>({ index, listing, store, renderRow, rowHeight }: CellProps<Ro
   const row = rows[index % PAGE_SIZE];
   return row === undefined ? <GhostRow height={rowHeight} /> : renderRow(row);
 }
+
+const renderItem = ({ item }: { item: number }) => <Cell index={item} />;
 
 const CELL = StyleSheet.create({ gaps: { paddingHorizontal: 16, paddingBottom: 8 } });
 
@@ -72,12 +78,7 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listing.key]);
-  const renderItem = useCallback(
-    ({ item }: { item: number }) => (
-      <Cell index={item} {...{ listing, store, renderRow, rowHeight }} />
-    ),
-    [listing, store, renderRow, rowHeight]
-  );
+  const source = useMemo(() => ({ listing, store, renderRow, rowHeight }), [listing, store, renderRow, rowHeight]);
 
   if (listing.count === 0) {
     return (
@@ -92,6 +93,7 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
       <Notice tone="bad" message={error}>
         <ActionButton look="plain" label="Try again" onPress={store.getState().retry} />
       </Notice>
+<RowSource value={source as Source<unknown>}>
       <FlashList
         ref={list}
         testID="paged-list"
@@ -112,7 +114,7 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
         maintainVisibleContentPosition={NO_ANCHOR}
         contentContainerStyle={CONTENT}
         keyboardShouldPersistTaps="handled"
-      />
+      /></RowSource>
     </View>
   );
 }
