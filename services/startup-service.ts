@@ -13,17 +13,24 @@ const SQLITE_HEAD_START_MS = 30;
 
 let driver: SqlDriver | undefined;
 
+/**
+ * Neither may keep the book shut. The last run's copies go before any screen opens, since a file that
+ * was shared to start the app is copied to the same place.
+ */
+const prepareMeanwhile = () =>
+  [loadIconFont, clearFileCopies].map((job) =>
+    pause(SQLITE_HEAD_START_MS).then(job).catch(console.warn)
+  );
+
 /** Opens the book. It can be called again after a failure. */
 export async function openBook() {
   if (!driver) {
     await claimBook();
-    // The font loads while SQLite starts. A book without its icons is still a book.
-    const icons = pause(SQLITE_HEAD_START_MS).then(loadIconFont).catch(console.warn);
-    [driver] = await Promise.all([openExpoDriver('book.db'), icons]);
+    [driver] = await Promise.all([openExpoDriver('book.db'), ...prepareMeanwhile()]);
   }
   await connect(driver);
 }
 
-/** It is tried again at the next start, and must never keep the book shut. */
+/** What fails is tried again at the next start. */
 export const tidyFiles = () =>
-  void sweepAttachmentFiles().then(clearFileCopies).then(removePortalFiles).catch(console.warn);
+  void sweepAttachmentFiles().then(removePortalFiles).catch(console.warn);
