@@ -28,7 +28,14 @@ function Chores() {
 
 function OpenBook() {
   const hasProfile = useBookStore((state) => state.profile.name !== '');
-  return <>{hasProfile ? <RootNavigator /> : <OnboardingScreen />}<Later><Chores /></Later></>;
+  return (
+    <>
+      {hasProfile ? <RootNavigator /> : <OnboardingScreen />}
+      <Later>
+        <Chores />
+      </Later>
+    </>
+  );
 }
 
 export function AppRoot() {

@@ -2,7 +2,7 @@ import { changeBook, keptRead, onBookChange, readBook } from '@/db/connection';
 import { attachments } from '@/db/schema/attachments';
 import { savedFilters } from '@/db/schema/filters';
 import { policies } from '@/db/schema/policies';
-import { createQueryStore } from '@/stores/query-store';
+import { createQueryStore, readAhead, takeQueryStore } from '@/stores/query-store';
 import { csvOf, freshBook, importFile } from '../support/book';
 
 const addFilter = (db, id) =>
@@ -49,6 +49,16 @@ test('a load that a write overtakes is never shown', async () => {
   });
   await settled();
   expect(seen).toEqual([1]);
+});
+
+test('an answer that was read ahead goes to one screen, and a write outdates it like any other', async () => {
+  const load = (extra) => readBook(async (db) => (await db.$count(savedFilters)) + extra);
+  await readAhead(load, 10);
+  await changeBook((db) => addFilter(db, 'a'));
+  const [first, second] = [takeQueryStore(load), takeQueryStore(load)];
+  expect([first.getState().data, second.getState().data]).toEqual([10, undefined]);
+  first.getState().review();
+  expect(first.getState().edition).toBe(1);
 });
 
 test('a transaction that writes nothing, or fails, tells nobody', async () => {

@@ -78,7 +78,10 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listing.key]);
-  const source = useMemo(() => ({ listing, store, renderRow, rowHeight }), [listing, store, renderRow, rowHeight]);
+  const source = useMemo(
+    () => ({ listing, store, renderRow, rowHeight }),
+    [listing, store, renderRow, rowHeight]
+  );
 
   if (listing.count === 0) {
     return (
@@ -93,28 +96,29 @@ export function PagedList<Row>({ listing, renderRow, empty, header, rowHeight }:
       <Notice tone="bad" message={error}>
         <ActionButton look="plain" label="Try again" onPress={store.getState().retry} />
       </Notice>
-<RowSource value={source as Source<unknown>}>
-      <FlashList
-        ref={list}
-        testID="paged-list"
-        tabIndex={0}
-        data={indexes}
-        renderItem={renderItem}
-        CellRendererComponent={CellFrame}
-        drawDistance={scrolledKey === listing.key ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.still}
-        overrideProps={FIRST_BATCH}
-        onScroll={({ nativeEvent }) =>
-          nativeEvent.contentOffset.y > 0 && setScrolledKey(listing.key)
-        }
-        ListHeaderComponent={header}
-        onEndReached={() =>
-          length < listing.count && setReach({ key: listing.key, rows: length * 2 })
-        }
-        onEndReachedThreshold={3}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        contentContainerStyle={CONTENT}
-        keyboardShouldPersistTaps="handled"
-      /></RowSource>
+      <RowSource value={source as Source<unknown>}>
+        <FlashList
+          ref={list}
+          testID="paged-list"
+          tabIndex={0}
+          data={indexes}
+          renderItem={renderItem}
+          CellRendererComponent={CellFrame}
+          drawDistance={scrolledKey === listing.key ? DRAWN_AHEAD.scrolled : DRAWN_AHEAD.still}
+          overrideProps={FIRST_BATCH}
+          onScroll={({ nativeEvent }) =>
+            nativeEvent.contentOffset.y > 0 && setScrolledKey(listing.key)
+          }
+          ListHeaderComponent={header}
+          onEndReached={() =>
+            length < listing.count && setReach({ key: listing.key, rows: length * 2 })
+          }
+          onEndReachedThreshold={3}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          contentContainerStyle={CONTENT}
+          keyboardShouldPersistTaps="handled"
+        />
+      </RowSource>
     </View>
   );
 }

@@ -37,7 +37,13 @@ interface Props extends TextProps {
 }
 
 /** All text. Size and colour come from `kind` and `colour`; `className` is for layout. */
-export const Txt = memo(function Txt({ kind = 'body', colour = 'ink', isFigure, style, ...rest }: Props) {
+export const Txt = memo(function Txt({
+  kind = 'body',
+  colour = 'ink',
+  isFigure,
+  style,
+  ...rest
+}: Props) {
   const inks = INKS.get(usePalette())!;
   return (
     <Text

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { DeviceEventEmitter } from 'react-native';
 import { useImportStore } from '@/stores/import-store';
 import { allPolicies, csvOf } from '../../support/book';
 import { alertTaps } from '../fakes/notifications';
@@ -37,6 +38,16 @@ describe('alerts', () => {
     await app.see('Asha Rao');
     expect([phone.links, phone.alerts.size]).toEqual([['settings'], 0]);
   });
+});
+
+test('the tab bar makes way for the keyboard', async () => {
+  await app.start();
+  const tabs = () => app.front().queryAllByRole('tab', { name: 'More' });
+  const endCoordinates = { screenX: 0, screenY: 480, width: 360, height: 300 };
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates });
+  await until(() => expect(tabs()).toHaveLength(0));
+  DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates });
+  await until(() => expect(tabs()).toHaveLength(1));
 });
 
 describe('in the background', () => {
