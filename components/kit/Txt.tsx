@@ -15,7 +15,7 @@ const KINDS = StyleSheet.create({
   label: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 });
 
-const { figure } = StyleSheet.create({ figure: { fontVariant: ['tabular-nums'] } });
+const { figure } = StyleSheet.create({ figure: { fontVariant: ['tabular-nums' as const] } });
 
 // prettier-ignore
 const COLOURS = ['ink', 'muted', 'brand', 'good', 'warn', 'bad', 'card', 'on-brand', 'on-hero', 'on-hero-soft'] as const satisfies Colour[];
