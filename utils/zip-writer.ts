@@ -26,6 +26,7 @@ export function zipWriter(sink: ByteSink) {
       entry.ondata = (_error, chunk, isLast) => deflate.push(chunk, isLast);
       for await (const slice of partsOf(sourceOf(bytes), SLICE_BYTES)) {
         entry.push(slice);
+        await flush();
         await pace(entry.size / bytes.length);
       }
       entry.push(new Uint8Array(), true);
