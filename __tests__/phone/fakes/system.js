@@ -1,4 +1,5 @@
 import {
+  Appearance,
   AppState,
   BackHandler,
   Linking,
@@ -26,6 +27,8 @@ export function setAppState(state) {
 
 export function setColourScheme(scheme) {
   useColorScheme.mockReturnValue(scheme);
+  Appearance.getColorScheme = () => scheme;
+  systemEvents.emit('appearance', { colorScheme: scheme });
   systemColorScheme.set(scheme);
 }
 
@@ -52,6 +55,7 @@ export function installSystem() {
   NativeModules.RNCTimePicker = NativeModules.RNCMaterialTimePicker = dialog('timeSetAction');
   AppState.currentState = 'active';
   AppState.addEventListener = Linking.addEventListener = systemEvents.addListener;
+  Appearance.addChangeListener = (listener) => systemEvents.addListener('appearance', listener);
   BackHandler.exitApp = () => (phone.hasExited = true);
   Linking.openSettings = async () => void phone.links.push('settings');
   Linking.openURL = async (url) => {

@@ -83,7 +83,7 @@ test('an empty book’s screens draw in dark mode, over a dark navigator', async
   await app.start({ scheme: 'dark' });
   await visitTabs();
   const heading = app.front().getByText('Backup and restore');
-  expect(StyleSheet.flatten(heading.props.style).color).toBe(PALETTE.dark.ink.toLowerCase());
+  expect(StyleSheet.flatten(heading.props.style).color).toBe(PALETTE.dark.ink);
   const [navigator] = app.findAll(({ props }) => props.theme?.dark !== undefined);
   expect(navigator.props.theme.colors.background).toBe(PALETTE.dark.page);
   for (const name of stackScreens()) if (!(name in paramsOf({}))) await visit(name);
