@@ -50,7 +50,8 @@ async function open() {
   try {
     if (!wasOpen) await openBook();
     const profile = await loadProfile();
-    await readAhead(loadHome, useBookStore.getState().today, profile.leadDays);
+    // A new install opens on onboarding, and may have restored a book before Home is drawn.
+    if (profile.name) await readAhead(loadHome, useBookStore.getState().today, profile.leadDays);
     setState({ isOpen: true, profile });
     if (wasOpen) return;
     followBook();
