@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { noEvidence } from '@/db/evidence-table';
 import { useBookQuery } from '@/hooks/useBookQuery';
 import { takesPremiums } from '@/rules/due/dues';
 import { installmentNotes } from '@/rules/import/sync/installment-notes';
@@ -14,8 +15,6 @@ import { ActionButton, CardLine, CountTabs, Panel, Txt } from '../kit';
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 24;
 
-const NO_EVIDENCE = { listings: [], receipts: [], runs: [] };
-
 function amountText({ amount, isEstimate }: Partial<PaidPremium>, { installmentPremium }: Policy) {
   if (amount === null) return 'Not known';
   return `${isEstimate ? '≈ ' : ''}${formatMoney(amount ?? installmentPremium)}`;
@@ -27,7 +26,7 @@ export function InstallmentsPanel({ policy }: { policy: Policy }) {
   const noteOf = useMemo(() => evidence && installmentNotes(evidence), [evidence]);
   const lists: Record<'coming' | 'paid', (Installment & Partial<PaidPremium>)[]> = {
     coming: takesPremiums(policy) ? unpaidInstallments(policy) : [],
-    paid: paidPremiums(policy, evidence ?? NO_EVIDENCE).reverse(),
+    paid: paidPremiums(policy, evidence ?? noEvidence()).reverse(),
   };
   const [tab, setTab] = useState<keyof typeof lists>(lists.coming.length > 0 ? 'coming' : 'paid');
   const [shown, setShown] = useState(FIRST_SHOWN);
